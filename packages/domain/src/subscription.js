@@ -1,0 +1,16 @@
+export const MONTHLY_PRODUCT_ID = 'roomtone.tuner.monthly'
+export const YEARLY_PRODUCT_ID = 'roomtone.tuner.yearly'
+export const PRODUCT_IDS = [MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID]
+
+/**
+ * Returns `active`, `grace`, `expired`, or `none` without a subscription. `expiresAt` is the end of
+ * the paid or grace period, so access ends on time even when a store notification is lost.
+ */
+export function getSubscriptionStatus (subscription, nowMs) {
+  if (!subscription) return 'none'
+  return subscription.expiresAt > nowMs ? subscription.status : 'expired'
+}
+
+export function isEntitled (subscription, nowMs) {
+  return ['active', 'grace'].includes(getSubscriptionStatus(subscription, nowMs))
+}

@@ -1,0 +1,5 @@
+import commonStrings from './en/common.json'
+
+export const english = {
+  common: commonStrings
+}

@@ -1,0 +1,2 @@
+export const COLOR_TRANSITION_MS = 150
+export const SHEET_TRANSITION_MS = 280

@@ -1,0 +1,25 @@
+// Primitive colors. Only themes.js reads them; components read role tokens.
+export const palette = {
+  white: '#FFFFFF',
+  paper50: '#FFFEFB',
+  paper100: '#F7F5F0',
+  paper150: '#F4EFE7',
+  paper200: '#EEE8DD',
+  paper300: '#D9D2C5',
+  ink400: '#A39A8E',
+  ink500: '#6A645C',
+  ink700: '#322D28',
+  ink800: '#221F1B',
+  ink850: '#1C1916',
+  ink900: '#12100E',
+  ink950: '#0A0908',
+  red50: '#FCF0EC',
+  red400: '#FF5436',
+  red600: '#C8341A',
+  red900: '#361F19',
+  green300: '#5FD39A',
+  green700: '#237A45',
+  yellow300: '#F2BE4B',
+  yellow800: '#8A6200',
+  tracks: ['#FF8A66', '#F58FC1', '#B79BFF', '#74ADFF', '#F2BE4B', '#7FD08A', '#55CFC8']
+}

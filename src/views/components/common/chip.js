@@ -1,0 +1,28 @@
+import { View } from 'react-native'
+
+import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+import { useStyles } from '#views/hooks/use-theme.js'
+import { Icon } from './icon.js'
+import { Text } from './text.js'
+import { Touchable } from './touchable.js'
+
+export function Chip ({ label, isSelected = false, icon, trailingIcon, style, ...props }) {
+  const styles = useStyles(createStyles)
+  const color = isSelected ? 'accent' : 'textSecondary'
+  return (
+    <Touchable aria-label={label} style={[styles.target, style]} {...props}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={15} color={color} />}
+        <Text variant='caption' color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+        {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
+      </View>
+    </Touchable>
+  )
+}
+
+const createStyles = ({ colors }) => ({
+  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, minHeight: 32, paddingHorizontal: 10, borderWidth: 1, borderColor: colors.border },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  label: { flexShrink: 1 }
+})

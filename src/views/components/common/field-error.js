@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '#styles/spacing.js'
+import { Icon } from './icon.js'
+import { Text } from './text.js'
+
+export function FieldError ({ message }) {
+  return (
+    <View role='alert' aria-live='polite' style={styles.row}>
+      <Icon name='alert-circle-outline' size={16} color='accent' style={styles.icon} />
+      <Text variant='bodySmall' color='accent' style={styles.message}>{message}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  icon: { marginTop: 1 },
+  message: { flex: 1 }
+})
