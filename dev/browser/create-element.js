@@ -1,0 +1,5 @@
+export function createElement (tagName, properties = {}, children = []) {
+  const element = Object.assign(document.createElement(tagName), properties)
+  element.append(...children)
+  return element
+}

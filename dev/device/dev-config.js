@@ -1,0 +1,14 @@
+import packageJson from '../../package.json'
+
+export function createDevConfig ({ projectId, ports }) {
+  const linkBaseUrl = `http://localhost:${ports.app}`
+  return {
+    appVersion: packageJson.version,
+    linkBaseUrl,
+    termsUrl: 'https://example.test/terms',
+    privacyUrl: 'https://example.test/privacy',
+    supportEmail: 'support@example.test',
+    iceServers: [],
+    firebase: { projectId, apiKey: 'emulator' }
+  }
+}

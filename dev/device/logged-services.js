@@ -1,0 +1,40 @@
+import { createEmitter } from './create-emitter.js'
+
+/** Stand-ins for the services whose only effect is outside the app. Each call becomes an event that a test can read. */
+export function createLoggedServices (logEvent) {
+  const notificationPresses = createEmitter()
+  const receivedUrls = createEmitter()
+  let notificationPermission = 'undetermined'
+
+  return {
+    notifications: {
+      getPermissionStatus: async () => notificationPermission,
+      async requestPermission () {
+        notificationPermission = 'granted'
+        return notificationPermission
+      },
+      show: async (notification) => logEvent({ type: 'notification', ...notification }),
+      onPressed: notificationPresses.subscribe,
+      press: notificationPresses.emit,
+      startRecordingService: async () => logEvent({ type: 'recordingService', isRunning: true }),
+      stopRecordingService: async () => logEvent({ type: 'recordingService', isRunning: false })
+    },
+    haptics: {
+      playImpact: (style) => logEvent({ type: 'haptic', style }),
+      playSelection: () => logEvent({ type: 'haptic', style: 'selection' })
+    },
+    keepAwake: {
+      activate: async () => logEvent({ type: 'keepAwake', isActive: true }),
+      deactivate: async () => logEvent({ type: 'keepAwake', isActive: false })
+    },
+    clipboard: {
+      setText: async (text) => logEvent({ type: 'clipboard', text })
+    },
+    links: {
+      getInitialUrl: async () => null,
+      subscribe: receivedUrls.subscribe,
+      receiveUrl: receivedUrls.emit,
+      openUrl: async (url) => logEvent({ type: 'openUrl', url })
+    }
+  }
+}
