@@ -1,9 +1,6 @@
-import packageJson from '../../package.json'
-
 export function createDevConfig ({ projectId, ports }) {
   const linkBaseUrl = `http://localhost:${ports.app}`
   return {
-    appVersion: packageJson.version,
     linkBaseUrl,
     termsUrl: 'https://example.test/terms',
     privacyUrl: 'https://example.test/privacy',

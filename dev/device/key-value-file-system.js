@@ -87,6 +87,11 @@ export function createKeyValueFileSystem ({ store, getFreeBytes }) {
     return sizeBytes
   }
 
+  async function getSha256 (path) {
+    const digest = await crypto.subtle.digest('SHA-256', await readBytes(path))
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('')
+  }
+
   let lastOperation = Promise.resolve()
 
   function serialize (operation) {
@@ -112,6 +117,7 @@ export function createKeyValueFileSystem ({ store, getFreeBytes }) {
     move: serialize(move),
     remove: serialize(remove),
     getSize: serialize(getSize),
+    getSha256: serialize(getSha256),
     getFreeBytes: async () => getFreeBytes()
   }
 }

@@ -1,5 +1,19 @@
 import { createEmitter } from './create-emitter.js'
 
+function createBackButton () {
+  let handlers = []
+  return {
+    subscribe (handler) {
+      handlers = [handler, ...handlers]
+      return () => {
+        handlers = handlers.filter((other) => other !== handler)
+      }
+    },
+    /** Returns whether a handler took the press. The latest subscriber is asked first. */
+    press: () => handlers.some((handler) => handler())
+  }
+}
+
 /** Stand-ins for the services whose only effect is outside the app. Each call becomes an event that a test can read. */
 export function createLoggedServices (logEvent) {
   const notificationPresses = createEmitter()
@@ -7,6 +21,8 @@ export function createLoggedServices (logEvent) {
   let notificationPermission = 'undetermined'
 
   return {
+    backButton: createBackButton(),
+    splashScreen: { hide: () => logEvent({ type: 'splashScreenHidden' }) },
     notifications: {
       getPermissionStatus: async () => notificationPermission,
       async requestPermission () {

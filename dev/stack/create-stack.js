@@ -19,6 +19,7 @@ async function reportProgress (label, promise) {
 /**
  * The local backend and preview. A persistent stack keeps its data between runs and reloads edited server code;
  * any other starts empty. `bundleVariant` is the browser bundle to build ahead: 'debug' or 'release'.
+ * Without it, Metro does not start.
  */
 export function createStack ({ isPersistent, bundleVariant }) {
   const parts = []
@@ -43,7 +44,7 @@ export function createStack ({ isPersistent, bundleVariant }) {
 
     const emulators = track(startEmulators({ isPersistent }))
     const mediaStore = runScript('media-store', 'dev/stack/run-media-store.js', /listening/)
-    const metro = track(startMetro())
+    const metro = bundleVariant && track(startMetro())
 
     const backendReady = Promise.all([
       reportProgress('Audio engine', runScript('engine-build', 'cli/build-engine.js').ready),
@@ -52,10 +53,10 @@ export function createStack ({ isPersistent, bundleVariant }) {
     ])
     await Promise.all([
       backendReady.then(() => reportProgress('Test accounts and catalog', runScript('seed', 'dev/seed/run-seed.js').ready)),
-      reportProgress('App bundle', metro.ready.then(() => buildBrowserBundle(bundleVariant)))
+      metro && reportProgress('App bundle', metro.ready.then(() => buildBrowserBundle(bundleVariant)))
     ])
 
-    return { crashed: Promise.race([emulators.exited, mediaStore.exited, metro.exited]) }
+    return { crashed: Promise.race([emulators, mediaStore, metro].filter(Boolean).map((server) => server.exited)) }
   }
 
   async function stop () {

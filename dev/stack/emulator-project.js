@@ -41,9 +41,9 @@ export async function writeEmulatorProject () {
   })
   await writeJson(path.join(functionsDirectory, 'package.json'), { type: 'commonjs', main: 'index.js' })
   await writeFunctionsEntry()
-  await copyRules()
   // A fresh message of the day and no usage reports keep the CLI off the network.
   await writeJson(path.join(stateDirectory, 'configstore/firebase-tools.json'), { usage: false, motd: { fetched: Date.now() } })
+  await copyRules()
 }
 
 export function watchEmulatorSources () {

@@ -35,6 +35,11 @@ export function createBrowserDevice ({ config, logEvent }) {
   const fileSystem = createBrowserFileSystem()
   const launchUrl = takeLaunchUrl(config)
 
+  window.addEventListener('keydown', ({ key }) => {
+    const isSystemDialogOpen = document.querySelector('dialog[open]') !== null
+    if (key === 'Escape' && !isSystemDialogOpen) loggedServices.backButton.press()
+  })
+
   const clipboard = {
     async setText (text) {
       await loggedServices.clipboard.setText(text)

@@ -1,0 +1,89 @@
+import notifee, { AndroidForegroundServiceType, AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Platform } from 'react-native'
+import channelNames from '#locales/en/notification-channels.json'
+
+const PERMISSION_REQUESTED_KEY = 'device/notification-permission-requested'
+const ANDROID_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
+
+async function getPermissionStatus () {
+  const { authorizationStatus } = await notifee.getNotificationSettings()
+  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) return 'granted'
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined'
+
+  // Android reports DENIED also before the first request.
+  const isBeforeFirstRequest = Platform.OS === 'android' && await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY) === null
+  return isBeforeFirstRequest ? 'undetermined' : 'denied'
+}
+
+async function requestPermission () {
+  await notifee.requestPermission()
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true')
+  return getPermissionStatus()
+}
+
+async function show ({ id, title, body, route }) {
+  const channelId = await notifee.createChannel({ id: 'transfers', name: channelNames.transfers })
+  // notifee validates every key that is present, undefined ones included.
+  await notifee.displayNotification({
+    ...(id && { id }),
+    title,
+    body,
+    data: route ? { route } : {},
+    android: { ...ANDROID_DEFAULTS, channelId }
+  })
+}
+
+/** Android keeps the microphone open in the background only for a foreground service. iOS needs none. */
+async function startRecordingService ({ title, body }) {
+  if (Platform.OS !== 'android') return
+  const channelId = await notifee.createChannel({ id: 'recording', name: channelNames.recording, importance: AndroidImportance.LOW })
+  await notifee.displayNotification({
+    id: 'recording',
+    title,
+    body,
+    android: {
+      ...ANDROID_DEFAULTS,
+      channelId,
+      ongoing: true,
+      autoCancel: false,
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE]
+    }
+  })
+}
+
+/** Call once, while the entry point loads: notifee needs its handlers before the first event. */
+export function createNotifications () {
+  const pressListeners = new Set()
+  let undeliveredRoute = null
+
+  async function handleEvent ({ type, detail }) {
+    const route = detail.notification?.data?.route
+    if (type !== EventType.PRESS || !route) return
+    // A press can launch the app, and then arrives before anything listens.
+    undeliveredRoute = pressListeners.size === 0 ? route : null
+    pressListeners.forEach((listener) => listener(route))
+  }
+
+  function onPressed (listener) {
+    pressListeners.add(listener)
+    if (undeliveredRoute) listener(undeliveredRoute)
+    undeliveredRoute = null
+    return () => pressListeners.delete(listener)
+  }
+
+  notifee.onForegroundEvent(handleEvent)
+  notifee.onBackgroundEvent(handleEvent)
+  // Android runs JavaScript timers in the background only while this promise is pending.
+  notifee.registerForegroundService(() => new Promise(() => {}))
+
+  return {
+    getPermissionStatus,
+    onPressed,
+    requestPermission,
+    show,
+    startRecordingService,
+    stopRecordingService: () => notifee.stopForegroundService()
+  }
+}
