@@ -1,0 +1,15 @@
+export function getProjectReference (firestore, projectId) {
+  return firestore.collection('projects').doc(projectId)
+}
+
+export function getSummaryReference (firestore, projectId) {
+  return firestore.collection('projectSummaries').doc(projectId)
+}
+
+export function getMembershipReference (firestore, { projectId, userId }) {
+  return getProjectReference(firestore, projectId).collection('memberships').doc(userId)
+}
+
+export function getDeletedAccountReference (firestore, userId) {
+  return firestore.collection('deletedAccounts').doc(userId)
+}

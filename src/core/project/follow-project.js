@@ -1,0 +1,105 @@
+import { waitForRetry } from '#core/connection/backoff.js'
+import { watchDocument, watchQuery } from '#core/connection/subscriptions.js'
+import { fetchSnapshot } from '#core/sync/fetch-snapshot.js'
+
+import { receiveLogEntries, receiveSnapshot } from './confirm.js'
+import { selectConfirmed } from './selectors.js'
+import { membersReceived, snapshotLoadFailed } from './slice.js'
+
+// A listener's result set grows with every edit, so its lower bound moves up after this many log entries.
+const LOG_WINDOW_SIZE = 15
+const LOG_PAGE_SIZE = 100
+// The SDK can stall without an error. A project version that the log does not reach in this time reloads the snapshot.
+const LOG_STALL_TIMEOUT_MS = 5000
+
+function convertMembershipToMember ({ userId, displayName, colorIndex, role }) {
+  return { userId, displayName, colorIndex, role }
+}
+
+/** Keeps the confirmed state of the open project current. Dispatching this returns the function that stops it. */
+export function followProject (projectId) {
+  return (dispatch, getState, { clock }) => {
+    const projectPath = `projects/${projectId}`
+    const getVersion = () => selectConfirmed(getState()).state.project.version
+    let isActive = true
+    let subscriptions = {}
+    let stallTimer = null
+    let serverVersion = 0
+    let denialCount = 0
+
+    function unsubscribeAll () {
+      Object.values(subscriptions).forEach((unsubscribe) => unsubscribe())
+      subscriptions = {}
+      clock.clearTimeout(stallTimer)
+      stallTimer = null
+    }
+
+    async function reloadSnapshot (failureCount = 0) {
+      unsubscribeAll()
+      if (failureCount > 0) await dispatch(waitForRetry(failureCount))
+      if (!isActive) return
+      const snapshot = await dispatch(fetchSnapshot(projectId))
+      if (!isActive) return
+      if (!snapshot) {
+        dispatch(snapshotLoadFailed())
+        reloadSnapshot(failureCount + 1)
+        return
+      }
+      dispatch(receiveSnapshot(snapshot))
+      if (isActive) subscribeAll()
+    }
+
+    // Rules give no reason for a denial. The snapshot function does, and ends the session if access is lost.
+    function handleDenial () {
+      reloadSnapshot(denialCount++)
+    }
+
+    function subscribeToLog () {
+      const createQuery = () => ({
+        path: `${projectPath}/operations`,
+        where: [['version', '>', getVersion()]],
+        orderBy: [['version', 'asc']],
+        limit: LOG_PAGE_SIZE
+      })
+      subscriptions.log?.()
+      subscriptions.log = dispatch(watchQuery(createQuery, (entries) => {
+        if (!dispatch(receiveLogEntries(entries))) reloadSnapshot()
+        else if (isActive && entries.length >= LOG_WINDOW_SIZE) subscribeToLog()
+      }, handleDenial))
+    }
+
+    function checkForStall () {
+      const expectedVersion = serverVersion
+      if (stallTimer !== null || expectedVersion <= getVersion()) return
+      stallTimer = clock.setTimeout(() => {
+        stallTimer = null
+        if (getVersion() < expectedVersion) reloadSnapshot()
+        else checkForStall()
+      }, LOG_STALL_TIMEOUT_MS)
+    }
+
+    function handleProject (project) {
+      serverVersion = project?.version ?? 0
+      checkForStall()
+    }
+
+    function handleMemberships (memberships) {
+      dispatch(membersReceived(memberships.map(convertMembershipToMember)))
+    }
+
+    function subscribeAll () {
+      const membershipsQuery = { path: `${projectPath}/memberships`, orderBy: [['joinedAt', 'asc']] }
+      subscribeToLog()
+      subscriptions.project = dispatch(watchDocument(projectPath, handleProject, handleDenial))
+      subscriptions.members = dispatch(watchQuery(membershipsQuery, handleMemberships, handleDenial))
+    }
+
+    if (selectConfirmed(getState())?.isFromServer) subscribeAll()
+    else reloadSnapshot()
+
+    return () => {
+      isActive = false
+      unsubscribeAll()
+    }
+  }
+}

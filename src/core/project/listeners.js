@@ -1,0 +1,88 @@
+import { createInitialState, createOwnerMember } from '@roomtone/domain/templates.js'
+import { isAnyOf } from '@reduxjs/toolkit'
+
+import { callFunction } from '#core/connection/call-function.js'
+import { selectUser } from '#core/session/selectors.js'
+import { createThrottledTask } from '#core/sync/create-throttled-task.js'
+import { readProjectCache, writeProjectCache } from '#core/sync/project-cache.js'
+import { selectAreQueuesLoaded, selectIsProjectOnServer } from '#core/sync/selectors.js'
+import { queueRestarted, rejectedOperationsRemoved } from '#core/sync/slice.js'
+import { ensureQueue } from '#core/sync/thunks.js'
+
+import { setConfirmed } from './confirm.js'
+import { followProject } from './follow-project.js'
+import { selectConfirmed, selectMembers, selectOpenProjectId, selectProjectStatus } from './selectors.js'
+import { membersReceived, projectRequested } from './slice.js'
+
+// Operations stay queued until a cache write includes them, so a kill between writes loses nothing.
+const CACHE_WRITE_INTERVAL_MS = 5000
+const OPEN_STATUSES = ['loading', 'ready', 'unavailable']
+
+function createTemplateCache (newProject, user) {
+  const owner = createOwnerMember({ userId: user.uid, displayName: user.displayName ?? '' })
+  const confirmed = { state: createInitialState(newProject, owner), clientId: null, sequenceNumber: 0, isFromServer: false }
+  return { confirmed, members: [owner] }
+}
+
+async function loadFromDevice (projectId, { dispatch, getState, condition, pause }) {
+  if (!selectAreQueuesLoaded(getState())) await condition((action, state) => selectAreQueuesLoaded(state))
+  const { newProject } = dispatch(ensureQueue(projectId))
+  const cache = newProject ? createTemplateCache(newProject, selectUser(getState())) : await pause(dispatch(readProjectCache(projectId)))
+  if (!cache) return
+  dispatch(membersReceived(cache.members))
+  dispatch(setConfirmed(cache.confirmed))
+}
+
+/** Runs until the listener is cancelled, which happens when the project closes for any reason. */
+async function runSession (projectId, listenerApi) {
+  const { dispatch, getState, condition, signal } = listenerApi
+  await loadFromDevice(projectId, listenerApi)
+  const isOnServer = (state) => selectIsProjectOnServer(state, projectId)
+  if (!isOnServer(getState())) await condition((action, state) => isOnServer(state))
+
+  signal.addEventListener('abort', dispatch(followProject(projectId)))
+  // A cold start takes seconds, so the function is started before the first edit needs it. The outcome does not matter.
+  Promise.allSettled([dispatch(callFunction('submitOperations', { projectId, clientId: 'warm-up', operations: [] }))])
+  await condition(() => false)
+}
+
+function isOpen (state) {
+  return OPEN_STATUSES.includes(selectProjectStatus(state))
+}
+
+/** Writes the confirmed state to the device while it changes, and once more when the project closes. */
+function registerCacheWriter (startListening) {
+  let writer = null
+  startListening({
+    predicate: (action, state, previousState) => {
+      return selectConfirmed(state) !== selectConfirmed(previousState) || selectMembers(state) !== selectMembers(previousState)
+    },
+    effect: (action, { dispatch, getState, extra }) => {
+      const state = getState()
+      const confirmed = selectConfirmed(state)
+      writer ??= createThrottledTask(extra.clock, CACHE_WRITE_INTERVAL_MS, (cache) => dispatch(writeProjectCache(cache)))
+      if (confirmed) writer.schedule({ userId: selectUser(state).uid, confirmed, members: selectMembers(state) })
+      else writer.flush()
+    }
+  })
+}
+
+export function registerProjectListeners (startListening) {
+  startListening({
+    predicate: (action, state, previousState) => projectRequested.match(action) || (isOpen(previousState) && !isOpen(state)),
+    effect: async (action, listenerApi) => {
+      listenerApi.cancelActiveListeners()
+      if (projectRequested.match(action)) await runSession(action.payload.projectId, listenerApi)
+    }
+  })
+
+  startListening({
+    matcher: isAnyOf(rejectedOperationsRemoved, queueRestarted),
+    effect: ({ payload: { projectId } }, { dispatch, getState }) => {
+      const confirmed = selectConfirmed(getState())
+      if (confirmed && selectOpenProjectId(getState()) === projectId) dispatch(setConfirmed(confirmed))
+    }
+  })
+
+  registerCacheWriter(startListening)
+}

@@ -1,0 +1,98 @@
+import { summarizeProject } from '@roomtone/domain/summary.js'
+import { isAnyOf } from '@reduxjs/toolkit'
+
+import { watchQuery } from '#core/connection/subscriptions.js'
+import { projectAccessLost, projectClosed } from '#core/project/events.js'
+import { selectProjectState } from '#core/project/selectors.js'
+import { selectUserId } from '#core/session/selectors.js'
+import { userSignedIn, userSignedOut } from '#core/session/slice.js'
+import { createThrottledTask } from '#core/sync/create-throttled-task.js'
+import { listCachedProjectIds, refreshProjectCache } from '#core/sync/project-cache.js'
+import { selectAreQueuesLoaded, selectHasUnsentOperations, selectQueues } from '#core/sync/selectors.js'
+import { getUserPath, readCacheFile, writeCacheFile } from '#core/sync/user-files.js'
+
+import { selectLocalSummaries, selectServerSummaries } from './selectors.js'
+import { projectListRestored, summariesReceived, summaryChangedLocally } from './slice.js'
+
+const LIST_WRITE_INTERVAL_MS = 2000
+
+function getListPath (fileSystem, userId) {
+  return getUserPath(fileSystem, userId, 'project-list.json')
+}
+
+function receiveSummaries (summaries) {
+  return (dispatch, getState) => {
+    const state = getState()
+    const liveIds = new Set(summaries.filter((summary) => summary.deletedAt === null).map((summary) => summary.id))
+    const sentProjectIds = Object.keys(selectLocalSummaries(state)).filter((id) => liveIds.has(id) && !selectHasUnsentOperations(state, id))
+    dispatch(summariesReceived({ summaries, sentProjectIds }))
+
+    // The list may only be late, so the server is asked before a project that it lacks is dropped from the device.
+    for (const [projectId, queue] of Object.entries(selectQueues(state))) {
+      if (!queue.newProject && !liveIds.has(projectId)) dispatch(refreshProjectCache(projectId))
+    }
+  }
+}
+
+async function restoreList (userId, { dispatch, pause, extra: { fileSystem } }) {
+  const [storedList, cachedProjectIds] = await pause(Promise.all([
+    readCacheFile(fileSystem, getListPath(fileSystem, userId)),
+    listCachedProjectIds(fileSystem, userId)
+  ]))
+  dispatch(projectListRestored({ summaries: null, localSummaries: {}, ...storedList, cachedProjectIds }))
+}
+
+async function followList (userId, listenerApi) {
+  const { dispatch, getState, condition, signal } = listenerApi
+  await restoreList(userId, listenerApi)
+  if (!selectAreQueuesLoaded(getState())) await condition((action, state) => selectAreQueuesLoaded(state))
+
+  const query = { path: 'projectSummaries', where: [['memberIds', 'array-contains', userId]] }
+  signal.addEventListener('abort', dispatch(watchQuery(query, (summaries, { fromCache }) => {
+    if (!fromCache) dispatch(receiveSummaries(summaries))
+  })))
+  await condition(() => false)
+}
+
+function writeList (userId) {
+  return (dispatch, getState, { fileSystem }) => {
+    const state = getState()
+    if (selectUserId(state) !== userId) return
+    const list = { summaries: selectServerSummaries(state), localSummaries: selectLocalSummaries(state) }
+    writeCacheFile(fileSystem, getListPath(fileSystem, userId), list)
+  }
+}
+
+function createListWriterEffect () {
+  let writer = null
+  return (action, { dispatch, getState, extra }) => {
+    writer ??= createThrottledTask(extra.clock, LIST_WRITE_INTERVAL_MS, (userId) => dispatch(writeList(userId)))
+    if (!userSignedOut.match(action)) writer.schedule(selectUserId(getState()))
+    // Only the server's list can be fetched again, so nothing else waits for the interval.
+    if (!summariesReceived.match(action)) writer.flush()
+  }
+}
+
+/** Shows offline edits in the list's cover and length. */
+function summarizeUnsentEdits (action, { dispatch, getOriginalState, extra }) {
+  const state = getOriginalState()
+  const projectState = selectProjectState(state)
+  if (projectState && selectHasUnsentOperations(state, projectState.project.id)) {
+    dispatch(summaryChangedLocally({ ...summarizeProject(projectState), updatedAt: extra.clock.getTimeMs() }))
+  }
+}
+
+export function registerProjectsListeners (startListening) {
+  startListening({
+    matcher: isAnyOf(userSignedIn, userSignedOut),
+    effect: async (action, listenerApi) => {
+      listenerApi.cancelActiveListeners()
+      if (userSignedIn.match(action)) await followList(action.payload.uid, listenerApi)
+    }
+  })
+  startListening({
+    matcher: isAnyOf(summariesReceived, summaryChangedLocally, projectAccessLost, userSignedOut),
+    effect: createListWriterEffect()
+  })
+  startListening({ actionCreator: projectClosed, effect: summarizeUnsentEdits })
+}
