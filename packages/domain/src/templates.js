@@ -41,7 +41,3 @@ export function createInitialState (newProject, owner) {
   const emptyState = createProjectState({ project: createProject({ ...newProject, ownerId: owner.userId }) })
   return listTemplateOperations(newProject.type, owner).reduce((state, operation) => applyOperation(state, operation), emptyState)
 }
-
-export function createOwnerMember ({ userId, displayName }) {
-  return { userId, displayName, colorIndex: 0, role: 'owner' }
-}

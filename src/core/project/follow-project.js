@@ -1,3 +1,5 @@
+import { convertMembershipsToMembers } from '@roomtone/domain/members.js'
+
 import { waitForRetry } from '#core/connection/backoff.js'
 import { watchDocument, watchQuery } from '#core/connection/subscriptions.js'
 import { fetchSnapshot } from '#core/sync/fetch-snapshot.js'
@@ -11,10 +13,6 @@ const LOG_WINDOW_SIZE = 15
 const LOG_PAGE_SIZE = 100
 // The SDK can stall without an error. A project version that the log does not reach in this time reloads the snapshot.
 const LOG_STALL_TIMEOUT_MS = 5000
-
-function convertMembershipToMember ({ userId, displayName, colorIndex, role }) {
-  return { userId, displayName, colorIndex, role }
-}
 
 /** Keeps the confirmed state of the open project current. Dispatching this returns the function that stops it. */
 export function followProject (projectId) {
@@ -84,14 +82,13 @@ export function followProject (projectId) {
     }
 
     function handleMemberships (memberships) {
-      dispatch(membersReceived(memberships.map(convertMembershipToMember)))
+      dispatch(membersReceived(convertMembershipsToMembers(memberships)))
     }
 
     function subscribeAll () {
-      const membershipsQuery = { path: `${projectPath}/memberships`, orderBy: [['joinedAt', 'asc']] }
       subscribeToLog()
       subscriptions.project = dispatch(watchDocument(projectPath, handleProject, handleDenial))
-      subscriptions.members = dispatch(watchQuery(membershipsQuery, handleMemberships, handleDenial))
+      subscriptions.members = dispatch(watchQuery({ path: `${projectPath}/memberships` }, handleMemberships, handleDenial))
     }
 
     if (selectConfirmed(getState())?.isFromServer) subscribeAll()

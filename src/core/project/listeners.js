@@ -1,4 +1,5 @@
-import { createInitialState, createOwnerMember } from '@roomtone/domain/templates.js'
+import { createOwnerMember } from '@roomtone/domain/members.js'
+import { createInitialState } from '@roomtone/domain/templates.js'
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import { callFunction } from '#core/connection/call-function.js'

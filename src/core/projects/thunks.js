@@ -1,6 +1,7 @@
 import { DEFAULT_TEMPO_BPM } from '@roomtone/domain/limits.js'
+import { createOwnerMember } from '@roomtone/domain/members.js'
 import { summarizeProject } from '@roomtone/domain/summary.js'
-import { createInitialState, createOwnerMember, newProjectSchema } from '@roomtone/domain/templates.js'
+import { createInitialState, newProjectSchema } from '@roomtone/domain/templates.js'
 
 import { callFunction } from '#core/connection/call-function.js'
 import { submitOperation } from '#core/project/thunks.js'

@@ -24,8 +24,8 @@ function readDocument (snapshot) {
 }
 
 function convertCallError (error) {
-  // The SDK reports a request that got no response as `internal`, in lower case. A function that threw says `INTERNAL`.
-  const isNetworkFailure = error.code === 'functions/internal' && error.message.startsWith('internal')
+  // The SDK reports a request that got no response as `internal`, and appends the HTTP status 0 to the message.
+  const isNetworkFailure = error.code === 'functions/internal' && error.message.endsWith('[0]')
   const code = isNetworkFailure ? 'unavailable' : String(error.code ?? 'unknown').replace('functions/', '')
   const details = error.details ?? null
   return Object.assign(new Error(error.message, { cause: error }), { code, details, reason: details?.reason ?? null })

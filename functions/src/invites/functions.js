@@ -1,0 +1,28 @@
+import { idSchema } from '@roomtone/domain/entities.js'
+import { onRequest } from 'firebase-functions/https'
+import { z } from 'zod'
+
+import { defineCallable } from '#functions/common/define-callable.js'
+
+import { acceptInvite } from './accept-invite.js'
+import { createInvite } from './create-invite.js'
+import { serveInvitePages } from './invite-pages.js'
+import { normalizeEmail } from './invite-status.js'
+import { revokeInvite } from './revoke-invite.js'
+
+const MAX_EMAIL_LENGTH = 254
+const MAX_PASTED_LENGTH = 2000
+
+const emailSchema = z.string().transform(normalizeEmail).pipe(z.email().max(MAX_EMAIL_LENGTH))
+
+export function createInvitesFunctions (dependencies) {
+  const define = (shape, handler) => {
+    return defineCallable(dependencies, { schema: z.object(shape) }, ({ data, userId }) => handler(dependencies, { ...data, userId }))
+  }
+  return {
+    createInvite: define({ projectId: idSchema, email: emailSchema.nullish() }, createInvite),
+    revokeInvite: define({ inviteId: idSchema }, revokeInvite),
+    acceptInvite: define({ token: z.string().max(MAX_PASTED_LENGTH) }, acceptInvite),
+    invitePages: onRequest({ invoker: 'public' }, (request, response) => serveInvitePages(dependencies, request, response))
+  }
+}
