@@ -2,7 +2,7 @@
 export const CATALOG_VERSION = 1
 
 const CATALOG_ID_PATTERN = /^[a-z0-9][a-z0-9-]{0,79}$/
-const KEY_PREFIX = `catalog/v${CATALOG_VERSION}`
+export const CATALOG_KEY_PREFIX = `catalog/v${CATALOG_VERSION}`
 const MANIFEST_SUFFIX = '.json'
 
 export function isCatalogId (id) {
@@ -15,14 +15,18 @@ function requireCatalogId (id) {
 }
 
 export function getSampleSetKey (instrumentId) {
-  return `${KEY_PREFIX}/instruments/${requireCatalogId(instrumentId)}.rtss`
+  return `${CATALOG_KEY_PREFIX}/instruments/${requireCatalogId(instrumentId)}.rtss`
 }
 
 export function getLoopKey (loopId) {
-  return `${KEY_PREFIX}/loops/${requireCatalogId(loopId)}.flac`
+  return `${CATALOG_KEY_PREFIX}/loops/${requireCatalogId(loopId)}.flac`
 }
 
-/** Each audio file has a manifest beside it: `{ sizeBytes, sha256, peaks }`. */
+export function getItemKey ({ kind, id }) {
+  return kind === 'instrument' ? getSampleSetKey(id) : getLoopKey(id)
+}
+
+/** Each audio file has a manifest beside it: `{ sha256, peaks }`. A sample set's `peaks` is null. */
 export function getManifestKey (storageKey) {
   return `${storageKey}${MANIFEST_SUFFIX}`
 }

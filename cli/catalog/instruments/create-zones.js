@@ -1,0 +1,79 @@
+import { getSamplePath } from 'supersonic-scsynth-samples'
+import { DRUM_PITCHES, isDrumKit } from '@roomtone/domain/catalog/drum-map.js'
+import { SAMPLE_RATE } from '@roomtone/domain/time.js'
+import { decodeAudio } from '../audio/decode-audio.js'
+import { getPeak, mixToMono } from '../audio/measurements.js'
+import { LOOP_MODES, createZone } from './sample-set-format.js'
+import { findPreset } from './sound-banks.js'
+import { extractZones } from './soundfont-zones.js'
+
+const listPitches = (lowPitch, highPitch) => Array.from({ length: highPitch - lowPitch + 1 }, (_, index) => lowPitch + index)
+
+const KEYBOARD_PITCHES = listPitches(12, 108)
+const GENERAL_MIDI_DRUM_PITCHES = listPitches(35, 81)
+const FALLBACK_KIT = { bankId: 'museScore', presetName: 'TR-808' }
+const HAT_NAMES = ['hat', 'pedalHat', 'openHat']
+const HAT_CHOKE_GROUP = 1
+const FADE_OUT_FRAMES = 240
+const ONSET_THRESHOLD = 0.01
+
+// The peak level of each one-shot at full velocity, which balances it against the fallback kit.
+const DRUM_LEVELS_DB = { kick: -3, snare: -5, tightSnare: -6, clap: -7, hat: -14, pedalHat: -16, openHat: -14, crash: -12, ride: -15 }
+const DEFAULT_DRUM_LEVEL_DB = -9
+
+// Bands of the SoundFont velocity curve, in which gain is the square of velocity.
+const VELOCITY_BANDS = [[1, 31], [32, 63], [64, 95], [96, 127]]
+
+/** Removes leading silence, which would play late, and fades the end, which would click. */
+function loadOneShot (ffmpeg, sampleName) {
+  const mono = mixToMono(decodeAudio(ffmpeg, getSamplePath(`${sampleName}.flac`)))
+  const peak = getPeak([mono])
+  const onsetFrame = mono.findIndex((value) => Math.abs(value) > peak * ONSET_THRESHOLD)
+  const frames = mono.slice(onsetFrame).map((value, index, all) => value / peak * Math.min(1, (all.length - index) / FADE_OUT_FRAMES))
+  return { frames, sampleRate: SAMPLE_RATE }
+}
+
+function createVelocityZones (sample, gain, fields) {
+  return VELOCITY_BANDS.map(([lowVelocity, highVelocity]) => createZone(sample, {
+    ...fields,
+    lowVelocity,
+    highVelocity,
+    lowVelocityGain: gain * (lowVelocity / 127) ** 2,
+    highVelocityGain: gain * (highVelocity / 127) ** 2
+  }))
+}
+
+// A tap on a pad is shorter than the drum's sound, so a drum that ends by itself ignores the note's end.
+function extractDrumZones (source, pitches) {
+  return extractZones(findPreset(source), pitches).map(({ sample, settings }) => {
+    const endsByItself = settings.loopMode === LOOP_MODES.none || settings.volumeEnvelope.sustainLevel === 0
+    return { sample, settings: { ...settings, isOneShot: endsByItself } }
+  })
+}
+
+function createOneShotKitZones (ffmpeg, { drums }) {
+  const zones = []
+  for (const [drumName, drum] of Object.entries(drums)) {
+    const [sampleName, semitones = 0] = [drum].flat()
+    const pitch = DRUM_PITCHES[drumName]
+    const gain = 10 ** ((DRUM_LEVELS_DB[drumName] ?? DEFAULT_DRUM_LEVEL_DB) / 20)
+    zones.push(...createVelocityZones(loadOneShot(ffmpeg, sampleName), gain, {
+      lowPitch: pitch,
+      highPitch: pitch,
+      rootPitch: pitch - semitones,
+      isOneShot: true,
+      chokeGroup: HAT_NAMES.includes(drumName) ? HAT_CHOKE_GROUP : 0
+    }))
+  }
+  const fallbackPitches = Object.entries(DRUM_PITCHES).filter(([name]) => !drums[name]).map(([, pitch]) => pitch)
+  return [...zones, ...extractDrumZones(FALLBACK_KIT, fallbackPitches)]
+}
+
+export function createZones (ffmpeg, { id, source }) {
+  if (source.type === 'oneShotKit') return createOneShotKitZones(ffmpeg, source)
+  if (source.type === 'oneShot') {
+    const fields = { rootPitch: source.rootPitch, volumeEnvelope: { releaseSeconds: 0.25 } }
+    return createVelocityZones(loadOneShot(ffmpeg, source.sampleName), 1, fields)
+  }
+  return isDrumKit(id) ? extractDrumZones(source, GENERAL_MIDI_DRUM_PITCHES) : extractZones(findPreset(source), KEYBOARD_PITCHES)
+}

@@ -1,0 +1,29 @@
+import { readCachedPages, refreshPages } from './metadata.js'
+
+const REFRESH_INTERVAL_MS = 60 * 60 * 1000
+
+// Comparing thousands of entries for structural sharing costs more than the render that it would save.
+const SHARED_OPTIONS = { networkMode: 'always', gcTime: Infinity, structuralSharing: false }
+
+function listEntries (pages) {
+  return pages?.flatMap((page) => page.entries) ?? null
+}
+
+/** The entries on the device, or null. `kind` is 'instrument' or 'loop'. */
+export function getCachedCatalogQuery (services, kind) {
+  return {
+    ...SHARED_OPTIONS,
+    queryKey: ['catalog', kind, 'device'],
+    queryFn: async () => listEntries(await readCachedPages(services, kind)),
+    staleTime: Infinity
+  }
+}
+
+export function getServerCatalogQuery (services, kind) {
+  return {
+    ...SHARED_OPTIONS,
+    queryKey: ['catalog', kind, 'server'],
+    queryFn: async () => listEntries(await refreshPages(services, kind)),
+    staleTime: REFRESH_INTERVAL_MS
+  }
+}
