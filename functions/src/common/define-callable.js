@@ -1,4 +1,5 @@
 import { HttpsError, onCall } from 'firebase-functions/https'
+import { z } from 'zod'
 
 import { createRefusal } from './refusal.js'
 import { getDeletedAccountReference } from './references.js'
@@ -24,4 +25,9 @@ export function defineCallable ({ firestore }, { schema, options = {} }, handler
     if (deletedAccount.exists) throw createRefusal('permission-denied', 'accountDeleted', `Account ${call.userId} is deleted`)
     return handler(call)
   })
+}
+
+/** Defines a callable that validates `fields` and runs `runAction(dependencies, { ...data, userId })`. */
+export function defineUserAction (dependencies, runAction, fields, options) {
+  return defineCallable(dependencies, { schema: z.object(fields), options }, ({ data, userId }) => runAction(dependencies, { ...data, userId }))
 }

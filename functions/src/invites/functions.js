@@ -2,7 +2,7 @@ import { idSchema } from '@roomtone/domain/entities.js'
 import { onRequest } from 'firebase-functions/https'
 import { z } from 'zod'
 
-import { defineCallable } from '#functions/common/define-callable.js'
+import { defineUserAction } from '#functions/common/define-callable.js'
 
 import { acceptInvite } from './accept-invite.js'
 import { createInvite } from './create-invite.js'
@@ -16,13 +16,10 @@ const MAX_PASTED_LENGTH = 2000
 const emailSchema = z.string().transform(normalizeEmail).pipe(z.email().max(MAX_EMAIL_LENGTH))
 
 export function createInvitesFunctions (dependencies) {
-  const define = (shape, handler) => {
-    return defineCallable(dependencies, { schema: z.object(shape) }, ({ data, userId }) => handler(dependencies, { ...data, userId }))
-  }
   return {
-    createInvite: define({ projectId: idSchema, email: emailSchema.nullish() }, createInvite),
-    revokeInvite: define({ inviteId: idSchema }, revokeInvite),
-    acceptInvite: define({ token: z.string().max(MAX_PASTED_LENGTH) }, acceptInvite),
+    createInvite: defineUserAction(dependencies, createInvite, { projectId: idSchema, email: emailSchema.nullish() }),
+    revokeInvite: defineUserAction(dependencies, revokeInvite, { inviteId: idSchema }),
+    acceptInvite: defineUserAction(dependencies, acceptInvite, { token: z.string().max(MAX_PASTED_LENGTH) }),
     invitePages: onRequest({ invoker: 'public' }, (request, response) => serveInvitePages(dependencies, request, response))
   }
 }

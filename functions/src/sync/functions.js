@@ -3,7 +3,7 @@ import { MAX_OPERATIONS_PER_CALL } from '@roomtone/domain/limits.js'
 import { onCall } from 'firebase-functions/https'
 import { z } from 'zod'
 
-import { defineCallable } from '#functions/common/define-callable.js'
+import { defineUserAction } from '#functions/common/define-callable.js'
 
 import { getProjectSnapshot } from './get-project-snapshot.js'
 import { submitOperations } from './submit-operations.js'
@@ -11,20 +11,16 @@ import { submitOperations } from './submit-operations.js'
 // Both functions keep recently used project states in memory.
 const options = { memory: '512MiB' }
 
-const clientSchema = z.object({ projectId: idSchema, clientId: idSchema })
+const clientFields = { projectId: idSchema, clientId: idSchema }
 
 // Each operation is validated separately, so that an invalid one is rejected without failing the call.
 const entrySchema = z.object({ sequenceNumber: z.int().min(1), baseVersion: z.int().min(0), operation: z.unknown() })
-const submissionSchema = clientSchema.extend({ operations: z.array(entrySchema).max(MAX_OPERATIONS_PER_CALL) })
+const submissionFields = { ...clientFields, operations: z.array(entrySchema).max(MAX_OPERATIONS_PER_CALL) }
 
 export function createSyncFunctions (dependencies) {
   return {
-    submitOperations: defineCallable(dependencies, { schema: submissionSchema, options }, ({ data, userId }) => {
-      return submitOperations(dependencies, { ...data, userId })
-    }),
-    getProjectSnapshot: defineCallable(dependencies, { schema: clientSchema, options }, ({ data, userId }) => {
-      return getProjectSnapshot(dependencies, { ...data, userId })
-    }),
+    submitOperations: defineUserAction(dependencies, submitOperations, submissionFields, options),
+    getProjectSnapshot: defineUserAction(dependencies, getProjectSnapshot, clientFields, options),
     checkConnection: onCall(() => null)
   }
 }

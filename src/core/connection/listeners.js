@@ -1,5 +1,6 @@
+import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
 import { selectUserId } from '#core/session/selectors.js'
-import { userSignedIn, userSignedOut } from '#core/session/slice.js'
+import { userSignedOut } from '#core/session/slice.js'
 
 import { waitForRetry } from './backoff.js'
 import { callFunction } from './call-function.js'
@@ -11,17 +12,11 @@ function shouldProbe (state) {
   return selectIsNetworkConnected(state) && !selectIsServerReachable(state)
 }
 
-async function followNetworkStatus (action, { dispatch, getState, take, cancelActiveListeners, extra }) {
-  cancelActiveListeners()
-  const unsubscribe = extra.networkStatus.subscribe((isConnected) => {
+function followNetworkStatus ({ dispatch, getState, addCleanup, extra }) {
+  addCleanup(extra.networkStatus.subscribe((isConnected) => {
     if (isConnected && !selectIsNetworkConnected(getState())) extra.backend.reconnect()
     dispatch(networkStatusChanged(isConnected))
-  })
-  try {
-    await take(userSignedOut.match)
-  } finally {
-    unsubscribe()
-  }
+  }))
 }
 
 /** Nothing else may be calling the server, so without a probe one failed call would leave the app offline. */
@@ -37,7 +32,7 @@ async function probeServer (action, { dispatch, getState, pause, cancelActiveLis
 }
 
 export function registerConnectionListeners (startListening) {
-  startListening({ actionCreator: userSignedIn, effect: followNetworkStatus })
+  runWhileSignedIn(startListening, followNetworkStatus)
   startListening({
     predicate: (action, state, previousState) => Boolean(selectUserId(state)) && shouldProbe(state) && !shouldProbe(previousState),
     effect: probeServer

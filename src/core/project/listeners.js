@@ -3,7 +3,10 @@ import { createInitialState } from '@roomtone/domain/templates.js'
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import { callFunction } from '#core/connection/call-function.js'
+import { runBetween } from '#core/lifecycle/run-between.js'
+import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { selectUser } from '#core/session/selectors.js'
+import { userSignedOut } from '#core/session/slice.js'
 import { createThrottledTask } from '#core/sync/create-throttled-task.js'
 import { readProjectCache, writeProjectCache } from '#core/sync/project-cache.js'
 import { selectAreQueuesLoaded, selectIsProjectOnServer } from '#core/sync/selectors.js'
@@ -11,13 +14,13 @@ import { queueRestarted, rejectedOperationsRemoved } from '#core/sync/slice.js'
 import { ensureQueue } from '#core/sync/thunks.js'
 
 import { setConfirmed } from './confirm.js'
+import { projectClosed } from './events.js'
 import { followProject } from './follow-project.js'
-import { selectConfirmed, selectMembers, selectOpenProjectId, selectProjectStatus } from './selectors.js'
+import { selectConfirmed, selectMembers, selectOpenProjectId } from './selectors.js'
 import { membersReceived, projectRequested } from './slice.js'
 
 // Operations stay queued until a cache write includes them, so a kill between writes loses nothing.
 const CACHE_WRITE_INTERVAL_MS = 5000
-const OPEN_STATUSES = ['loading', 'ready', 'unavailable']
 
 function createTemplateCache (newProject, user) {
   const owner = createOwnerMember({ userId: user.uid, displayName: user.displayName ?? '' })
@@ -25,8 +28,9 @@ function createTemplateCache (newProject, user) {
   return { confirmed, members: [owner] }
 }
 
-async function loadFromDevice (projectId, { dispatch, getState, condition, pause }) {
-  if (!selectAreQueuesLoaded(getState())) await condition((action, state) => selectAreQueuesLoaded(state))
+async function loadFromDevice (scope, projectId) {
+  const { dispatch, getState, pause } = scope
+  if (!selectAreQueuesLoaded(getState())) await waitUntil(scope, selectAreQueuesLoaded)
   const { newProject } = dispatch(ensureQueue(projectId))
   const cache = newProject ? createTemplateCache(newProject, selectUser(getState())) : await pause(dispatch(readProjectCache(projectId)))
   if (!cache) return
@@ -34,21 +38,12 @@ async function loadFromDevice (projectId, { dispatch, getState, condition, pause
   dispatch(setConfirmed(cache.confirmed))
 }
 
-/** Runs until the listener is cancelled, which happens when the project closes for any reason. */
-async function runSession (projectId, listenerApi) {
-  const { dispatch, getState, condition, signal } = listenerApi
-  await loadFromDevice(projectId, listenerApi)
-  const isOnServer = (state) => selectIsProjectOnServer(state, projectId)
-  if (!isOnServer(getState())) await condition((action, state) => isOnServer(state))
-
-  signal.addEventListener('abort', dispatch(followProject(projectId)))
+async function runSession (scope, { projectId }) {
+  await loadFromDevice(scope, projectId)
+  await waitUntil(scope, (state) => selectIsProjectOnServer(state, projectId))
+  scope.addCleanup(scope.dispatch(followProject(projectId)))
   // A cold start takes seconds, so the function is started before the first edit needs it. The outcome does not matter.
-  Promise.allSettled([dispatch(callFunction('submitOperations', { projectId, clientId: 'warm-up', operations: [] }))])
-  await condition(() => false)
-}
-
-function isOpen (state) {
-  return OPEN_STATUSES.includes(selectProjectStatus(state))
+  await Promise.allSettled([scope.dispatch(callFunction('submitOperations', { projectId, clientId: 'warm-up', operations: [] }))])
 }
 
 /** Writes the confirmed state to the device while it changes, and once more when the project closes. */
@@ -69,13 +64,7 @@ function registerCacheWriter (startListening) {
 }
 
 export function registerProjectListeners (startListening) {
-  startListening({
-    predicate: (action, state, previousState) => projectRequested.match(action) || (isOpen(previousState) && !isOpen(state)),
-    effect: async (action, listenerApi) => {
-      listenerApi.cancelActiveListeners()
-      if (projectRequested.match(action)) await runSession(action.payload.projectId, listenerApi)
-    }
-  })
+  runBetween(startListening, { start: projectRequested, ends: [projectClosed, userSignedOut] }, runSession)
 
   startListening({
     matcher: isAnyOf(rejectedOperationsRemoved, queueRestarted),

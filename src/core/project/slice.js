@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-import { operationRejected, projectAccessLost, projectClosed } from './events.js'
+import { operationRejected, projectClosed } from './events.js'
 
 const MAX_UNDO_DEPTH = 200
 
@@ -52,9 +52,8 @@ export const projectSlice = createSlice({
     }
   },
   extraReducers: (builder) => builder
-    .addCase(projectClosed, () => initialState)
-    .addCase(projectAccessLost, (state, { payload: { projectId, reason } }) => {
-      return projectId === state.projectId ? { ...initialState, projectId, status: reason } : state
+    .addCase(projectClosed, (state, { payload }) => {
+      return payload?.reason ? { ...initialState, projectId: state.projectId, status: payload.reason } : initialState
     })
     .addCase(operationRejected, (state, { payload: { projectId, sequenceNumber } }) => {
       if (projectId !== state.projectId) return

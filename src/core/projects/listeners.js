@@ -2,10 +2,12 @@ import { summarizeProject } from '@roomtone/domain/summary.js'
 import { isAnyOf } from '@reduxjs/toolkit'
 
 import { watchQuery } from '#core/connection/subscriptions.js'
+import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
+import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { projectAccessLost, projectClosed } from '#core/project/events.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
-import { userSignedIn, userSignedOut } from '#core/session/slice.js'
+import { userSignedOut } from '#core/session/slice.js'
 import { createThrottledTask } from '#core/sync/create-throttled-task.js'
 import { listCachedProjectIds, refreshProjectCache } from '#core/sync/project-cache.js'
 import { selectAreQueuesLoaded, selectHasUnsentOperations, selectQueues } from '#core/sync/selectors.js'
@@ -42,16 +44,14 @@ async function restoreList (userId, { dispatch, pause, extra: { fileSystem } }) 
   dispatch(projectListRestored({ summaries: null, localSummaries: {}, ...storedList, cachedProjectIds }))
 }
 
-async function followList (userId, listenerApi) {
-  const { dispatch, getState, condition, signal } = listenerApi
-  await restoreList(userId, listenerApi)
-  if (!selectAreQueuesLoaded(getState())) await condition((action, state) => selectAreQueuesLoaded(state))
+async function followList (scope, { uid: userId }) {
+  await restoreList(userId, scope)
+  await waitUntil(scope, selectAreQueuesLoaded)
 
   const query = { path: 'projectSummaries', where: [['memberIds', 'array-contains', userId]] }
-  signal.addEventListener('abort', dispatch(watchQuery(query, (summaries, { fromCache }) => {
-    if (!fromCache) dispatch(receiveSummaries(summaries))
+  scope.addCleanup(scope.dispatch(watchQuery(query, (summaries, { fromCache }) => {
+    if (!fromCache) scope.dispatch(receiveSummaries(summaries))
   })))
-  await condition(() => false)
 }
 
 function writeList (userId) {
@@ -83,13 +83,7 @@ function summarizeUnsentEdits (action, { dispatch, getOriginalState, extra }) {
 }
 
 export function registerProjectsListeners (startListening) {
-  startListening({
-    matcher: isAnyOf(userSignedIn, userSignedOut),
-    effect: async (action, listenerApi) => {
-      listenerApi.cancelActiveListeners()
-      if (userSignedIn.match(action)) await followList(action.payload.uid, listenerApi)
-    }
-  })
+  runWhileSignedIn(startListening, followList)
   startListening({
     matcher: isAnyOf(summariesReceived, summaryChangedLocally, projectAccessLost, userSignedOut),
     effect: createListWriterEffect()

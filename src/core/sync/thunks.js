@@ -2,7 +2,8 @@ import { OperationError } from '@roomtone/domain/operations/operation-error.js'
 import { addListener } from '@reduxjs/toolkit'
 
 import { noticeShown } from '#core/notices/slice.js'
-import { operationRejected, projectAccessLost } from '#core/project/events.js'
+import { operationRejected, projectAccessLost, projectClosed } from '#core/project/events.js'
+import { selectOpenProjectId } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 
 import { writeQueue } from './queue-storage.js'
@@ -67,6 +68,7 @@ export function reportRejection (rejection) {
 /** Reports each unsent operation as rejected, so that its takes can be recovered, and then drops the project. */
 export function loseAccess ({ projectId, reason }) {
   return (dispatch, getState) => {
+    if (selectOpenProjectId(getState()) === projectId) dispatch(projectClosed({ reason }))
     const queue = selectQueue(getState(), projectId)
     for (const { operation, sequenceNumber } of queue ? listUnsentEntries(queue) : []) {
       dispatch(operationRejected({ projectId, operation, sequenceNumber, reason }))

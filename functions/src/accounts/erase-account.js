@@ -1,0 +1,65 @@
+import { DELETED_USER_NAME } from '@roomtone/domain/members.js'
+
+import { deleteDocuments, forEachDocument } from '#functions/common/for-each-document.js'
+import { queryMembershipsOfUser, readMemberships, removeMembership } from '#functions/projects/memberships.js'
+import { deleteProject } from '#functions/projects/project-deletion.js'
+import { applyServerOperation } from '#functions/sync/apply-server-operation.js'
+
+// [collection group, field that holds the user's id]
+const USER_DOCUMENT_QUERIES = [
+  ['invites', 'ownerId'],
+  ['purchases', 'userId'],
+  ['purchaseAccounts', 'userId'],
+  ['reports', 'reporterId'],
+  ['reports', 'senderId'],
+  ['blocks', 'blockedUserId'],
+  ['clientCursors', 'userId']
+]
+
+/** A podcast's voice track is named after its participant. */
+function anonymizeVoiceTracks (dependencies, { projectId, userId }) {
+  return applyServerOperation(dependencies, projectId, ({ tracks }) => {
+    const operations = Object.values(tracks)
+      .filter((track) => track.participantId === userId)
+      .map((track) => ({ type: 'updateTrack', trackId: track.id, fields: { name: DELETED_USER_NAME, participantId: null } }))
+    return operations.length > 0 ? { type: 'batch', operations } : null
+  })
+}
+
+// The membership goes last, because it is how a retry finds the project.
+async function leaveOrDeleteProject (dependencies, { projectId, userId, role }) {
+  const { firestore } = dependencies
+  if (role === 'owner') await deleteProject(dependencies, { projectId, userId })
+  else await anonymizeVoiceTracks(dependencies, { projectId, userId })
+  await firestore.runTransaction(async (transaction) => {
+    const memberships = await readMemberships(transaction, firestore, projectId)
+    removeMembership(transaction, firestore, { projectId, userId, memberships })
+  })
+}
+
+async function deleteAuthUser (auth, userId) {
+  try {
+    await auth.deleteUser(userId)
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error
+  }
+}
+
+/** Removes a user from everything except the media store. Every step can be repeated. */
+export async function eraseAccount (dependencies, { userId, verifiedEmail }) {
+  const { firestore, auth } = dependencies
+  const findOwn = (collectionGroup, fieldName) => firestore.collectionGroup(collectionGroup).where(fieldName, '==', userId)
+
+  await forEachDocument(queryMembershipsOfUser(firestore, userId), (membership) => leaveOrDeleteProject(dependencies, membership.data()))
+  await Promise.all([
+    ...USER_DOCUMENT_QUERIES.map((query) => deleteDocuments(findOwn(...query))),
+    verifiedEmail && deleteDocuments(firestore.collection('invites').where('email', '==', verifiedEmail)),
+    forEachDocument(findOwn('messages', 'senderId'), ({ ref }) => ref.update({ senderId: null, senderName: DELETED_USER_NAME })),
+    forEachDocument(findOwn('assets', 'ownerId'), ({ ref }) => ref.update({ uploadState: 'unavailable' })),
+    firestore.recursiveDelete(firestore.collection('users').doc(userId))
+  ])
+  // A store notification rewrites the subscription for as long as a purchase is bound, so it goes after the purchases.
+  await firestore.collection('subscriptions').doc(userId).delete()
+  // This goes last, so that the user can still sign in and retry after a failure.
+  await deleteAuthUser(auth, userId)
+}
