@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo'
 import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth'
+import { createFakeBilling } from '#dev/billing/create-fake-billing.js'
+import { askSandbox, SandboxSheet } from '#dev/billing/sandbox-sheet.js'
 import { connectEmulators } from '#dev/device/connect-emulators.js'
 import { createDevConfig } from '#dev/device/dev-config.js'
 import { createServices } from '#services/create-services.js'
@@ -46,9 +48,9 @@ async function launchApp () {
     fileSystem: device.fileSystem,
     openMicrophone
   })
-  const services = createServices({ config, firebase, device, audioBinding })
+  const services = createServices({ config, firebase, device, audioBinding, billing: createFakeBilling({ ...device, askSandbox }) })
 
-  registerRootComponent(() => <Root services={services} />)
+  registerRootComponent(() => <><Root services={services} /><SandboxSheet /></>)
   window.roomtoneDevice = { services, events, updateSettings, measureOutput: audioBinding.measureOutput }
 }
 

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app'
+import { createSandboxVerifiers } from '#dev/billing/sandbox-verifiers.js'
 import { getDevMediaStoreConfig } from '#dev/media-store/config.js'
 import { PROJECT_ID, ports, urls } from '#dev/stack/addresses.js'
 import { createDependencies } from '#functions/create-dependencies.js'
@@ -19,6 +20,6 @@ const config = {
 
 export const functions = createFunctions(createDependencies({
   config,
-  purchaseVerifiers: {},
+  purchaseVerifiers: createSandboxVerifiers(),
   engineWasmPath: new URL('../../build/engine/roomtone-engine.wasm', import.meta.url)
 }))

@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo'
+import { createFakeBilling } from '#dev/billing/create-fake-billing.js'
+import { askSandbox, SandboxSheet } from '#dev/billing/sandbox-sheet.js'
 import { connectEmulators } from '#dev/device/connect-emulators.js'
 import { createDevConfig } from '#dev/device/dev-config.js'
 import { HOST, PROJECT_ID, ports } from '#dev/stack/addresses.js'
@@ -14,6 +16,8 @@ const config = createDevConfig({ projectId: PROJECT_ID, ports })
 const firebase = initializePhoneFirebase(config.firebase)
 connectEmulators(firebase, { host: HOST, ports })
 
-const services = createServices({ config, firebase, device: createPhoneDevice(), audioBinding: createAudioBinding() })
+const device = createPhoneDevice()
+const billing = createFakeBilling({ ...device, askSandbox })
+const services = createServices({ config, firebase, device, billing, audioBinding: createAudioBinding() })
 
-registerRootComponent(() => <Root services={services} />)
+registerRootComponent(() => <><Root services={services} /><SandboxSheet /></>)

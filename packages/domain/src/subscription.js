@@ -1,6 +1,7 @@
 export const MONTHLY_PRODUCT_ID = 'roomtone.tuner.monthly'
 export const YEARLY_PRODUCT_ID = 'roomtone.tuner.yearly'
 export const PRODUCT_IDS = [MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID]
+export const ENTITLED_STATUSES = ['active', 'grace']
 
 /**
  * Returns `active`, `grace`, `expired`, or `none` without a subscription. `expiresAt` is the end of
@@ -12,5 +13,5 @@ export function getSubscriptionStatus (subscription, nowMs) {
 }
 
 export function isEntitled (subscription, nowMs) {
-  return ['active', 'grace'].includes(getSubscriptionStatus(subscription, nowMs))
+  return ENTITLED_STATUSES.includes(getSubscriptionStatus(subscription, nowMs))
 }

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { GestureDetector, ScrollView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated from 'react-native-reanimated'
@@ -49,9 +49,9 @@ export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, i
 }
 
 const createStyles = ({ colors }) => ({
-  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   fill: { flex: 1 },
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   keyboardArea: { flex: 1, justifyContent: 'flex-end' },
   panel: { ...centeredContent, flexShrink: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
   content: { flexGrow: 1, flexShrink: 1 },

@@ -1,0 +1,21 @@
+import { callFunction } from '#core/connection/call-function.js'
+import { noticeShown } from '#core/notices/slice.js'
+import { selectUserId } from '#core/session/selectors.js'
+
+export const DELETE_CONFIRMATION = 'DELETE'
+
+async function wipeUserData ({ storage, fileSystem }, userId) {
+  const keys = await storage.getAllKeys()
+  await storage.multiRemove(keys.filter((key) => key.startsWith(`users/${userId}/`)))
+  await fileSystem.remove(`${fileSystem.documentsDirectory}/users/${userId}`)
+  await fileSystem.remove(`${fileSystem.cachesDirectory}/users/${userId}`)
+}
+
+// Signing out first stops every task that could write the user's files again.
+export const deleteAccount = () => async (dispatch, getState, services) => {
+  const userId = selectUserId(getState())
+  await dispatch(callFunction('deleteAccount', { confirmation: DELETE_CONFIRMATION }))
+  await services.auth.signOut()
+  await wipeUserData(services, userId)
+  dispatch(noticeShown({ messageKey: 'settings.deletion.done', tone: 'success' }))
+}

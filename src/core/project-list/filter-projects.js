@@ -1,0 +1,21 @@
+const FILTER_PREDICATES = {
+  all: () => true,
+  music: (project) => project.type === 'music',
+  podcast: (project) => project.type === 'podcast',
+  shared: (project) => project.members.length > 1
+}
+
+export const PROJECT_FILTERS = Object.keys(FILTER_PREDICATES)
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g
+
+const normalizeText = (text) => text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase()
+
+/** Keeps the projects whose title contains every word of `query`, whatever its case or accents. */
+export function filterProjects (projects, { filter, query }) {
+  const words = normalizeText(query).split(/\s+/)
+  return projects.filter((project) => {
+    const title = normalizeText(project.title)
+    return FILTER_PREDICATES[filter](project) && words.every((word) => title.includes(word))
+  })
+}

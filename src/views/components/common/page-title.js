@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native'
+
+import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+import { Text } from './text.js'
+
+/** A tab's title, with `children` as actions on its right. */
+export function PageTitle ({ title, children }) {
+  return (
+    <View style={styles.row}>
+      <Text role='heading' variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.title}>{title}</Text>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: TOUCH_TARGET_SIZE, marginTop: spacing.md, paddingHorizontal: spacing.lg },
+  title: { flex: 1, fontSize: 32 }
+})

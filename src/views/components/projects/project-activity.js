@@ -1,0 +1,60 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectIsOffline } from '#core/connection/slice.js'
+import { selectPresenceEntries } from '#core/presence/selectors.js'
+import { watchPresence } from '#core/presence/watch-presence.js'
+import { selectIsProjectCached } from '#core/projects/selectors.js'
+import { selectUnsentTakeCount } from '#core/uploads/selectors.js'
+import { spacing } from '#styles/spacing.js'
+import { Icon } from '#views/components/common/icon.js'
+import { Text } from '#views/components/common/text.js'
+import { formatAge } from '#views/format/age.js'
+
+function useOnlineNames (project) {
+  const dispatch = useDispatch()
+  const entries = useSelector((state) => selectPresenceEntries(state, project.id))
+  const isShared = project.members.length > 1
+
+  useEffect(() => {
+    if (isShared) return dispatch(watchPresence(project.id))
+  }, [dispatch, isShared, project.id])
+
+  return project.members.filter((member) => member.userId in entries).map((member) => member.displayName)
+}
+
+function describeActivity ({ project, onlineNames, unsentTakeCount, isOffline, isCached }, t) {
+  if (unsentTakeCount > 0) {
+    return { icon: 'cloud-upload-outline', text: t(isOffline ? 'projectList.waitingToUpload' : 'projectList.uploading', { count: unsentTakeCount }) }
+  }
+  if (isOffline && !isCached) return { icon: 'cloud-off-outline', text: t('projectList.notOnThisPhone') }
+  if (onlineNames.length > 0) {
+    const [first, second] = onlineNames
+    const key = ['projectList.oneIsHere', 'projectList.twoAreHere'][onlineNames.length - 1] ?? 'projectList.manyAreHere'
+    return { icon: 'circle-medium', color: 'success', text: t(key, { first, second, total: onlineNames.length }) }
+  }
+  return { text: formatAge(project.updatedAt, t) }
+}
+
+/** The most useful current fact about a project: uploads, who is in it, or its last edit. */
+export function ProjectActivity ({ project }) {
+  const { t } = useTranslation()
+  const onlineNames = useOnlineNames(project)
+  const unsentTakeCount = useSelector((state) => selectUnsentTakeCount(state, project.id))
+  const isOffline = useSelector(selectIsOffline)
+  const isCached = useSelector((state) => selectIsProjectCached(state, project.id))
+  const { icon, text, color = 'textSecondary' } = describeActivity({ project, onlineNames, unsentTakeCount, isOffline, isCached }, t)
+  return (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <Text variant='caption' color={color} numberOfLines={1} style={styles.text}>{text}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.xl },
+  text: { flex: 1 }
+})

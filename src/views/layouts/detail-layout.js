@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { useNavigate } from 'react-router-native'
+
+import { centeredContent, spacing } from '#styles/spacing.js'
+import { IconButton } from '#views/components/common/icon-button.js'
+import { ScrollPage } from '#views/components/common/scroll-page.js'
+import { Text } from '#views/components/common/text.js'
+
+/** A page one level below a tab, with a back button and a title. */
+export function DetailLayout ({ title, backPath = '/settings', footer, isScrollable = true, children }) {
+  const { t } = useTranslation()
+  const navigate = useNavigate()
+  return (
+    <SafeAreaView style={styles.page}>
+      <View style={styles.header}>
+        <IconButton icon='chevron-left' size={28} label={t('common.back')} onPress={() => navigate(backPath, { replace: true })} />
+        <Text role='heading' variant='title' numberOfLines={2} style={styles.title}>{title}</Text>
+      </View>
+      {isScrollable ? <ScrollPage contentStyle={styles.scrollContent}>{children}</ScrollPage> : <View style={styles.content}>{children}</View>}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  header: { ...centeredContent, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  title: { flex: 1 },
+  scrollContent: { ...centeredContent, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { ...centeredContent, flex: 1 },
+  footer: { ...centeredContent, gap: spacing.sm, padding: spacing.lg }
+})
