@@ -1,5 +1,5 @@
 // expo comes first: it installs TextDecoder, URL and structuredClone, which Hermes lacks.
-import { registerRootComponent } from 'expo'
+import { registerRootComponent, requireNativeModule } from 'expo'
 import { createAudioBinding } from '#services/audio-binding.js'
 import { createBilling } from '#services/billing.js'
 import { createPhoneDevice } from '#services/create-phone-device.js'
@@ -25,7 +25,7 @@ const services = createServices({
   firebase: initializePhoneFirebase(config.firebase),
   device: createPhoneDevice(),
   audioBinding: createAudioBinding(),
-  billing: createBilling()
+  billing: createBilling({ nativeModule: requireNativeModule('StoreBilling') })
 })
 
 registerRootComponent(() => <Root services={services} />)

@@ -1,0 +1,26 @@
+// Tooling, server code, and the server's copyleft codecs.
+const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|cli|functions)\/|node_modules\/(react-native-web|firebase-admin|@ffmpeg|wasm-media-encoders)\//
+
+// Each stands for a real service that no stand-in may replace in a release.
+const REQUIRED_PACKAGES = [
+  '@dr.pogodin/react-native-fs',
+  '@firebase/auth',
+  '@firebase/firestore',
+  '@notifee/react-native',
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/netinfo',
+  'expo-audio',
+  'react-native-share',
+  'react-native-webrtc'
+]
+
+/** `sourcePaths` are a bundle's source files, relative to the project's root. Returns one sentence for each problem. */
+export function findBundleProblems (sourcePaths) {
+  const forbiddenPaths = sourcePaths.filter((sourcePath) => FORBIDDEN_SOURCE_PATTERN.test(sourcePath))
+  const missingPackages = REQUIRED_PACKAGES.filter((name) => !sourcePaths.some((sourcePath) => sourcePath.includes(`node_modules/${name}/`)))
+
+  return [
+    ...forbiddenPaths.map((sourcePath) => `The bundle must not contain ${sourcePath}.`),
+    ...missingPackages.map((name) => `The bundle lacks ${name}.`)
+  ]
+}
