@@ -17,7 +17,7 @@ function indexById (entities) {
 }
 
 // Concurrent edits can produce equal values, so the id breaks ties identically on every client.
-function sortByField (entities, fieldName) {
+export function sortByField (entities, fieldName) {
   return entities.sort((left, right) => left[fieldName] - right[fieldName] || (left.id < right.id ? -1 : 1))
 }
 

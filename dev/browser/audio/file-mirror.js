@@ -1,0 +1,52 @@
+/**
+ * Applies the worklet's file operations to the preview's file system in order. Events pass through the same queue, so
+ * that the app hears of a file only once it exists.
+ */
+export function createFileMirror ({ fileSystem, postToWorklet }) {
+  let queue = Promise.resolve()
+  // Chunks for the append at the end of the queue. Joining them keeps up with capture when IndexedDB is slow.
+  let pendingAppends = null
+
+  function enqueue (task) {
+    pendingAppends = null
+    queue = queue.then(task).catch((error) => console.error(error))
+  }
+
+  async function writeAppends (chunksByPath) {
+    if (pendingAppends === chunksByPath) pendingAppends = null
+    try {
+      for (const [path, chunks] of chunksByPath) {
+        await fileSystem.appendBytes(path, new Uint8Array(await new Blob(chunks).arrayBuffer()))
+      }
+    } catch (error) {
+      console.warn(`The preview treats the disk as full: ${error.message}`)
+      postToWorklet({ type: 'diskState', isFull: true })
+    }
+  }
+
+  function appendFile ({ path, bytes }) {
+    if (pendingAppends === null) {
+      const chunksByPath = new Map()
+      enqueue(() => writeAppends(chunksByPath))
+      pendingAppends = chunksByPath
+    }
+    pendingAppends.set(path, [...(pendingAppends.get(path) ?? []), bytes])
+  }
+
+  function loadFile ({ path }) {
+    enqueue(async () => {
+      const bytes = await fileSystem.exists(path) ? await fileSystem.readBytes(path) : null
+      postToWorklet({ type: 'file', path, bytes })
+    })
+  }
+
+  return {
+    enqueue,
+    handlers: {
+      loadFile,
+      appendFile,
+      renameFile: ({ fromPath, toPath }) => enqueue(() => fileSystem.move(fromPath, toPath)),
+      removeFile: ({ path }) => enqueue(() => fileSystem.remove(path))
+    }
+  }
+}

@@ -1,0 +1,57 @@
+import { compileRenderPlan } from '@roomtone/domain/render-plan/compile-render-plan.js'
+import { subscribeToRoute } from '@roomtone/native-audio/device-client.js'
+import { runWhileProjectOpen } from '#core/lifecycle/scopes.js'
+import { forEachValue } from '#core/lifecycle/watch-state.js'
+import { operationRejected } from '#core/project/events.js'
+import { selectMetronome, selectPlanInputs } from './engine-selectors.js'
+import { followPlayhead } from './follow-playhead.js'
+import { selectActiveLoopRegion, selectIsPlayingForRecording } from './selectors.js'
+import { endPreview, stopPlayback } from './thunks.js'
+
+const EMPTY_PLAN = { tracks: [], endFrame: 0 }
+
+function runEngine (scope) {
+  const { audioEngine } = scope.extra
+  audioEngine.send('startOutput')
+  scope.addCleanup(() => {
+    audioEngine.setTransport({ isPlaying: false, positionMs: 0 })
+    audioEngine.setPlan(EMPTY_PLAN)
+    audioEngine.send('stopOutput')
+  })
+
+  let plan = EMPTY_PLAN
+  function sendPlan (inputs) {
+    plan = inputs === null ? EMPTY_PLAN : compileRenderPlan(inputs, plan)
+    audioEngine.setPlan(plan)
+  }
+
+  return Promise.all([
+    forEachValue(scope, selectPlanInputs, sendPlan),
+    forEachValue(scope, selectActiveLoopRegion, audioEngine.setLoop),
+    forEachValue(scope, selectMetronome, (metronome) => metronome && audioEngine.setMetronome(metronome)),
+    followPlayhead(scope)
+  ])
+}
+
+/** Pauses for a phone call, a failed device or unplugged headphones. A recording handles these itself. */
+function pauseOnDeviceEvents (scope) {
+  const { audioEngine } = scope.extra
+  function pausePlayback () {
+    if (!selectIsPlayingForRecording(scope.getState())) scope.dispatch(stopPlayback())
+  }
+
+  let wasOnHeadphones = false
+  scope.addCleanup(audioEngine.subscribe('interruptionBegan', pausePlayback))
+  scope.addCleanup(audioEngine.subscribe('deviceFailed', pausePlayback))
+  scope.addCleanup(subscribeToRoute(audioEngine, ({ output }) => {
+    const isOnHeadphones = output.kind !== 'speaker'
+    if (wasOnHeadphones && !isOnHeadphones) pausePlayback()
+    wasOnHeadphones = isOnHeadphones
+  }))
+}
+
+export function registerPlaybackListeners (startListening) {
+  runWhileProjectOpen(startListening, runEngine)
+  runWhileProjectOpen(startListening, pauseOnDeviceEvents)
+  startListening({ actionCreator: operationRejected, effect: (action, { dispatch }) => dispatch(endPreview()) })
+}

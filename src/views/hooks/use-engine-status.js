@@ -1,0 +1,76 @@
+import { useEffect, useSyncExternalStore } from 'react'
+import { useDerivedValue, useFrameCallback, useSharedValue } from 'react-native-reanimated'
+import { useSelector } from 'react-redux'
+import { SAMPLE_RATE } from '@roomtone/domain/time.js'
+import { NO_TRACK_SLOT } from '@roomtone/native-audio/plan-encoder.js'
+import { STATUS_INDEX } from '@roomtone/native-audio/status.js'
+import { selectIsPlaying, selectPositionMs, selectTransportRequestCount } from '#core/playback/selectors.js'
+import { useServices } from './use-services.js'
+
+// These hooks return Reanimated shared values that follow the engine on the UI thread, with no React render.
+
+const NO_STATUS_INDEX = -1
+
+/** Follows one index of the engine's status array. It stays 0 for a negative index. */
+export function useStatusValue (statusIndex) {
+  const { readStatusValues } = useServices().audioEngine
+  const value = useSharedValue(0)
+  useFrameCallback(() => {
+    value.value = statusIndex < 0 ? 0 : readStatusValues()[statusIndex]
+  })
+  return value
+}
+
+export function usePlayheadMs () {
+  const { readStatusValues, getTransportRevision } = useServices().audioEngine
+  const isPlaying = useSelector(selectIsPlaying)
+  const positionMs = useSelector(selectPositionMs)
+  const requestCount = useSelector(selectTransportRequestCount)
+  const playheadMs = useSharedValue(positionMs)
+  const revision = getTransportRevision()
+
+  const frameCallback = useFrameCallback(() => {
+    const values = readStatusValues()
+    // Until the audio thread has obeyed the last request, the status still has the old position.
+    if (values[STATUS_INDEX.transportRevision] < revision) return
+    playheadMs.value = (values[STATUS_INDEX.playheadFrame] * 1000) / SAMPLE_RATE
+  }, false)
+
+  useEffect(() => {
+    frameCallback.setActive(isPlaying)
+    playheadMs.value = positionMs
+  }, [frameCallback, isPlaying, playheadMs, positionMs, requestCount])
+
+  return playheadMs
+}
+
+function useStereoLevels (leftIndex) {
+  const left = useStatusValue(leftIndex)
+  const right = useStatusValue(leftIndex < 0 ? NO_STATUS_INDEX : leftIndex + 1)
+  const peak = useDerivedValue(() => Math.max(left.value, right.value))
+  return { left, right, peak }
+}
+
+/** Returns `{ left, right, peak }`: linear peaks after the fader, with the meter's fall applied. */
+export function useTrackLevels (trackId) {
+  const { subscribeToPlan, getTrackSlot } = useServices().audioEngine
+  const slot = useSyncExternalStore(subscribeToPlan, () => getTrackSlot(trackId))
+  return useStereoLevels(slot === NO_TRACK_SLOT ? NO_STATUS_INDEX : STATUS_INDEX.trackPeaks + 2 * slot)
+}
+
+export function useMasterLevels () {
+  return useStereoLevels(STATUS_INDEX.masterPeakLeft)
+}
+
+export function useInputLevel () {
+  return useStatusValue(STATUS_INDEX.inputPeak)
+}
+
+/** Returns a shared array of an effect's two meters. The engine meters one effect at a time. */
+export function useEffectMeters (effectId) {
+  const { watchEffect } = useServices().audioEngine
+  useEffect(() => watchEffect(effectId), [effectId, watchEffect])
+  const firstMeter = useStatusValue(STATUS_INDEX.effectMeters)
+  const secondMeter = useStatusValue(STATUS_INDEX.effectMeters + 1)
+  return useDerivedValue(() => [firstMeter.value, secondMeter.value])
+}
