@@ -1,0 +1,15 @@
+import { createOfflineRenderer } from '@roomtone/native-audio/offline-renderer.js'
+import { createRemoteFiles } from '#functions/workers/remote-files.js'
+import { serveCalls, workerInput } from '#functions/workers/worker-runtime.js'
+import { copyChunk } from './chunks.js'
+
+const { engineModule, plan, trackIds, sizesByKey, streamCount } = workerInput
+const renderer = createOfflineRenderer({ module: engineModule, files: createRemoteFiles({ sizesByKey, streamCount }), plan, trackIds })
+
+function renderChunk (chunk) {
+  const output = renderer.render(chunk.left.length)
+  if (!output.isSilent) copyChunk(output, chunk)
+  return { isSilent: output.isSilent }
+}
+
+serveCalls({ renderChunk })

@@ -1,0 +1,24 @@
+import { readCacheFile, writeCacheFile } from '#core/sync/user-files.js'
+import { getAssetsDirectory } from './paths.js'
+
+const MARKER_FILE_NAME = 'cache.json'
+
+/**
+ * Records that the server holds everything in an asset directory. A directory without a marker is never cleared.
+ *
+ * @param {object} marker
+ * @param {'recording' | 'download'} marker.origin
+ */
+export function writeCacheMarker ({ fileSystem, directory, projectId, origin }) {
+  return writeCacheFile(fileSystem, `${directory}/${MARKER_FILE_NAME}`, { projectId, origin })
+}
+
+/** Returns `{ assetId, directory, projectId, origin }` for each asset directory that has a marker. */
+export async function listCachedAssets ({ fileSystem, userId }) {
+  const entries = await fileSystem.listDirectory(getAssetsDirectory({ fileSystem, userId }))
+  const cachedAssets = await Promise.all(entries.filter(entry => entry.isDirectory).map(async entry => {
+    const marker = await readCacheFile(fileSystem, `${entry.path}/${MARKER_FILE_NAME}`)
+    return marker && { ...marker, assetId: entry.name, directory: entry.path }
+  }))
+  return cachedAssets.filter(Boolean)
+}

@@ -1,0 +1,16 @@
+import { writeCacheMarker } from './asset-cache.js'
+import { runWithStallTimeout } from './stall-timeout.js'
+
+/** Downloads to `path`. The file system gives the file that name only once it is complete. */
+export function downloadFile ({ fileSystem, clock, url, path, onProgress }) {
+  return runWithStallTimeout({ clock, onProgress }, reportProgress => fileSystem.download({ url, path, onProgress: reportProgress }))
+}
+
+/** Downloads one file of an asset. A directory that the download creates is marked as clearable. */
+export function downloadAssetFile ({ url, path, projectId }) {
+  return async (dispatch, getState, { fileSystem, clock }) => {
+    const directory = path.slice(0, path.lastIndexOf('/'))
+    if (!await fileSystem.exists(directory)) await writeCacheMarker({ fileSystem, directory, projectId, origin: 'download' })
+    await downloadFile({ fileSystem, clock, url, path })
+  }
+}

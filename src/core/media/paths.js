@@ -1,0 +1,17 @@
+import { getUserPath } from '#core/sync/user-files.js'
+
+export function getAssetsDirectory ({ fileSystem, userId }) {
+  return getUserPath(fileSystem, userId, 'assets')
+}
+
+export function getAssetDirectory ({ fileSystem, userId, assetId }) {
+  return `${getAssetsDirectory({ fileSystem, userId })}/${assetId}`
+}
+
+export function getAssetListPath ({ fileSystem, userId, projectId }) {
+  return getUserPath(fileSystem, userId, `asset-lists/${projectId}.json`)
+}
+
+export function getExportsDirectory ({ fileSystem, userId }) {
+  return `${fileSystem.cachesDirectory}/users/${userId}/exports`
+}
