@@ -61,6 +61,8 @@ export function persistQueue (projectId) {
 export function reportRejection (rejection) {
   return (dispatch) => {
     dispatch(operationRejected(rejection))
+    // An id that exists means that the same work was submitted twice, as for a take after a kill. Nothing is lost.
+    if (rejection.reason === 'duplicateId') return
     dispatch(noticeShown({ messageKey: `sync.rejections.${rejection.reason}`, tone: 'error' }))
   }
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 
 import { clipSchema, createClip, idSchema, noteSchema } from '../entities.js'
-import { isTickClip } from '../project-state.js'
+import { MAX_CLIP_GAIN_DB, MIN_CLIP_GAIN_DB } from '../limits.js'
+import { isTickClip, listTrackClips } from '../project-state.js'
 import { convertMsToClipUnit, getClipRange, moveClip, sliceClip } from './clip-range.js'
 import { AUDIO_PLACEMENT_FIELDS, CLIP_FIELDS, TICK_PLACEMENT_FIELDS, createFieldsSchema, pickFields } from './fields.js'
 import { applyNoteEdit, sortNotes } from './notes.js'
@@ -51,6 +52,15 @@ function duplicateClip (state, { clipId, newClipId }) {
   return insertEntities(state, 'clips', [moveClip(copy, getClipRange(clip).end)])
 }
 
+function shiftClipGains (state, { trackId, gainDb }) {
+  requireEntity(state, 'tracks', trackId)
+  const clips = listTrackClips(state, trackId).map((clip) => ({
+    ...clip,
+    gainDb: Math.min(Math.max(clip.gainDb + gainDb, MIN_CLIP_GAIN_DB), MAX_CLIP_GAIN_DB)
+  }))
+  return putEntities(state, 'clips', clips)
+}
+
 function editNotes (state, { clipId, removed = [], added = [] }) {
   const { notes } = requireEntity(state, 'clips', clipId)
   if (notes === null) throw new OperationError('invalidOperation', `clip ${clipId} holds no notes`)
@@ -85,6 +95,10 @@ export const clipOperations = {
   bringClipToFront: {
     shape: { clipId: idSchema },
     run: (state, { clipId }) => updateEntity(state, 'clips', clipId, { stackOrder: getNextStackOrder(state) })
+  },
+  shiftClipGains: {
+    shape: { trackId: idSchema, gainDb: z.number() },
+    run: shiftClipGains
   },
   editNotes: {
     shape: { clipId: idSchema, removed: z.array(noteSchema).optional(), added: z.array(noteSchema).optional() },

@@ -26,7 +26,7 @@ export function insertEntities (state, collection, entities) {
   const ids = new Set()
   for (const { id } of entities) {
     if (state[collection][id] || ids.has(id)) {
-      throw new OperationError('invalidOperation', `${collection} already has an entity with id ${id}`)
+      throw new OperationError('duplicateId', `${collection} already has an entity with id ${id}`)
     }
     ids.add(id)
   }
