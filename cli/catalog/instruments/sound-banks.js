@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { SoundBankLoader } from 'spessasynth_core'
+import { BasicSoundBank, SoundBankLoader } from 'spessasynth_core'
 
 // The package's third bank, TimGM6mb, is under the GPL and must not be added.
 const BANK_FILE_NAMES = {
@@ -9,6 +9,9 @@ const BANK_FILE_NAMES = {
 }
 
 const loadedBanks = new Map()
+
+// The Vorbis decoder loads asynchronously.
+await BasicSoundBank.ready
 
 export function loadSoundBank (bankId) {
   if (!loadedBanks.has(bankId)) {

@@ -1,17 +1,16 @@
-import { DEFAULT_MIDI_CONTROLLERS, GeneratorLimits, GeneratorTypes, MIDIControllers } from 'spessasynth_core'
+import { DEFAULT_CHANNEL_MIDI_PARAMETERS, DEFAULT_MIDI_CONTROLLERS, GeneratorLimits, GeneratorTypes, MIDIControllers } from 'spessasynth_core'
 
-const CENTERED_PITCH_WHEEL = 8192
 const ABSOLUTE_VALUE_TRANSFORM = 2
 
 const RESTING_CHANNEL = {
   midiControllers: DEFAULT_MIDI_CONTROLLERS.map((value, index) => index === MIDIControllers.mainVolume ? 127 << 7 : value),
   polyPressures: new Uint8Array(128),
-  midiParameters: { pressure: 0, pitchWheelRange: 2 }
+  midiParameters: DEFAULT_CHANNEL_MIDI_PARAMETERS
 }
 
 function getModulatorValue (modulator, note) {
-  const primary = modulator.primarySource.getValue(RESTING_CHANNEL, CENTERED_PITCH_WHEEL, note)
-  const secondary = modulator.secondarySource.getValue(RESTING_CHANNEL, CENTERED_PITCH_WHEEL, note)
+  const primary = modulator.primarySource.getValue(RESTING_CHANNEL, DEFAULT_CHANNEL_MIDI_PARAMETERS.pitchWheel, note)
+  const secondary = modulator.secondarySource.getValue(RESTING_CHANNEL, DEFAULT_CHANNEL_MIDI_PARAMETERS.pitchWheel, note)
   const value = primary * secondary * modulator.transformAmount
   return modulator.transformType === ABSOLUTE_VALUE_TRANSFORM ? Math.abs(value) : value
 }

@@ -1,10 +1,20 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { selectIsOffline } from '#core/connection/slice.js'
 
 const MISSING = { status: 'missing', progress: 0 }
 
 /** @returns {{ status: 'missing' | 'downloading' | 'downloaded' | 'failed', progress: number }} */
 export function selectCatalogDownload (state, kind, id) {
   return state.catalog.downloads[kind][id] ?? MISSING
+}
+
+/** Offline, only the items on the device can be played or added. */
+export function selectIsItemAvailable (state, kind, id) {
+  return !selectIsOffline(state) || selectCatalogDownload(state, kind, id).status === 'downloaded'
+}
+
+export function selectLoopFilters (state) {
+  return state.catalog.loopFilters
 }
 
 export function selectVerifiedFile (state, kind, id) {

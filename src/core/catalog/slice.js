@@ -4,7 +4,9 @@ const initialState = {
   // { [kind]: { [id]: { status, progress } } }. An item without an entry is not on the device.
   downloads: { instrument: {}, loop: {} },
   // { [kind]: { [id]: { path, peaks } } }: the files whose checksum was verified since launch.
-  verifiedFiles: { instrument: {}, loop: {} }
+  verifiedFiles: { instrument: {}, loop: {} },
+  // The Loop browser reopens with the filters that it had.
+  loopFilters: {}
 }
 
 const DOWNLOADED = { status: 'downloaded', progress: 1 }
@@ -26,7 +28,10 @@ export const catalogSlice = createSlice({
       state.downloads[kind][id] = DOWNLOADED
       state.verifiedFiles[kind][id] = { path, peaks }
     },
-    catalogDownloadsCleared: () => initialState
+    catalogDownloadsCleared: () => initialState,
+    loopFiltersChanged (state, { payload: filters }) {
+      state.loopFilters = filters
+    }
   }
 })
 
@@ -35,5 +40,6 @@ export const {
   itemDownloadFailed,
   itemDownloadProgressed,
   itemVerified,
+  loopFiltersChanged,
   storedItemsFound
 } = catalogSlice.actions

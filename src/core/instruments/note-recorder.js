@@ -1,5 +1,5 @@
 import { MAX_NOTES_PER_CLIP } from '@roomtone/domain/limits.js'
-import { TICKS_PER_QUARTER_NOTE, convertMsToTicks } from '@roomtone/domain/time.js'
+import { TICKS_PER_QUARTER_NOTE, convertMsToTicks, getTicksPerBar } from '@roomtone/domain/time.js'
 
 // A player who aims at the first beat is often slightly early. Earlier notes belong to the count-in.
 const MAX_EARLY_TICKS = TICKS_PER_QUARTER_NOTE / 4
@@ -48,5 +48,19 @@ export function createNoteRecorder ({ startMs, loopEndMs, tempoBpm }) {
       }
       return notes
     }
+  }
+}
+
+/** Places `notes` in a clip of whole bars, so that duplicating it repeats the part in time. */
+export function createRecordedClip (notes, timeSignature) {
+  const ticksPerBar = getTicksPerBar(timeSignature)
+  const firstBar = Math.floor(Math.min(...notes.map((note) => note.startTick)) / ticksPerBar)
+  // A note that is released just after a bar line does not add a bar.
+  const lastTick = Math.max(...notes.map((note) => note.startTick + Math.max(1, note.lengthTicks - MAX_EARLY_TICKS)))
+  const startTick = firstBar * ticksPerBar
+  return {
+    startTick,
+    lengthTicks: Math.ceil(lastTick / ticksPerBar) * ticksPerBar - startTick,
+    notes: notes.map((note) => ({ ...note, startTick: note.startTick - startTick }))
   }
 }

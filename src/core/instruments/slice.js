@@ -1,10 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 const initialState = {
-  // { trackId, startMs } while played notes are being recorded.
+  // { trackId, startMs, loopEndMs } while played notes are being recorded.
   noteRecording: null,
-  octave: 3,
-  // null highlights the project's key, if it has one.
+  // The keyboard's octave by instrument category, once the user has moved it.
+  octaves: {},
+  // A key such as 'Am', or NO_SCALE_ID. null follows the project's key.
   scaleId: null
 }
 
@@ -12,14 +13,14 @@ export const instrumentsSlice = createSlice({
   name: 'instruments',
   initialState,
   reducers: {
-    noteRecordingStarted (state, { payload: { trackId, startMs } }) {
-      state.noteRecording = { trackId, startMs }
+    noteRecordingStarted (state, { payload: noteRecording }) {
+      state.noteRecording = noteRecording
     },
     noteRecordingStopped (state) {
       state.noteRecording = null
     },
-    octaveChanged (state, { payload: { octave } }) {
-      state.octave = octave
+    octaveChanged (state, { payload: { category, octave } }) {
+      state.octaves[category] = octave
     },
     scaleChanged (state, { payload: { scaleId } }) {
       state.scaleId = scaleId
