@@ -35,15 +35,22 @@ const ITERATOR_HELPER_SELECTOR = [
   '[property.name=/^(map|filter|find|some|every|reduce|forEach|flatMap|take|drop|toArray)$/]'
 ].join('')
 
+// neostandard applies its JSX rules only to .jsx files, and the views are .js files.
+function applyJsxRulesEverywhere (config) {
+  return config.name?.endsWith('/jsx') ? { ...config, ignores: [] } : config
+}
+
 export default [
-  ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
+  ...neostandard({ ignores: resolveIgnoresFromGitignore() }).map(applyJsxRulesEverywhere),
   reactHooks.configs['recommended-latest'],
   {
-    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaFeatures: { jsx: true } } },
+    languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'no-empty': ['error', { allowEmptyCatch: false }],
       'no-nested-ternary': 'error',
-      'react-hooks/exhaustive-deps': 'error'
+      'react-hooks/exhaustive-deps': 'error',
+      // It rejects handlers whose names come from a library, such as react-hook-form's field.onChange.
+      'react/jsx-handler-names': 'off'
     }
   },
   {

@@ -9,26 +9,28 @@ const BACKGROUND_COLOR = '#12100E'
 const DOT_COLOR = '#F4EFE7'
 const ACCENT_COLOR = '#FF5436'
 
-const COLUMN_DOT_COUNTS = [1, 3, 5, 7, 3, 5, 1]
-const ACCENT_COLUMN_INDEX = 3
+const COLUMN_DOT_COUNTS = [2, 6, 8, 4, 2]
+const ACCENT_COLUMN_INDEX = 2
 const DOT_SIZE = 6
-const DOT_PITCH = 8
+const COLUMN_PITCH = 11
+const ROW_PITCH = 7
 
-// The side of the canvas around the 54-unit logo. Android crops the 108-unit one to its middle 72 units.
+// The side of the canvas around the 55-unit logo. Android crops the 108-unit one to its middle 72 units.
 const CANVAS_SIZES = { adaptive: 108, icon: 80, tight: 60 }
 
 const IOS_ASSET_DIRECTORY = 'ios/Roomtone/Images.xcassets'
 const ANDROID_DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable'
 
-function getOffset (canvasSize, index, count) {
-  return (canvasSize - DOT_SIZE) / 2 + (index - (count - 1) / 2) * DOT_PITCH
+function getOffset (canvasSize, { index, count, pitch }) {
+  return (canvasSize - DOT_SIZE) / 2 + (index - (count - 1) / 2) * pitch
 }
 
 function listColumns (canvasSize) {
   return COLUMN_DOT_COUNTS.map((dotCount, columnIndex) => {
-    const left = getOffset(canvasSize, columnIndex, COLUMN_DOT_COUNTS.length)
+    const left = getOffset(canvasSize, { index: columnIndex, count: COLUMN_DOT_COUNTS.length, pitch: COLUMN_PITCH })
     const dots = Array.from({ length: dotCount }, (_, dotIndex) => {
-      return `M${left},${getOffset(canvasSize, dotIndex, dotCount)}h${DOT_SIZE}v${DOT_SIZE}h-${DOT_SIZE}z`
+      const top = getOffset(canvasSize, { index: dotIndex, count: dotCount, pitch: ROW_PITCH })
+      return `M${left},${top}h${DOT_SIZE}v${DOT_SIZE}h-${DOT_SIZE}z`
     })
     return { pathData: dots.join(''), color: columnIndex === ACCENT_COLUMN_INDEX ? ACCENT_COLOR : DOT_COLOR }
   })

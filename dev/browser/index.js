@@ -51,7 +51,7 @@ async function launchApp () {
   const services = createServices({ config, firebase, device, audioBinding, billing: createFakeBilling({ ...device, askSandbox }) })
 
   registerRootComponent(() => <><Root services={services} /><SandboxSheet /></>)
-  window.roomtoneDevice = { services, events, updateSettings, measureOutput: audioBinding.measureOutput }
+  window.roomtoneDevice = { services, events, updateSettings, measureOutput: audioBinding.measureOutput, emitEngineEvent: audioBinding.emitEvent }
 }
 
 launchApp()
