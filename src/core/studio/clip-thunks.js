@@ -1,0 +1,100 @@
+import { selectAssets } from '#core/media/selectors.js'
+import { noticeShown } from '#core/notices/slice.js'
+import { getPlayheadMs } from '#core/playback/thunks.js'
+import { selectProject, selectTracks } from '#core/project/selectors.js'
+import { submitOperation } from '#core/project/thunks.js'
+import { selectUpload } from '#core/uploads/selectors.js'
+import { convertFramesToMs, convertMsToTicks, getTicksPerBar } from '@roomtone/domain/time.js'
+
+import { getDraggedPlacement, isSamePlacement } from './block-drag.js'
+import { createClipBlock, createPlaceClipOperation, getClipSpan } from './clip-placement.js'
+import { selectClips, selectSnapIntervalMs } from './selectors.js'
+import { clipSelected } from './slice.js'
+
+const UNSNAPPED_NUDGE_MS = 100
+const NEW_NOTE_CLIP_BAR_COUNT = 2
+
+/** A take that is still uploading has its length in the upload queue only. */
+export function selectAssetDurationMs (state, assetId) {
+  const frameCount = selectUpload(state, assetId)?.frameCount ?? selectAssets(state)[assetId]?.frameCount ?? 0
+  return Math.floor(convertFramesToMs(frameCount))
+}
+
+export function markClipSelected (clip) {
+  return clipSelected({ clipId: clip.id, trackId: clip.trackId })
+}
+
+/** Selects the clip and returns its block for a drag. */
+export function pickUpClip (clip) {
+  return (dispatch, getState) => {
+    dispatch(markClipSelected(clip))
+    const assetDurationMs = selectAssetDurationMs(getState(), clip.assetId)
+    return createClipBlock({ clip, tracks: selectTracks(getState()), assetDurationMs })
+  }
+}
+
+export function placeClip ({ clipId, part, placement }) {
+  return (dispatch, getState) => {
+    // A collaborator can delete the clip or the track during the drag.
+    const clip = selectClips(getState())?.[clipId]
+    const track = selectTracks(getState())[placement.rowIndex]
+    if (!clip || !track) return
+    const { tempoBpm } = selectProject(getState())
+    const trackId = part === 'body' ? track.id : clip.trackId
+    dispatch(submitOperation(createPlaceClipOperation({ clip, part, placement, trackId, tempoBpm })))
+  }
+}
+
+/** Moves `part` of the clip by grid steps and by tracks of its kind, for people who cannot drag. */
+export function nudgeClip (clip, { part, stepCount = 0, trackCount = 0 }) {
+  return (dispatch, getState) => {
+    const block = dispatch(pickUpClip(clip))
+    const deltaMs = stepCount * (selectSnapIntervalMs(getState()) || UNSNAPPED_NUDGE_MS)
+    const rowIndex = block.rowIndexes[block.rowIndexes.indexOf(block.rowIndex) + trackCount] ?? block.rowIndex
+    const placement = getDraggedPlacement({ block, part, deltaMs, deltaRows: rowIndex - block.rowIndex, snapIntervalMs: 0, pixelsPerMs: 1 })
+    if (!isSamePlacement(placement, block)) dispatch(placeClip({ clipId: clip.id, part, placement }))
+  }
+}
+
+export function splitClipAtPlayhead (clip) {
+  return (dispatch, getState, { createId }) => {
+    const positionMs = Math.round(dispatch(getPlayheadMs()))
+    const { startMs, endMs } = getClipSpan(clip)
+    if (positionMs <= startMs || positionMs >= endMs) {
+      dispatch(noticeShown({ messageKey: 'studio.clip.splitHint', tone: 'info' }))
+      return
+    }
+    dispatch(submitOperation({ type: 'splitClip', clipId: clip.id, newClipId: createId(), positionMs }))
+  }
+}
+
+/** Selects the copy, so that repeated taps lay out a row of copies. */
+export function duplicateClip (clip) {
+  return (dispatch, getState, { createId }) => {
+    const newClipId = createId()
+    const { isAccepted } = dispatch(submitOperation({ type: 'duplicateClip', clipId: clip.id, newClipId }))
+    if (isAccepted) dispatch(clipSelected({ clipId: newClipId, trackId: clip.trackId }))
+  }
+}
+
+export function updateClip (clipId, fields) {
+  return submitOperation({ type: 'updateClip', clipId, fields })
+}
+
+/** Adds and selects an empty note clip that starts at the playhead's bar. */
+export function addNoteClip (track) {
+  return (dispatch, getState, { createId }) => {
+    const { tempoBpm, timeSignature } = selectProject(getState())
+    const ticksPerBar = getTicksPerBar(timeSignature)
+    const barIndex = Math.floor(convertMsToTicks(dispatch(getPlayheadMs()) + 1, tempoBpm) / ticksPerBar)
+    const clip = {
+      id: createId(),
+      trackId: track.id,
+      name: track.name,
+      notes: [],
+      startTick: barIndex * ticksPerBar,
+      lengthTicks: NEW_NOTE_CLIP_BAR_COUNT * ticksPerBar
+    }
+    if (dispatch(submitOperation({ type: 'addClip', clip })).isAccepted) dispatch(markClipSelected(clip))
+  }
+}

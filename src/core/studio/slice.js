@@ -1,0 +1,55 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { projectClosed } from '#core/project/events.js'
+
+const initialState = {
+  selectedTrackId: null,
+  selectedClipId: null,
+  // null selects the default of the project type.
+  snapId: null,
+  // { startMs, endMs } across all tracks.
+  selectedRange: null,
+  // Ranges that a pending "shorten silences" edit would remove.
+  previewRanges: []
+}
+
+export const studioSlice = createSlice({
+  name: 'studio',
+  initialState,
+  reducers: {
+    trackSelected (state, { payload: { trackId } }) {
+      state.selectedTrackId = trackId
+      state.selectedClipId = null
+    },
+    clipSelected (state, { payload: { clipId, trackId } }) {
+      state.selectedTrackId = trackId
+      state.selectedClipId = clipId
+      state.selectedRange = null
+    },
+    snapChanged (state, { payload: { snapId } }) {
+      state.snapId = snapId
+    },
+    rangeSelected (state, { payload: { startMs, endMs } }) {
+      state.selectedRange = { startMs, endMs }
+      state.selectedClipId = null
+    },
+    rangeCleared (state) {
+      state.selectedRange = null
+    },
+    previewRangesChanged (state, { payload: { ranges } }) {
+      state.previewRanges = ranges
+    }
+  },
+  extraReducers: (builder) => {
+    builder.addCase(projectClosed, () => initialState)
+  }
+})
+
+export const {
+  clipSelected,
+  previewRangesChanged,
+  rangeCleared,
+  rangeSelected,
+  snapChanged,
+  trackSelected
+} = studioSlice.actions

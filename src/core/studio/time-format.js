@@ -1,0 +1,19 @@
+/** Formats `timeMs` as minutes and seconds, truncated to `fractionDigitCount` decimals: "24:13.5". */
+export function formatTime (timeMs, fractionDigitCount = 0) {
+  'worklet'
+  const wholeMs = Math.max(0, Math.round(timeMs))
+  const minutes = Math.floor(wholeMs / 60000)
+  const seconds = String(Math.floor(wholeMs / 1000) % 60).padStart(2, '0')
+  if (fractionDigitCount === 0) return `${minutes}:${seconds}`
+
+  const fraction = String(wholeMs % 1000).padStart(3, '0').slice(0, fractionDigitCount)
+  return `${minutes}:${seconds}.${fraction}`
+}
+
+/** Formats `timeMs` as a 1-based bar and beat: "6.4". */
+export function formatBarPosition (timeMs, { beatMs, beatsPerBar }) {
+  'worklet'
+  // Positions are rounded to whole milliseconds, so a position on a beat can precede it by 0.5 ms.
+  const beatIndex = Math.floor((Math.max(0, timeMs) + 0.5) / beatMs)
+  return `${Math.floor(beatIndex / beatsPerBar) + 1}.${(beatIndex % beatsPerBar) + 1}`
+}

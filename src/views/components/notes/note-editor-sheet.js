@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { addNoteClip } from '#core/studio/clip-thunks.js'
+import { selectSelectedClip, selectSelectedTrack } from '#core/studio/selectors.js'
+import { EmptyState } from '#views/components/common/empty-state.js'
+import { Sheet } from '#views/components/common/sheet.js'
+import { SheetRedirect } from '#views/components/studio/sheet-redirect.js'
+import { SheetTransport } from '#views/components/studio/sheet-transport.js'
+import { RedoButton, UndoButton } from '#views/components/studio/transport-parts.js'
+import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
+
+import { NoteEditor } from './note-editor.js'
+
+export function NoteEditorSheet () {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const closeSheet = useCloseSheet()
+  const track = useSelector(selectSelectedTrack)
+  const clip = useSelector(selectSelectedClip)
+  if (track?.kind !== 'instrument') return <SheetRedirect />
+
+  return (
+    <Sheet
+      title={t('notes.title', { name: clip?.name || track.name })}
+      heightRatio={1}
+      isScrollable={false}
+      isPadded={false}
+      headerAccessory={<View style={styles.history}><UndoButton /><RedoButton /></View>}
+      footer={<SheetTransport />}
+      onClose={closeSheet}
+    >
+      {clip
+        ? <NoteEditor key={clip.id} clip={clip} track={track} />
+        : <EmptyState icon='music-note-eighth' title={t('notes.noClip.title')} message={t('notes.noClip.message')} actionLabel={t('notes.noClip.action')} onAction={() => dispatch(addNoteClip(track))} />}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  history: { flexDirection: 'row' }
+})

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectProject } from '#core/project/selectors.js'
+import { getDraggedPlacement } from '#core/studio/block-drag.js'
+import { getMeter } from '#core/studio/grid.js'
+import { MAX_VELOCITY, createNoteBlock, placeNote } from '#core/studio/note-edits.js'
+import { formatBarPosition } from '#core/studio/time-format.js'
+import { getVisibleSpan } from '#core/studio/viewport.js'
+import { withOpacity } from '#styles/opacity.js'
+import { RowSpanView, SpanHandles } from '#views/components/timeline/span-view.js'
+import { useFrame, useRenderWindow } from '#views/components/timeline/timeline-context.js'
+import { useSpanBox } from '#views/components/timeline/use-span-box.js'
+import { useStyles } from '#views/hooks/use-theme.js'
+
+import { getPitchName } from './pitch-names.js'
+
+const MIN_NOTE_WIDTH = 6
+const MIN_OPACITY = 0.35
+const NOTE_INSET = 2
+const NUDGES = {
+  increment: { part: 'body', stepCount: 1 },
+  decrement: { part: 'body', stepCount: -1 },
+  lengthen: { part: 'end', stepCount: 1 },
+  shorten: { part: 'end', stepCount: -1 }
+}
+const ACTION_NAMES = ['activate', ...Object.keys(NUDGES)]
+
+/** The notes within the render window, brighter when louder. Belongs in a RowLayer and a TimeLayer. */
+export function Notes ({ editing, color }) {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const meter = getMeter(useSelector(selectProject))
+  const { rowHeight } = useFrame()
+  const renderWindow = useRenderWindow()
+  const { pixelsPerMs, startRowIndex, endRowIndex } = renderWindow
+  const { notes, timebase, rowPitches, isKit, gridMs, selectNote, replaceNote } = editing
+  const actions = ACTION_NAMES.map((name) => ({ name, label: t(`notes.actions.${name}`) }))
+
+  function runAction (note, actionName) {
+    if (actionName === 'activate') return selectNote(note)
+    const { part, stepCount } = NUDGES[actionName]
+    const block = createNoteBlock(note, editing)
+    const placement = getDraggedPlacement({ block, part, deltaMs: stepCount * gridMs, deltaRows: 0, snapIntervalMs: 0, pixelsPerMs })
+    replaceNote(note, placeNote(note, placement, editing))
+  }
+
+  return notes.map((note, index) => {
+    const span = timebase.getSpan(note)
+    const visibleSpan = getVisibleSpan(span, renderWindow)
+    const rowIndex = visibleSpan && rowPitches.indexOf(note.pitch)
+    if (!visibleSpan || rowIndex < startRowIndex || rowIndex >= endRowIndex) return null
+
+    const position = formatBarPosition(span.startMs, meter)
+    const noteStyle = {
+      top: rowIndex * rowHeight + NOTE_INSET,
+      left: visibleSpan.startMs * pixelsPerMs + 1,
+      width: Math.max(MIN_NOTE_WIDTH, (visibleSpan.endMs - visibleSpan.startMs) * pixelsPerMs - 1),
+      height: rowHeight - 2 * NOTE_INSET - 1,
+      borderColor: color,
+      backgroundColor: withOpacity(color, MIN_OPACITY + (1 - MIN_OPACITY) * note.velocity / MAX_VELOCITY)
+    }
+    return (
+      <View
+        key={index}
+        accessible
+        testID='note'
+        role='slider'
+        aria-label={t('notes.noteLabel', { name: getPitchName(note.pitch, { isKit, t }), position, velocity: note.velocity })}
+        aria-valuenow={note.startTick}
+        aria-valuetext={position}
+        accessibilityActions={actions}
+        onAccessibilityAction={({ nativeEvent }) => runAction(note, nativeEvent.actionName)}
+        style={[styles.note, noteStyle]}
+      />
+    )
+  })
+}
+
+export function SelectedNoteFrame ({ block, color }) {
+  const styles = useStyles(createStyles)
+  const { rowHeight } = useFrame()
+  const box = useSpanBox('note', block)
+  return (
+    <RowSpanView aria-hidden testID='selected-note' box={box} style={[styles.selected, { height: rowHeight - NOTE_INSET - 1, backgroundColor: color }]}>
+      <SpanHandles height={rowHeight / 2} />
+    </RowSpanView>
+  )
+}
+
+const createStyles = ({ colors }) => ({
+  note: { position: 'absolute', borderWidth: 1 },
+  selected: { top: NOTE_INSET / 2, borderWidth: 2, borderColor: colors.text }
+})

@@ -1,0 +1,97 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { markClipSelected, nudgeClip } from '#core/studio/clip-thunks.js'
+import { formatTime } from '#core/studio/time-format.js'
+import { withOpacity } from '#styles/opacity.js'
+import { Text } from '#views/components/common/text.js'
+import { useTheme } from '#views/hooks/use-theme.js'
+
+import { ClipContent, ClipFades } from './clip-content.js'
+import { ClipBackground, ClipTitle, StickyLabel, clipStyles } from './clip-parts.js'
+import { MAX_TIMELINE_FONT_SCALE } from './dimensions.js'
+import { useClipStatus } from './use-clip-status.js'
+
+const MIN_CONTENT_WIDTH = 16
+const MIN_TITLE_WIDTH = 32
+const MIN_BOX_WIDTH = 2
+const GAP_WIDTH = 1
+const DIMMED_OPACITY = 0.3
+
+const NUDGES = {
+  increment: { part: 'body', stepCount: 1 },
+  decrement: { part: 'body', stepCount: -1 },
+  extendStart: { part: 'start', stepCount: -1 },
+  shortenStart: { part: 'start', stepCount: 1 },
+  extendEnd: { part: 'end', stepCount: 1 },
+  shortenEnd: { part: 'end', stepCount: -1 },
+  moveUp: { part: 'body', trackCount: -1 },
+  moveDown: { part: 'body', trackCount: 1 }
+}
+const ACTION_NAMES = ['activate', ...Object.keys(NUDGES)]
+
+function useClipAccessibility (clip, trackName, status) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const start = formatTime(clip.startMs, 1)
+  const end = formatTime(clip.startMs + clip.lengthMs, 1)
+  const label = t('studio.clip.label', { name: clip.name || t('studio.clip.untitled'), trackName, start, end })
+  return {
+    accessible: true,
+    role: 'slider',
+    'aria-label': status.description ? `${label}, ${status.description}` : label,
+    'aria-valuenow': clip.startMs,
+    'aria-valuetext': start,
+    accessibilityActions: ACTION_NAMES.map((name) => ({ name, label: t(`studio.clip.actions.${name}`) })),
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
+      dispatch(actionName === 'activate' ? markClipSelected(clip) : nudgeClip(clip, NUDGES[actionName]))
+    }
+  }
+}
+
+/** Only the part between `visibleStartMs` and `visibleEndMs` has a view, however long the clip is. */
+export const Clip = memo(function Clip ({ clip, trackName, color, isAudible, visibleStartMs, visibleEndMs, pixelsPerMs }) {
+  const { colors } = useTheme()
+  const status = useClipStatus(clip)
+  const accessibilityProps = useClipAccessibility(clip, trackName, status)
+
+  const startX = (visibleStartMs - clip.startMs) * pixelsPerMs
+  const endX = (visibleEndMs - clip.startMs) * pixelsPerMs
+  const clipWidth = clip.lengthMs * pixelsPerMs
+  const isDimmed = !isAudible || status.isSilent
+  const tintColor = status.isSilent ? colors.textSecondary : color
+  const inkColor = isDimmed ? withOpacity(tintColor, DIMMED_OPACITY) : color
+  const boxStyle = { left: visibleStartMs * pixelsPerMs, width: Math.max(MIN_BOX_WIDTH, endX - startX - GAP_WIDTH) }
+  const drawing = { clip, startX, endX, pixelsPerMs }
+
+  return (
+    <View testID='clip' {...accessibilityProps} style={[clipStyles.box, boxStyle]}>
+      <ClipBackground color={tintColor} stripColor={inkColor} />
+      {clipWidth >= MIN_CONTENT_WIDTH && (
+        <View style={[clipStyles.origin, { left: -startX }]}>
+          <View style={[clipStyles.content, status.isExplained && styles.explainedContent]}>
+            <ClipContent {...drawing} color={inkColor} />
+            <ClipFades {...drawing} />
+          </View>
+          {clipWidth >= MIN_TITLE_WIDTH && (
+            <StickyLabel startMs={clip.startMs} clipWidth={clipWidth}>
+              <ClipTitle title={status.title} icon={status.icon} color={isDimmed ? 'text' : 'onTrack'} />
+              {status.isExplained && (
+                <Text variant='micro' numberOfLines={2} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={styles.explanation}>
+                  {status.description}
+                </Text>
+              )}
+            </StickyLabel>
+          )}
+        </View>
+      )}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  explainedContent: { opacity: DIMMED_OPACITY },
+  explanation: { padding: 5 }
+})

@@ -1,0 +1,89 @@
+import { useCallback, useEffect, useMemo } from 'react'
+import { scheduleOnUI } from 'react-native-worklets'
+import { useDispatch, useSelector, useStore } from 'react-redux'
+
+import { selectIsLoopEnabled, selectLoopRegion } from '#core/playback/selectors.js'
+import { loopRegionChanged } from '#core/playback/slice.js'
+import { seekPlayback } from '#core/playback/thunks.js'
+import { selectTracks } from '#core/project/selectors.js'
+import { createSpanBlock } from '#core/studio/block-drag.js'
+import { createClipBlock, findClipAt } from '#core/studio/clip-placement.js'
+import { markClipSelected, pickUpClip, placeClip, selectAssetDurationMs } from '#core/studio/clip-thunks.js'
+import { selectSelectedClip, selectSelectedClipId, selectSelectedRange, selectSelectedTrackId, selectSnapIntervalMs, selectTrackClips } from '#core/studio/selectors.js'
+import { rangeSelected, trackSelected } from '#core/studio/slice.js'
+import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
+import { useServices } from '#views/hooks/use-services.js'
+
+import { useFrame, useViewport } from './timeline-context.js'
+import { useBlockDrag } from './use-block-drag.js'
+import { useLaneGesture } from './use-lane-gesture.js'
+import { revealRow } from './viewport-motion.js'
+
+// Makes a clip that is one point wide as easy to hit as a 24-point one.
+const HIT_TOLERANCE = 12
+
+function createDropAction ({ block, part, placement }) {
+  if (block.kind === 'clip') return placeClip({ clipId: block.clipId, part, placement })
+  const span = { startMs: Math.round(placement.startMs), endMs: Math.round(placement.endMs) }
+  if (block.kind === 'playhead') return seekPlayback(span.startMs)
+  return block.kind === 'loop' ? loopRegionChanged(span) : rangeSelected(span)
+}
+
+function findTargetAt (state, { timeMs, row, pixelsPerMs }) {
+  const track = selectTracks(state)[Math.floor(row)] ?? null
+  return { track, clip: track && findClipAt(selectTrackClips(state, track.id), timeMs, HIT_TOLERANCE / pixelsPerMs) }
+}
+
+function useSpanBlock (kind, span) {
+  return useMemo(() => span && createSpanBlock(kind, span), [kind, span])
+}
+
+function useSelectedClipBlock () {
+  const clip = useSelector(selectSelectedClip)
+  const tracks = useSelector(selectTracks)
+  const assetDurationMs = useSelector((state) => selectAssetDurationMs(state, clip?.assetId))
+  return useMemo(() => clip && createClipBlock({ clip, tracks, assetDurationMs }), [clip, tracks, assetDurationMs])
+}
+
+function useSelectedTrackReveal () {
+  const viewport = useViewport()
+  const { height, rowHeight, contentHeight } = useFrame()
+  const rowIndex = useSelector((state) => selectTracks(state).findIndex((track) => track.id === selectSelectedTrackId(state)))
+  useEffect(() => {
+    if (rowIndex >= 0) scheduleOnUI(revealRow, viewport, { height, rowHeight, contentHeight }, rowIndex)
+  }, [viewport, height, rowHeight, contentHeight, rowIndex])
+}
+
+/** Connects the timeline's gestures to the selection and to operations. */
+export function useArrangementEditing () {
+  const { haptics } = useServices()
+  const dispatch = useDispatch()
+  const store = useStore()
+  const openSheet = useOpenSheet()
+  const snapIntervalMs = useSelector(selectSnapIntervalMs)
+  const clipBlock = useSelectedClipBlock()
+  const rangeBlock = useSpanBlock('range', useSelector(selectSelectedRange))
+  const loopBlock = useSpanBlock('loop', useSelector((state) => selectIsLoopEnabled(state) ? selectLoopRegion(state) : null))
+  const { controls, activeDrag } = useBlockDrag({ snapIntervalMs, onDrop: (drop) => dispatch(createDropAction(drop)) })
+  useSelectedTrackReveal()
+
+  const selectAtPoint = useCallback((point) => {
+    const state = store.getState()
+    const { track, clip } = findTargetAt(state, point)
+    // While a range is selected, taps place the playhead that "Start here" and "End here" use.
+    if (selectSelectedRange(state)) dispatch(seekPlayback(point.timeMs))
+    else if (!clip) dispatch(trackSelected({ trackId: track?.id ?? selectSelectedTrackId(state) }))
+    else if (clip.id === selectSelectedClipId(state)) openSheet(clip.notes ? 'note-editor' : 'clip')
+    else dispatch(markClipSelected(clip))
+  }, [store, dispatch, openSheet])
+
+  const pickUpAtPoint = useCallback((point) => {
+    const { clip } = findTargetAt(store.getState(), point)
+    if (!clip || selectSelectedRange(store.getState())) return null
+    haptics.playImpact('light')
+    return dispatch(pickUpClip(clip))
+  }, [store, dispatch, haptics])
+
+  const laneGesture = useLaneGesture({ controls, selectedBlock: rangeBlock ?? clipBlock, onTap: selectAtPoint, onPickUp: pickUpAtPoint })
+  return { controls, activeDrag, laneGesture, clipBlock, rangeBlock, loopBlock, snapIntervalMs }
+}
