@@ -1,0 +1,37 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectIsOffline } from '#core/connection/slice.js'
+import { forEachValue } from '#core/lifecycle/watch-state.js'
+import { selectTake } from '#core/recording/selectors.js'
+import { selectUserId } from '#core/session/selectors.js'
+
+import { selectIsMuted } from './selectors.js'
+import { sleep } from './sleep.js'
+
+const HEARTBEAT_MS = 10000
+
+const selectOwnFields = createSelector(
+  [(state) => selectTake(state)?.assetId, (state) => selectTake(state)?.trackId, selectIsMuted],
+  (assetId = null, trackId = null, isMuted) => ({ state: assetId ? 'recording' : 'ready', assetId, trackId, isMuted })
+)
+
+/** Keeps the user's participant document current until `scope` is cancelled. */
+export function publishParticipant (scope, { projectId, recordingId }) {
+  const { backend } = scope.extra
+  const path = `projects/${projectId}/groupParticipants/${selectUserId(scope.getState())}`
+
+  // Not awaited: offline, a write never settles. It is refused only once the user has lost the project.
+  function writeFields (fields) {
+    Promise.allSettled([backend.setDocument(path, { ...fields, recordingId, updatedAt: backend.createServerTimestamp() })])
+  }
+
+  async function sendHeartbeats () {
+    while (true) {
+      await sleep(scope, HEARTBEAT_MS)
+      if (!selectIsOffline(scope.getState())) writeFields(selectOwnFields(scope.getState()))
+    }
+  }
+
+  scope.addCleanup(() => writeFields({ state: 'left', assetId: null, trackId: null, isMuted: false }))
+  return Promise.all([forEachValue(scope, selectOwnFields, writeFields), sendHeartbeats()])
+}

@@ -1,0 +1,49 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { isGroupRecordingActive } from '@roomtone/domain/group-recording.js'
+
+import { selectTake } from '#core/recording/selectors.js'
+
+const PRESENT_STATES = ['ready', 'recording']
+
+export const selectAreGroupRecordingsLoaded = (state) => state.groupRecording.recordings !== null
+export const selectJoinedRecordingId = (state) => state.groupRecording.joinedRecordingId
+export const selectClockEstimate = (state) => state.groupRecording.clockEstimate
+export const selectCountdownSeconds = (state) => state.groupRecording.countdownSeconds
+export const selectIsMuted = (state) => state.groupRecording.isMuted
+export const selectIsGroupRecording = (state) => Boolean(selectTake(state)?.groupRecordingId)
+
+const selectLatestRecording = (state) => state.groupRecording.recordings?.[0] ?? null
+const selectAllParticipants = (state) => state.groupRecording.participants
+
+export function selectRecording (state, recordingId) {
+  return state.groupRecording.recordings?.find(({ id }) => id === recordingId) ?? null
+}
+
+export function selectJoinedRecording (state) {
+  return selectRecording(state, selectJoinedRecordingId(state))
+}
+
+/** The phone's own time will do for `timeMs`, since a recording expires only after many minutes. */
+export function selectActiveRecording (state, timeMs) {
+  const recording = selectLatestRecording(state)
+  return isGroupRecordingActive(recording, timeMs) ? recording : null
+}
+
+/** Returns the recording that the user has neither joined nor declined, or null. */
+export function selectInvitation (state, timeMs) {
+  const recording = selectActiveRecording(state, timeMs)
+  return recording && recording.id !== state.groupRecording.dismissedRecordingId ? recording : null
+}
+
+/** Returns the documents of those who are in the latest recording. A document's id is its user's. */
+export const selectParticipants = createSelector([selectAllParticipants, selectLatestRecording], (participants, recording) => {
+  return participants.filter(({ recordingId, state }) => recordingId === recording?.id && PRESENT_STATES.includes(state))
+})
+
+/** Returns 'joining', 'waiting', 'countdown' or 'recording'; null outside a group. */
+export function selectGroupPhase (state) {
+  if (selectJoinedRecordingId(state) === null) return null
+  if (selectCountdownSeconds(state) !== null) return 'countdown'
+  if (selectIsGroupRecording(state)) return 'recording'
+  return selectClockEstimate(state) !== null && selectJoinedRecording(state)?.startsAt === null ? 'waiting' : 'joining'
+}

@@ -1,0 +1,82 @@
+import { closeDeviceInput, openDeviceInput, requestRoute } from '@roomtone/native-audio/device-client.js'
+
+import { noticeShown } from '#core/notices/slice.js'
+import { preferencesChanged, selectPreferences } from '#core/preferences/slice.js'
+
+import { selectIsMonitoring, selectIsSpeakerOutput, selectRoute } from './selectors.js'
+import { dialogShown, freeBytesMeasured, inputClosed, inputOpened, monitoringChanged, routeChanged } from './slice.js'
+
+export function refreshRoute () {
+  return (dispatch, getState, { audioEngine }) => requestRoute(audioEngine)
+}
+
+export function measureFreeBytes () {
+  return async (dispatch, getState, { fileSystem }) => {
+    const freeBytes = await fileSystem.getFreeBytes()
+    dispatch(freeBytesMeasured(freeBytes))
+    return freeBytes
+  }
+}
+
+/** Resolves with whether the microphone may be used, and explains a refusal. */
+export function requestMicrophonePermission () {
+  return async (dispatch, getState, { microphonePermission }) => {
+    const isGranted = await microphonePermission.getStatus() === 'granted' || await microphonePermission.request() === 'granted'
+    if (!isGranted) dispatch(dialogShown('permission'))
+    return isGranted
+  }
+}
+
+function selectInputId (state) {
+  const { inputId = '' } = selectPreferences(state)
+  const isUnplugged = selectRoute(state)?.inputs.every((input) => input.id !== inputId)
+  return isUnplugged ? '' : inputId
+}
+
+/** Resolves with whether the microphone is open, and explains why if it is not. */
+export function openMicrophone () {
+  return async (dispatch, getState, { audioEngine }) => {
+    if (!await dispatch(requestMicrophonePermission())) return false
+    if (!await openDeviceInput(audioEngine, selectInputId(getState()))) {
+      dispatch(closeMicrophone())
+      dispatch(dialogShown('unavailable'))
+      return false
+    }
+    dispatch(inputOpened())
+    await dispatch(measureFreeBytes())
+    return true
+  }
+}
+
+export function closeMicrophone () {
+  return (dispatch, getState, { audioEngine }) => {
+    closeDeviceInput(audioEngine)
+    dispatch(inputClosed())
+  }
+}
+
+export function chooseInput (inputId) {
+  return (dispatch) => {
+    dispatch(preferencesChanged({ inputId }))
+    return dispatch(openMicrophone())
+  }
+}
+
+/** Asks first when the output is the speaker, which can feed back. */
+export function requestMonitoring (isMonitoring) {
+  return (dispatch, getState) => {
+    const needsWarning = isMonitoring && selectIsSpeakerOutput(getState())
+    dispatch(needsWarning ? dialogShown('speaker') : monitoringChanged(isMonitoring))
+  }
+}
+
+export function applyRoute (route) {
+  return (dispatch, getState) => {
+    const hasMovedToSpeaker = route.output.kind === 'speaker' && !selectIsSpeakerOutput(getState())
+    if (hasMovedToSpeaker && selectIsMonitoring(getState())) {
+      dispatch(monitoringChanged(false))
+      dispatch(noticeShown({ messageKey: 'recording.notices.monitoringStopped' }))
+    }
+    dispatch(routeChanged(route))
+  }
+}

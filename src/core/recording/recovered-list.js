@@ -1,0 +1,62 @@
+import { noticeShown } from '#core/notices/slice.js'
+import { discardUpload } from '#core/uploads/thunks.js'
+
+import { getRecoveredDirectory, getTakeDirectory } from './directories.js'
+import { recoveredTakesRestored } from './slice.js'
+import { recoveredTakeStorage } from './take-storage.js'
+
+/**
+ * @typedef {object} RecoveredTake A take that could not go into its project.
+ * @property {string} id
+ * @property {string} projectId
+ * @property {string} name
+ * @property {number} startMs
+ * @property {number|null} durationMs Null if unknown.
+ * @property {object|null} noteClip The clip of a take of notes, which has no files.
+ * @property {number} recoveredAt
+ */
+
+export function loadRecoveredTakes () {
+  return async (dispatch) => {
+    const recoveredTakes = await dispatch(recoveredTakeStorage.readAll())
+    dispatch(recoveredTakesRestored(recoveredTakes.sort((first, second) => second.recoveredAt - first.recoveredAt)))
+  }
+}
+
+// A lost project refuses both a take's clip and its upload, and only one of the two may move the files.
+const idsBeingKept = new Set()
+
+function storeRecoveredTake ({ id, projectId, name, startMs = 0, durationMs = null, noteClip = null }) {
+  return async (dispatch, getState, { clock }) => {
+    const recoveredTake = { id, projectId, name, startMs, durationMs, noteClip, recoveredAt: clock.getTimeMs() }
+    await dispatch(recoveredTakeStorage.write(id, recoveredTake))
+    await dispatch(loadRecoveredTakes())
+    dispatch(noticeShown({ messageKey: 'recording.notices.takeKept', values: { name } }))
+  }
+}
+
+/** Lists a take under Recovered recordings, unless it is audio that this phone does not hold, such as an import. */
+export function keepRecoveredTake (take) {
+  return async (dispatch, getState, { fileSystem }) => {
+    if (take.noteClip) return dispatch(storeRecoveredTake(take))
+    if (idsBeingKept.has(take.id)) return
+    idsBeingKept.add(take.id)
+    try {
+      const takeDirectory = dispatch(getTakeDirectory(take.id))
+      if (!await fileSystem.exists(takeDirectory)) return
+      await dispatch(storeRecoveredTake(take))
+      await fileSystem.move(takeDirectory, dispatch(getRecoveredDirectory(take.id)))
+      await dispatch(discardUpload(take.id))
+    } finally {
+      idsBeingKept.delete(take.id)
+    }
+  }
+}
+
+export function discardRecoveredTake (id) {
+  return async (dispatch, getState, { fileSystem }) => {
+    await fileSystem.remove(dispatch(getRecoveredDirectory(id)))
+    await dispatch(recoveredTakeStorage.remove(id))
+    await dispatch(loadRecoveredTakes())
+  }
+}

@@ -1,0 +1,81 @@
+import { getAssetDurationMs } from '@roomtone/domain/assets/layout.js'
+import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
+import { exportCapture, recoverCapture } from '@roomtone/native-audio/capture-client.js'
+
+import { noticeShown } from '#core/notices/slice.js'
+import { submitOperation } from '#core/project/thunks.js'
+import { persistQueue } from '#core/sync/thunks.js'
+
+import { getRecoveredDirectory, getTakeDirectory } from './directories.js'
+import { discardRecoveredTake } from './recovered-list.js'
+import { saveTake } from './save-take.js'
+import { unfinishedTakeStorage } from './take-storage.js'
+
+const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g
+
+function showStorageError () {
+  return noticeShown({ messageKey: 'recording.recovered.storageError', tone: 'error' })
+}
+
+function addOwnTrack ({ projectId, name, ...fields }) {
+  return (dispatch, getState, { createId }) => {
+    const trackId = createId()
+    dispatch(submitOperation({ type: 'addTrack', track: { id: trackId, name, ...fields } }, { projectId }))
+    return trackId
+  }
+}
+
+function placeNotes ({ name, noteClip }, projectId) {
+  return async (dispatch, getState, { createId }) => {
+    const trackId = dispatch(addOwnTrack({ projectId, name, kind: 'instrument' }))
+    dispatch(submitOperation({ type: 'addClip', clip: { ...noteClip, id: createId(), trackId }, isTake: true }, { projectId }))
+    await dispatch(persistQueue(projectId))
+    return true
+  }
+}
+
+function placeAudio (recoveredTake, projectId) {
+  return async (dispatch, getState, { audioEngine, createId, fileSystem }) => {
+    const directory = dispatch(getRecoveredDirectory(recoveredTake.id))
+    const frameCount = await recoverCapture(audioEngine, directory)
+    if (!frameCount) return false
+
+    const { name } = recoveredTake
+    const earlierStartMs = projectId === recoveredTake.projectId ? recoveredTake.startMs : 0
+    const startMs = Math.min(earlierStartMs, Math.max(0, MAX_PROJECT_LENGTH_MS - getAssetDurationMs(frameCount)))
+    const trackId = dispatch(addOwnTrack({ projectId, name, kind: 'audio' }))
+    // A new id, because the server may hold a refused or discarded asset under the old one.
+    const take = { assetId: createId(), projectId, trackId, name, startMs }
+    await dispatch(unfinishedTakeStorage.write(take.assetId, take))
+    await fileSystem.move(directory, dispatch(getTakeDirectory(take.assetId)))
+    return dispatch(saveTake(take, frameCount))
+  }
+}
+
+/** Adds a recovered take to a project on a new track. If that is refused too, it returns to the list. */
+export function placeRecoveredTake (recoveredTake, project) {
+  return async (dispatch) => {
+    const placeTake = recoveredTake.noteClip ? placeNotes : placeAudio
+    if (!await dispatch(placeTake(recoveredTake, project.id))) return dispatch(showStorageError())
+    await dispatch(discardRecoveredTake(recoveredTake.id))
+    dispatch(noticeShown({ messageKey: 'recording.recovered.placed', values: { title: project.title }, tone: 'success' }))
+  }
+}
+
+export function saveRecoveredTakeToDevice ({ id, name }) {
+  return async (dispatch, getState, { audioEngine, fileSystem }) => {
+    const directory = dispatch(getRecoveredDirectory(id))
+    const frameCount = await recoverCapture(audioEngine, directory)
+    const path = frameCount && await exportCapture(audioEngine, { directory, frameCount })
+    if (!path) return dispatch(showStorageError())
+    try {
+      const fileName = `${name.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')}.wav`
+      const { isSaved } = await fileSystem.saveToDevice({ path, fileName, mimeType: 'audio/wav' })
+      if (isSaved) dispatch(noticeShown({ messageKey: 'recording.recovered.saved', tone: 'success' }))
+    } catch {
+      dispatch(showStorageError())
+    } finally {
+      await fileSystem.remove(path)
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit'
+import { listTrackEffects } from '@roomtone/domain/project-state.js'
+import { convertFramesToMs } from '@roomtone/domain/time.js'
+
+import { selectProjectState } from '#core/project/selectors.js'
+import { selectSelectedTrack } from '#core/studio/selectors.js'
+
+import { selectIsInputOpen, selectIsMonitoring, selectTake, selectTakeProgress } from './selectors.js'
+
+/** Returns the id of the track that the microphone goes to, or null. */
+export function selectArmedTrackId (state) {
+  if (!selectIsInputOpen(state)) return null
+  const selectedTrack = selectSelectedTrack(state)
+  return selectTake(state)?.trackId ?? (selectedTrack?.kind === 'audio' ? selectedTrack.id : null)
+}
+
+export const selectArmedEffects = createSelector([selectProjectState, selectArmedTrackId], (projectState, trackId) => {
+  return projectState && trackId ? listTrackEffects(projectState, trackId).filter((effect) => effect.enabled) : []
+})
+
+export function selectMonitoredTrackId (state) {
+  return selectIsMonitoring(state) ? selectArmedTrackId(state) : null
+}
+
+/** The clips that a take replaces are not played, except on the way to a punch-in. */
+export function selectSilencedTrackId (state) {
+  const take = selectTake(state)
+  if (!take) return null
+  const positionMs = take.startMs + convertFramesToMs(selectTakeProgress(state).frameCount)
+  return take.isPunch && positionMs < take.keptRange.startMs ? null : take.trackId
+}

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Text } from '#views/components/common/text.js'
+
+// Slow enough to read.
+const REFRESH_INTERVAL_MS = 300
+const FLOOR_DB = -60
+
+/** `level` is a shared value that holds a linear peak. */
+export function LevelReadout ({ level }) {
+  const { t } = useTranslation()
+  const [decibels, setDecibels] = useState(-Infinity)
+
+  useEffect(() => {
+    const intervalId = setInterval(() => setDecibels(Math.round(20 * Math.log10(level.value))), REFRESH_INTERVAL_MS)
+    return () => clearInterval(intervalId)
+  }, [level])
+
+  const value = decibels < FLOOR_DB ? '−∞' : String(Math.min(0, decibels)).replace('-', '−')
+  return <Text variant='smallStrong'>{t('recording.input.level', { value })}</Text>
+}

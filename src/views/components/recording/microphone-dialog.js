@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { groupLeft } from '#core/group-recording/slice.js'
+import { stopGroupRecording } from '#core/group-recording/thunks.js'
+import { selectRecordingDialog } from '#core/recording/selectors.js'
+import { dialogDismissed, monitoringChanged } from '#core/recording/slice.js'
+import { continueRecording } from '#core/recording/thunks.js'
+import { Dialog } from '#views/components/common/dialog.js'
+
+const openSystemSettings = () => (dispatch, getState, { microphonePermission }) => microphonePermission.openSettings()
+
+// `actions` maps the name of each button, before the one that closes the dialog, to what it dispatches.
+const DIALOGS = {
+  permission: { icon: 'microphone-off', actions: { openSettings: openSystemSettings } },
+  unavailable: { icon: 'microphone-off', actions: {} },
+  speaker: { icon: 'headphones', actions: { confirm: () => monitoringChanged(true) } },
+  interrupted: { icon: 'phone-in-talk-outline', actions: { continue: continueRecording } },
+  noStorage: { icon: 'harddisk', actions: {} },
+  storageFull: { icon: 'harddisk', actions: {} },
+  stopGroup: { icon: 'account-multiple-outline', actions: { stop: stopGroupRecording, leave: groupLeft } }
+}
+
+export function MicrophoneDialog () {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const name = useSelector(selectRecordingDialog)
+  if (!name) return null
+
+  const translate = (key) => t(`recording.dialogs.${name}.${key}`)
+  const close = () => dispatch(dialogDismissed())
+  const actions = Object.entries(DIALOGS[name].actions).map(([actionName, createAction]) => ({
+    label: translate(actionName),
+    onPress () {
+      close()
+      dispatch(createAction())
+    }
+  }))
+  return (
+    <Dialog
+      icon={DIALOGS[name].icon}
+      title={translate('title')}
+      message={translate('message')}
+      actions={[...actions, { label: translate('close'), onPress: close }]}
+      onClose={close}
+    />
+  )
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native'
+
+import { spacing } from '#styles/spacing.js'
+import { Avatar } from '#views/components/common/avatar.js'
+import { LevelMeter } from '#views/components/common/level-meter.js'
+import { Text } from '#views/components/common/text.js'
+import { useStyles } from '#views/hooks/use-theme.js'
+
+export function ParticipantRow ({ member, title, status, isWarning, level }) {
+  const styles = useStyles(createStyles)
+  return (
+    <View accessible testID='participant' style={styles.row}>
+      <Avatar name={member.displayName} colorIndex={member.colorIndex} size={40} />
+      <View style={styles.details}>
+        <View style={styles.labels}>
+          <Text variant='strong' numberOfLines={1} style={styles.name}>{title}</Text>
+          <Text variant='micro' color={isWarning ? 'warning' : 'textSecondary'} style={styles.status}>{status}</Text>
+        </View>
+        <LevelMeter level={level} thickness={8} segmentLength={7} />
+      </View>
+    </View>
+  )
+}
+
+const createStyles = ({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.border },
+  details: { flex: 1, gap: 6 },
+  labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  name: { flexShrink: 0, maxWidth: '45%' },
+  status: { flexShrink: 1, textAlign: 'right' }
+})

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { selectIsGroupRecording, selectParticipants } from '#core/group-recording/selectors.js'
+import { selectSecondsLeft, selectTake } from '#core/recording/selectors.js'
+import { Text } from '#views/components/common/text.js'
+import { formatDuration } from '#views/format/duration.js'
+
+export function RecordingSummary () {
+  const { t } = useTranslation()
+  const take = useSelector(selectTake)
+  const secondsLeft = useSelector(selectSecondsLeft)
+  const isGroupRecording = useSelector(selectIsGroupRecording)
+  const voiceCount = useSelector(selectParticipants).length
+  if (!take) return null
+  const subject = isGroupRecording ? t('groupRecording.voiceCount', { count: Math.max(1, voiceCount) }) : take.name
+  return (
+    <Text variant='caption' color='textSecondary' numberOfLines={1}>
+      {t('recording.summary', { subject, timeLeft: formatDuration(secondsLeft * 1000) })}
+    </Text>
+  )
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '#styles/spacing.js'
+import { Banner } from '#views/components/common/banner.js'
+import { Button } from '#views/components/common/button.js'
+import { FramedSection } from '#views/components/common/framed-section.js'
+import { Icon } from '#views/components/common/icon.js'
+import { LevelMeter } from '#views/components/common/level-meter.js'
+import { ProgressBar } from '#views/components/common/progress-bar.js'
+import { Text } from '#views/components/common/text.js'
+import { MicrophoneDialog } from '#views/components/recording/microphone-dialog.js'
+import { useMicrophoneTest } from '#views/components/recording/use-microphone-test.js'
+import { DetailLayout } from '#views/layouts/detail-layout.js'
+
+const PHASE_ICONS = { idle: 'microphone-outline', recording: 'microphone', playing: 'volume-high', finished: 'check', failed: 'microphone-off' }
+
+export function MicrophoneTestPage () {
+  const { t } = useTranslation()
+  const { phase, verdict, level, ratio, start, replay } = useMicrophoneTest()
+  const isRunning = phase === 'recording' || phase === 'playing'
+  const heading = t(`recording.microphoneTest.phases.${phase}`)
+  const footer = (
+    <>
+      {phase === 'finished' && <Button variant='secondary' icon='play' label={t('recording.microphoneTest.replay')} onPress={replay} />}
+      <Button label={t(phase === 'idle' ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')} disabled={isRunning} onPress={start} />
+    </>
+  )
+
+  return (
+    <DetailLayout title={t('recording.microphoneTest.title')} footer={footer}>
+      <Text variant='body' color='textSecondary'>{t('recording.microphoneTest.introduction')}</Text>
+      <FramedSection title={t('recording.input.title')}>
+        <View style={styles.stage}>
+          <Icon name={PHASE_ICONS[phase]} size={40} color={isRunning ? 'accent' : 'textSecondary'} />
+          <Text aria-live='polite' variant='strong' style={styles.heading}>{heading}</Text>
+          <LevelMeter level={level} />
+          <ProgressBar ratio={isRunning ? ratio : 0} label={heading} style={styles.progress} />
+        </View>
+      </FramedSection>
+      {verdict && <Banner tone={verdict === 'good' ? 'success' : 'warning'} message={t(`recording.microphoneTest.verdicts.${verdict}`)} />}
+      {phase === 'failed' && <Banner tone='error' message={t('recording.dialogs.unavailable.message')} />}
+      <MicrophoneDialog />
+    </DetailLayout>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  heading: { textAlign: 'center' },
+  progress: { alignSelf: 'stretch' }
+})
