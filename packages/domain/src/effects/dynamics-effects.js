@@ -19,7 +19,7 @@ export const noiseGate = {
   params: {
     thresholdDb: defineLinearParam('db', { min: -80, max: 0, defaultValue: -48 }),
     reductionDb: defineLinearParam('db', { min: 0, max: 80, defaultValue: 40 }),
-    attackMs: defineLogarithmicParam('ms', { min: 0.5, max: 50, defaultValue: 1 }),
+    attackMs: defineLogarithmicParam('ms', { min: 0.5, max: 50, defaultValue: 3 }),
     holdMs: defineLogarithmicParam('ms', { min: 10, max: 500, defaultValue: 80 }),
     releaseMs: defineLogarithmicParam('ms', { min: 10, max: 1000, defaultValue: 100 })
   }

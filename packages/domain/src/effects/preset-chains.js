@@ -10,13 +10,13 @@ function createStage (type, params = {}) {
 
 const voice = {
   warmVocal: [
-    createStage('compressor', { thresholdDb: -18, ratio: 4, makeupDb: 4 }),
+    createStage('compressor', { thresholdDb: -18, ratio: 4, makeupDb: 7 }),
     createEq(band('highPass', 80), band('peak', 400, -3, 1), band('peak', 3000, 3, 0.8), band('highShelf', 10000, 2)),
     createStage('reverb')
   ],
   popLead: [
     createEq(band('highPass', 100), band('peak', 300, -2.5, 1.2), band('peak', 4000, 2.5, 1), band('highShelf', 11000, 4)),
-    createStage('compressor', { thresholdDb: -22, ratio: 5, attackMs: 4, releaseMs: 80, makeupDb: 7 }),
+    createStage('compressor', { thresholdDb: -22, ratio: 5, attackMs: 4, releaseMs: 80, makeupDb: 9 }),
     createStage('deEsser'),
     createStage('delay', { division: 'quarter', wetRatio: 0.1, feedback: 0.25, toneHz: 3500, isPingPong: true }),
     createStage('reverb', { wetRatio: 0.16, decaySeconds: 1.5, toneHz: 8000, preDelayMs: 30 })
@@ -29,7 +29,7 @@ const voice = {
   ],
   bigHall: [
     createEq(band('highPass', 90), band('highShelf', 9000, 2)),
-    createStage('compressor', { ratio: 3, makeupDb: 3 }),
+    createStage('compressor', { ratio: 3, makeupDb: 5 }),
     createStage('reverb', { mode: 'hall', wetRatio: 0.36, decaySeconds: 3.6, size: 0.9, preDelayMs: 40 })
   ],
   telephone: [
@@ -42,7 +42,7 @@ const voice = {
   ],
   wideHarmony: [
     createEq(band('highPass', 160), band('peak', 2500, -2, 1), band('highShelf', 9000, 3)),
-    createStage('compressor', { thresholdDb: -24, ratio: 5, makeupDb: 6 }),
+    createStage('compressor', { thresholdDb: -24, ratio: 5, makeupDb: 10 }),
     createStage('chorus', { rateHz: 0.5, wetRatio: 0.5 }),
     createStage('reverb', { mode: 'hall', wetRatio: 0.3, decaySeconds: 2.4 })
   ]
@@ -51,23 +51,23 @@ const voice = {
 const podcast = {
   podcastVoice: [
     createEq(band('highPass', 75), band('peak', 300, -2, 1), band('peak', 3500, 2, 0.8)),
-    createStage('compressor', { thresholdDb: -20, ratio: 3, attackMs: 8, releaseMs: 150, makeupDb: 4, kneeDb: 8 }),
+    createStage('compressor', { thresholdDb: -20, ratio: 3, attackMs: 8, releaseMs: 150, makeupDb: 6.5, kneeDb: 8 }),
     createStage('deEsser', { reductionDb: 6 })
   ],
   deepNarrator: [
     createEq(band('highPass', 55), band('lowShelf', 150, 4), band('peak', 450, -3, 1), band('highShelf', 8000, 2)),
-    createStage('compressor', { thresholdDb: -24, makeupDb: 7, kneeDb: 8 }),
+    createStage('compressor', { thresholdDb: -24, makeupDb: 9, kneeDb: 8 }),
     createStage('limiter')
   ],
   noisyRoom: [
     createStage('noiseReduction'),
     createStage('noiseGate', { reductionDb: 12, releaseMs: 180 }),
     createEq(band('highPass', 100), band('peak', 350, -3, 1.2), band('peak', 3000, 2, 1)),
-    createStage('compressor', { thresholdDb: -20, ratio: 2.5, makeupDb: 4 })
+    createStage('compressor', { thresholdDb: -20, ratio: 2.5, makeupDb: 6.5 })
   ],
   crispInterview: [
     createEq(band('highPass', 90), band('peak', 250, -3, 1), band('peak', 4500, 3.5, 0.8), band('highShelf', 10000, 2)),
-    createStage('compressor', { thresholdDb: -22, attackMs: 5, makeupDb: 6 }),
+    createStage('compressor', { thresholdDb: -22, attackMs: 5, makeupDb: 9 }),
     createStage('deEsser', { thresholdDb: -33, reductionDb: 10 })
   ]
 }
@@ -85,7 +85,7 @@ const guitar = {
   ],
   soaringLead: [
     createStage('noiseGate'),
-    createStage('distortion', { driveDb: 36, toneHz: 3800 }),
+    createStage('distortion', { driveDb: 36, toneHz: 3800, outputDb: -3 }),
     createStage('delay', { division: 'dottedEighth', wetRatio: 0.24, feedback: 0.4, isPingPong: true }),
     createStage('reverb', { mode: 'hall', wetRatio: 0.2, decaySeconds: 2.5 })
   ],
