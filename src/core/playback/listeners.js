@@ -5,18 +5,16 @@ import { forEachValue } from '#core/lifecycle/watch-state.js'
 import { operationRejected } from '#core/project/events.js'
 import { selectMetronome, selectPlanInputs } from './engine-selectors.js'
 import { followPlayhead } from './follow-playhead.js'
-import { selectActiveLoopRegion, selectIsPlayingForRecording } from './selectors.js'
+import { selectActiveLoopRegion, selectIsPlaying, selectIsPlayingForRecording } from './selectors.js'
 import { endPreview, stopPlayback } from './thunks.js'
 
 const EMPTY_PLAN = { tracks: [], endFrame: 0 }
 
-function runEngine (scope) {
+function sendProjectToEngine (scope) {
   const { audioEngine } = scope.extra
-  audioEngine.send('startOutput')
   scope.addCleanup(() => {
     audioEngine.setTransport({ isPlaying: false, positionMs: 0 })
     audioEngine.setPlan(EMPTY_PLAN)
-    audioEngine.send('stopOutput')
   })
 
   let plan = EMPTY_PLAN
@@ -31,6 +29,18 @@ function runEngine (scope) {
     forEachValue(scope, selectMetronome, (metronome) => metronome && audioEngine.setMetronome(metronome)),
     followPlayhead(scope)
   ])
+}
+
+/** An idle stream would keep the phone awake in the background, and hold its audio focus. */
+function runOutputWhileNeeded (scope) {
+  const { audioEngine, appState } = scope.extra
+  function updateOutput (isAppActive) {
+    audioEngine.send(isAppActive || selectIsPlaying(scope.getState()) ? 'startOutput' : 'stopOutput')
+  }
+
+  scope.addCleanup(appState.subscribe(updateOutput))
+  scope.addCleanup(() => audioEngine.send('stopOutput'))
+  return forEachValue(scope, selectIsPlaying, () => updateOutput(appState.getIsActive()))
 }
 
 /** Pauses for a phone call, a failed device or unplugged headphones. A recording handles these itself. */
@@ -51,7 +61,8 @@ function pauseOnDeviceEvents (scope) {
 }
 
 export function registerPlaybackListeners (startListening) {
-  runWhileProjectOpen(startListening, runEngine)
+  runWhileProjectOpen(startListening, sendProjectToEngine)
+  runWhileProjectOpen(startListening, runOutputWhileNeeded)
   runWhileProjectOpen(startListening, pauseOnDeviceEvents)
   startListening({ actionCreator: operationRejected, effect: (action, { dispatch }) => dispatch(endPreview()) })
 }

@@ -56,7 +56,6 @@ export function startPlayback ({ countInBars = 0, fromMs, isRecording = false, i
     const playheadMs = dispatch(getPlayheadMs())
     const positionMs = clampPosition(fromMs ?? (isRecording ? playheadMs : chooseStartMs(getState(), playheadMs)))
     dispatch(playbackStarted({ positionMs, isRecording, isLooping }))
-    audioEngine.send('startOutput')
     audioEngine.setLoop(selectActiveLoopRegion(getState()))
 
     const requestCount = selectTransportRequestCount(getState())

@@ -5,6 +5,7 @@ import { SAMPLE_RATE } from '@roomtone/domain/time.js'
 import { NO_TRACK_SLOT } from '@roomtone/native-audio/plan-encoder.js'
 import { STATUS_INDEX } from '@roomtone/native-audio/status.js'
 import { selectIsPlaying, selectPositionMs, selectTransportRequestCount } from '#core/playback/selectors.js'
+import { selectTalkbackPeers } from '#core/talkback/selectors.js'
 import { useServices } from './use-services.js'
 
 // These hooks return Reanimated shared values that follow the engine on the UI thread, with no React render.
@@ -64,6 +65,11 @@ export function useMasterLevels () {
 
 export function useInputLevel () {
   return useStatusValue(STATUS_INDEX.inputPeak)
+}
+
+export function useTalkbackLevel (userId) {
+  const slot = useSelector((state) => selectTalkbackPeers(state)[userId]?.slot)
+  return useStatusValue(slot === undefined ? NO_STATUS_INDEX : STATUS_INDEX.talkbackPeaks + slot)
 }
 
 /** Returns a shared array of an effect's two meters. The engine meters one effect at a time. */

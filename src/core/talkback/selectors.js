@@ -1,0 +1,2 @@
+export const selectTalkbackPeers = (state) => state.talkback.peers
+export const selectIsTalkbackMuted = (state) => state.talkback.isMuted
