@@ -4,14 +4,16 @@ import { createAccount } from './create-account.js'
 import { seedDemoProject } from './seed-demo-project.js'
 import { TEST_ACCOUNTS } from './test-accounts.js'
 
-/** Existing accounts keep their data. The demo project comes with a new host account. */
-async function seedAccounts () {
-  const [ownerAccount, memberAccount] = TEST_ACCOUNTS
-  const { notFound } = await adminAuth.getUsers(TEST_ACCOUNTS.map(({ email }) => ({ email })))
-  const missingAccounts = TEST_ACCOUNTS.filter((account) => notFound.some(({ email }) => email === account.email))
+async function findOrCreateAccount (account) {
+  const { users: [existingUser] } = await adminAuth.getUsers([{ email: account.email }])
+  return existingUser ? { ...account, uid: existingUser.uid } : createAccount(account)
+}
 
-  await Promise.all(missingAccounts.map(createAccount))
-  if (missingAccounts.includes(ownerAccount)) await seedDemoProject({ ownerAccount, memberAccount })
+/** Adds only what is missing, so that the data of earlier runs stays as it is. */
+async function seedAccounts () {
+  const [ownerAccount, memberAccount] = await Promise.all(TEST_ACCOUNTS.map(findOrCreateAccount))
+  const ownedProjects = await adminFirestore.collection('projects').where('ownerId', '==', ownerAccount.uid).limit(1).get()
+  if (ownedProjects.empty) await seedDemoProject({ ownerAccount, memberAccount })
 }
 
 await Promise.all([seedAccounts(), seedCatalog({ firestore: adminFirestore })])

@@ -38,7 +38,7 @@ export function readServerConfig (environment) {
   return {
     linkBaseUrl: `https://${readText('LINK_HOST')}`,
     mailFrom: readText('MAIL_FROM'),
-    smtpUrl: readText('SMTP_URL'),
+    smtpUrl: environment.SMTP_URL,
     mediaStore: {
       endpoint: readText('MEDIA_STORE_ENDPOINT'),
       bucket: readText('MEDIA_STORE_BUCKET'),
