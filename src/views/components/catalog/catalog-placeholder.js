@@ -9,13 +9,13 @@ import { Skeleton } from '#views/components/common/skeleton.js'
 const SKELETON_WIDTHS = ['62%', '48%', '70%', '55%', '66%']
 
 /** Stands in for a catalog whose status is not 'ready'. */
-export function CatalogPlaceholder ({ catalog }) {
+export function CatalogPlaceholder ({ catalog: { status, retry } }) {
   const { t } = useTranslation()
-  if (catalog.status === 'offline') {
+  if (status === 'offline') {
     return <EmptyState icon='cloud-off-outline' title={t('catalog.offlineTitle')} message={t('catalog.offlineMessage')} />
   }
-  if (catalog.status === 'error') {
-    return <ErrorState title={t('catalog.errorTitle')} message={t('catalog.errorMessage')} onRetry={catalog.retry} />
+  if (status === 'error') {
+    return <ErrorState title={t('catalog.errorTitle')} message={t('catalog.errorMessage')} onRetry={retry} />
   }
   return (
     <View accessible role='progressbar' aria-label={t('common.loading')} style={styles.rows}>
