@@ -81,6 +81,7 @@ export const MixerStrip = memo(function MixerStrip ({ track }) {
       <Knob
         isBipolar
         label={t('studio.mixer.pan')}
+        accessibilityLabel={t('studio.mixer.panLabel', { name: track.name })}
         value={track.pan}
         min={-1}
         max={1}
