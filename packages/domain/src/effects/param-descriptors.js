@@ -7,6 +7,7 @@
  * @property {'db' | 'hz' | 'ms' | 'seconds' | 'percent' | 'ratio' | 'none'} [unit] A percent is stored as 0 to 1.
  * @property {'linear' | 'logarithmic'} [taper] How the value is spread over a knob's travel.
  * @property {string[]} [options]
+ * @property {(params: object) => boolean} [isUsed] False while the other params make this one irrelevant.
  */
 
 export function defineLinearParam (unit, { min, max, defaultValue }) {

@@ -6,19 +6,19 @@ const FREQUENCY_RANGE_HZ = { min: 20, max: 20000, defaultValue: 1000 }
 
 export const MAX_EQ_BAND_COUNT = 8
 
+export function hasBandGain (band) {
+  return band.type !== 'highPass' && band.type !== 'lowPass'
+}
+
 export const EQ_BAND_PARAMS = {
   type: defineChoiceParam(['highPass', 'lowShelf', 'peak', 'highShelf', 'lowPass'], 'peak'),
   frequencyHz: defineLogarithmicParam('hz', FREQUENCY_RANGE_HZ),
-  gainDb: defineLinearParam('db', { min: -24, max: 24, defaultValue: 0 }),
+  gainDb: { ...defineLinearParam('db', { min: -24, max: 24, defaultValue: 0 }), isUsed: hasBandGain },
   q: defineLogarithmicParam('none', { min: 0.1, max: 20, defaultValue: BUTTERWORTH_Q })
 }
 
 export function createEqBand (type, frequencyHz, gainDb = 0, q = BUTTERWORTH_Q) {
   return { type, frequencyHz, gainDb, q }
-}
-
-export function hasBandGain (band) {
-  return band.type !== 'highPass' && band.type !== 'lowPass'
 }
 
 // The engine skips a section that has no effect.

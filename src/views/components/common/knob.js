@@ -1,0 +1,94 @@
+import { useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+
+import { convertValueToPosition, moveValue } from '#core/effects/knob-range.js'
+import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+import { useTheme } from '#views/hooks/use-theme.js'
+import { KnobDial } from './knob-dial.js'
+import { Text } from './text.js'
+
+const FULL_TRAVEL_POINTS = 180
+// Shorter than a scroll view's own threshold, so that a drag on the dial turns it instead of scrolling.
+const ACTIVATION_POINTS = 2
+const ACTION_DISTANCES = { increment: 0.05, decrement: -0.05 }
+const ADJUSTABLE_ACTIONS = Object.keys(ACTION_DISTANCES).map((name) => ({ name }))
+
+/**
+ * Dragging up or right raises the value, and a double tap restores `defaultValue`.
+ * `onChange` follows the drag, and `onCommit` runs once when it ends.
+ */
+export function Knob ({
+  label, accessibilityLabel = label, value, min, max, taper, defaultValue, isBipolar = false, formatValue = String,
+  color, size = 52, isLabelHidden = false, disabled = false, onChange, onCommit, style
+}) {
+  const { colors } = useTheme()
+  const [draggedValue, setDraggedValue] = useState(null)
+  const drag = useRef(null)
+  const range = { min, max, taper }
+  const shownValue = draggedValue ?? value
+
+  const pan = Gesture.Pan()
+    .withTestId(`knob-${accessibilityLabel}`)
+    .runOnJS(true)
+    .enabled(!disabled)
+    .minDistance(ACTIVATION_POINTS)
+    .onStart(() => {
+      drag.current = { startValue: value, value }
+      setDraggedValue(value)
+    })
+    .onUpdate(({ translationX, translationY }) => {
+      drag.current.value = moveValue(drag.current.startValue, (translationX - translationY) / FULL_TRAVEL_POINTS, range)
+      setDraggedValue(drag.current.value)
+      onChange?.(drag.current.value)
+    })
+    .onEnd(() => {
+      onCommit(drag.current.value)
+      setDraggedValue(null)
+    })
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!disabled && defaultValue !== undefined)
+    .numberOfTaps(2)
+    .onStart(() => onCommit(defaultValue))
+
+  function stepValue ({ nativeEvent: { actionName } }) {
+    if (!disabled) onCommit(moveValue(value, ACTION_DISTANCES[actionName], range))
+  }
+
+  return (
+    <View
+      accessible
+      role='slider'
+      aria-label={accessibilityLabel}
+      aria-disabled={disabled}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(100 * convertValueToPosition(shownValue, range))}
+      aria-valuetext={formatValue(shownValue)}
+      accessibilityActions={ADJUSTABLE_ACTIONS}
+      onAccessibilityAction={stepValue}
+      style={[styles.knob, style]}
+    >
+      <GestureDetector gesture={Gesture.Race(pan, doubleTap)}>
+        <View collapsable={false} style={styles.target}>
+          <KnobDial
+            position={convertValueToPosition(shownValue, range)}
+            originPosition={isBipolar ? 0.5 : 0}
+            color={disabled ? colors.textSecondary : color ?? colors.accent}
+            size={size}
+            isActive={draggedValue !== null}
+          />
+        </View>
+      </GestureDetector>
+      <Text variant='smallStrong' color={disabled ? 'textSecondary' : 'text'} style={styles.text}>{formatValue(shownValue)}</Text>
+      {!isLabelHidden && <Text variant='label' color='textSecondary' style={styles.text}>{label}</Text>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  knob: { alignItems: 'center', gap: spacing.xs / 2 },
+  target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  text: { textAlign: 'center' }
+})
