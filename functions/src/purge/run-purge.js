@@ -30,6 +30,7 @@ function listSteps (dependencies, nowMs) {
     () => forEachDocument(agedAssets, (asset) => purgeAssetIfUnused(dependencies, asset, cutoffMs)),
     () => forEachDocument(findOlder('exports', 'createdAt', SHORT_RETENTION_MS), (exportDocument) => purgeExport(dependencies, exportDocument)),
     () => deleteDocuments(findOlder('operations', 'createdAt', SHORT_RETENTION_MS)),
+    () => deleteDocuments(findOlder('groupRecordings', 'createdAt', SHORT_RETENTION_MS)),
     () => deleteDocuments(findOlder('invites', 'expiresAt', RETENTION_MS))
   ]
 }

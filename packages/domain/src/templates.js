@@ -4,6 +4,8 @@ import { createProject, projectSchema } from './entities.js'
 import { MAX_NAME_LENGTH } from './limits.js'
 import { createProjectState } from './project-state.js'
 
+export const PODCAST_MUSIC_TRACK_ID = 'music'
+
 const PODCAST_MUSIC_COLOR_INDEX = 6
 const PODCAST_MUSIC_DUCKING_DB = 12
 
@@ -27,7 +29,7 @@ export function createVoiceTrackOperation ({ userId, displayName, colorIndex }) 
 function listTemplateOperations (type, owner) {
   if (type === 'music') return [{ type: 'addTrack', track: { id: 'vocals', kind: 'audio', name: 'Vocals' } }]
   const musicTrack = {
-    id: 'music',
+    id: PODCAST_MUSIC_TRACK_ID,
     kind: 'audio',
     name: 'Music',
     colorIndex: PODCAST_MUSIC_COLOR_INDEX,

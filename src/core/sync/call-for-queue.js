@@ -7,6 +7,7 @@ import { loseAccess } from './thunks.js'
 
 const ACCESS_LOSS_BY_REFUSAL = {
   notMember: 'removed',
+  accountDeleted: 'removed',
   projectDeleted: 'deleted',
   projectIdTaken: 'removed'
 }
