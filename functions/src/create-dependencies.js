@@ -17,7 +17,7 @@ export function createDependencies ({ config, purchaseVerifiers, engineWasmPath 
     purchaseVerifiers,
     auth: getAuth(),
     firestore: getFirestore(),
-    mailer: createTransport(config.smtpUrl),
+    mailer: createTransport({ url: config.smtpUrl }),
     mediaStore: createS3MediaStore(config.mediaStore),
     clock: { getTimeMs: () => Date.now() },
 

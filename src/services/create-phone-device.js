@@ -1,14 +1,16 @@
+import * as nativeFiles from '@dr.pogodin/react-native-fs'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
+import { Platform } from 'react-native'
 import { RTCPeerConnection } from 'react-native-webrtc'
 import { appState } from './app-state.js'
 import { createPreviewPlayer } from './audio-player.js'
 import { backButton } from './back-button.js'
 import { clock } from './clock.js'
-import { filePicker } from './file-picker.js'
-import { localFiles } from './file-system.js'
-import { download, upload } from './file-transfers.js'
+import { createFilePicker } from './file-picker.js'
+import { createLocalFiles } from './file-system.js'
+import { createFileTransfers } from './file-transfers.js'
 import { haptics } from './haptics.js'
 import { keepAwake } from './keep-awake.js'
 import { links } from './links.js'
@@ -16,30 +18,38 @@ import { microphonePermission } from './microphone-permission.js'
 import { createMicrophoneTest } from './microphone-test.js'
 import { createNetworkStatus } from './network-status.js'
 import { createNotifications } from './notifications.js'
-import { saveToDevice, share } from './share.js'
+import { createShare, saveToDevice } from './share.js'
 import { createSplashScreen } from './splash-screen.js'
 
 /** The services that reach the phone's hardware and operating system. docs/development.md lists their interfaces. */
 export function createPhoneDevice () {
+  const createId = () => randomUUID()
+  const localFiles = createLocalFiles({ nativeFiles, platform: Platform.OS, createId })
+  const fileSystem = {
+    ...localFiles,
+    ...createFileTransfers({ nativeFiles, localFiles, platform: Platform.OS, clock }),
+    saveToDevice: (file) => saveToDevice(localFiles, file)
+  }
+
   return {
     appState,
     backButton,
     clock,
-    filePicker,
+    createId,
+    fileSystem,
     haptics,
     keepAwake,
     links,
     microphonePermission,
-    share,
     storage: AsyncStorage,
     audioPlayer: createPreviewPlayer(),
     clipboard: { setText: (text) => setStringAsync(text) },
-    fileSystem: { ...localFiles, download, upload, saveToDevice },
+    filePicker: createFilePicker({ localFiles }),
     microphoneTest: createMicrophoneTest(),
     networkStatus: createNetworkStatus(),
     notifications: createNotifications(),
+    share: createShare({ localFiles }),
     splashScreen: createSplashScreen(),
-    createId: () => randomUUID(),
     createPeerConnection: (configuration) => new RTCPeerConnection(configuration)
   }
 }

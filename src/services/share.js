@@ -2,15 +2,14 @@ import { copyFile } from '@dr.pogodin/react-native-fs'
 import { Directory } from 'expo-file-system'
 import { Platform } from 'react-native'
 import Share from 'react-native-share'
-import { localFiles } from './file-system.js'
 
-const SHARED_DIRECTORY = `${localFiles.cachesDirectory}/shared`
 const CANCELLATION_CODES = ['CANCELLED', 'ERR_PICKER_CANCELLED']
 
 /** The receiver sees the file's own name, and Android shares only from the caches, so the file is copied there. */
-async function copyForSharing ({ path, fileName }) {
-  const sharedPath = `${SHARED_DIRECTORY}/${fileName.replaceAll('/', '-')}`
-  await localFiles.remove(SHARED_DIRECTORY)
+async function copyForSharing (localFiles, { path, fileName }) {
+  const sharedDirectory = `${localFiles.cachesDirectory}/shared`
+  const sharedPath = `${sharedDirectory}/${fileName.replaceAll('/', '-')}`
+  await localFiles.remove(sharedDirectory)
   await localFiles.copy(path, sharedPath)
   return localFiles.getFileUri(sharedPath)
 }
@@ -20,13 +19,15 @@ async function openShareSheet (options) {
   return { isShared: success }
 }
 
-export const share = {
-  shareFile: async (file) => openShareSheet({ url: await copyForSharing(file), type: file.mimeType }),
-  shareText: ({ text, title }) => openShareSheet({ message: text, title, subject: title })
+export function createShare ({ localFiles }) {
+  return {
+    shareFile: async (file) => openShareSheet({ url: await copyForSharing(localFiles, file), type: file.mimeType }),
+    shareText: ({ text, title }) => openShareSheet({ message: text, title, subject: title })
+  }
 }
 
-async function saveToFilesApp (file) {
-  await Share.open({ url: await copyForSharing(file), type: file.mimeType, saveToFiles: true })
+async function saveToFilesApp (localFiles, file) {
+  await Share.open({ url: await copyForSharing(localFiles, file), type: file.mimeType, saveToFiles: true })
 }
 
 async function saveToChosenDirectory ({ path, fileName, mimeType }) {
@@ -35,10 +36,9 @@ async function saveToChosenDirectory ({ path, fileName, mimeType }) {
 }
 
 /** Lets the user choose where a copy of the file goes. Neither system picker needs a storage permission. */
-export async function saveToDevice (file) {
-  const save = Platform.OS === 'ios' ? saveToFilesApp : saveToChosenDirectory
+export async function saveToDevice (localFiles, file) {
   try {
-    await save(file)
+    await (Platform.OS === 'ios' ? saveToFilesApp(localFiles, file) : saveToChosenDirectory(file))
     return { isSaved: true }
   } catch (error) {
     if (CANCELLATION_CODES.includes(error.code)) return { isSaved: false }

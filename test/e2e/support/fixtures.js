@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test'
 import { SETTINGS_KEY } from '#dev/browser/device-settings.js'
 import { urls } from '#dev/stack/addresses.js'
+import { restrictWebRtcToLoopback } from './loopback-webrtc.js'
 
 export { expect }
 
@@ -38,6 +39,7 @@ export const test = baseTest.extend({
         ...contextOptions
       })
       contexts.push(context)
+      await restrictWebRtcToLoopback(context)
       // Hot reloading would restart the app when a file is saved during the test.
       if (BUNDLE_VARIANT === 'debug') await context.routeWebSocket(/\/(hot|message)/, () => {})
 
