@@ -43,5 +43,5 @@ export const Lane = memo(function Lane ({ track, rowIndex, isAudible, draggedCli
 })
 
 const styles = StyleSheet.create({
-  lane: { position: 'absolute', right: 0, left: 0, height: LANE_HEIGHT, pointerEvents: 'box-none' }
+  lane: { position: 'absolute', right: 0, left: 0, height: LANE_HEIGHT }
 })

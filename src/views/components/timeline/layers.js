@@ -29,9 +29,9 @@ export function TimeLayer ({ children }) {
 export function RowLayer ({ children }) {
   const { scrollY } = useViewport()
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.value }] }))
-  return <Animated.View style={[styles.layer, scrollStyle]}>{children}</Animated.View>
+  return <Animated.View pointerEvents='box-none' style={[styles.layer, scrollStyle]}>{children}</Animated.View>
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top', pointerEvents: 'box-none' }
+  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' }
 })

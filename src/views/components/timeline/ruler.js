@@ -99,14 +99,16 @@ export function Ruler ({ controls, spanBlock = null, snapIntervalMs, children })
         onAccessibilityAction={stepPlayhead}
         style={styles.ruler}
       >
-        <TimeLayer>
-          {listRulerTicks(project, renderWindow).map(({ timeMs, label }) => (
-            <View key={timeMs} style={[styles.tick, { left: timeMs * renderWindow.pixelsPerMs }]}>
-              <Text variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} numberOfLines={1}>{label}</Text>
-            </View>
-          ))}
-        </TimeLayer>
-        {children}
+        <View style={styles.drawing}>
+          <TimeLayer>
+            {listRulerTicks(project, renderWindow).map(({ timeMs, label }) => (
+              <View key={timeMs} style={[styles.tick, { left: timeMs * renderWindow.pixelsPerMs }]}>
+                <Text variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} numberOfLines={1}>{label}</Text>
+              </View>
+            ))}
+          </TimeLayer>
+          {children}
+        </View>
       </View>
     </GestureDetector>
   )
@@ -114,5 +116,6 @@ export function Ruler ({ controls, spanBlock = null, snapIntervalMs, children })
 
 const createStyles = ({ colors }) => ({
   ruler: { height: RULER_HEIGHT, overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.border },
+  drawing: { flex: 1, pointerEvents: 'none' },
   tick: { position: 'absolute', top: 8, bottom: 0, width: LABEL_WIDTH, paddingLeft: 4, borderLeftWidth: 1, borderColor: colors.border }
 })

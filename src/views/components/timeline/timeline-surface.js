@@ -55,7 +55,9 @@ export function TimelineSurface ({ corner, ruler, rowHeaders, laneGesture, lanes
       <View style={[styles.timeColumn, { width }]}>
         {ruler}
         <GestureDetector gesture={laneGesture}>
-          <View collapsable={false} testID={lanesTestId} style={styles.clipped}>{children}</View>
+          <View collapsable={false} testID={lanesTestId} style={styles.clipped}>
+            <View style={styles.drawing}>{children}</View>
+          </View>
         </GestureDetector>
         <Playhead />
       </View>
@@ -72,6 +74,8 @@ const createStyles = ({ colors }) => ({
   fill: { flex: 1 },
   corner: { height: RULER_HEIGHT, zIndex: 1, borderBottomWidth: 1, borderColor: colors.border },
   clipped: { flex: 1, overflow: 'hidden' },
+  // The lanes find what was touched by its time and row, so their views take no touches.
+  drawing: { flex: 1, pointerEvents: 'none' },
   timeColumn: { overflow: 'hidden' },
   overlay: { position: 'absolute', top: RULER_HEIGHT, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none' }
 })
