@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { selectIsOffline } from '#core/connection/slice.js'
 import { selectActiveRecording, selectJoinedRecordingId } from '#core/group-recording/selectors.js'
@@ -14,6 +13,7 @@ import { Icon } from '#views/components/common/icon.js'
 import { ListRow } from '#views/components/common/list-row.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
+import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { useServices } from '#views/hooks/use-services.js'
 
@@ -24,7 +24,7 @@ const STEP_ICONS = { invite: 'account-multiple-outline', headphones: 'headphones
 export function GroupRecordingSheet () {
   const { t } = useTranslation()
   const { clock } = useServices()
-  const navigate = useNavigate()
+  const openSheet = useOpenSheet()
   const closeSheet = useCloseSheet()
   const projectId = useSelector(selectOpenProjectId)
   const isOffline = useSelector(selectIsOffline)
@@ -42,7 +42,7 @@ export function GroupRecordingSheet () {
     <Sheet title={t('groupRecording.sheet.title')} onClose={closeSheet} footer={footer}>
       {isOffline && <Banner tone='warning' icon='cloud-off-outline' message={t('groupRecording.sheet.offline')} />}
       {isAlone && !isOffline && (
-        <Banner message={t('groupRecording.sheet.alone')} actionLabel={t('groupRecording.sheet.invite')} onAction={() => navigate(`/projects/${projectId}/invite`, { replace: true })} />
+        <Banner message={t('groupRecording.sheet.alone')} actionLabel={t('groupRecording.sheet.invite')} onAction={() => openSheet('invite')} />
       )}
       {!isActive && <PendingTakes />}
       <FramedSection title={t('groupRecording.sheet.howItWorks')}>

@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { selectLoopRegion } from '#core/playback/selectors.js'
-import { selectOpenProjectId } from '#core/project/selectors.js'
 import { selectIsPunchEnabled, selectIsRecording } from '#core/recording/selectors.js'
 import { punchToggled } from '#core/recording/slice.js'
 import { selectArmedEffects, selectArmedTrackId } from '#core/recording/track-selectors.js'
 import { trackSelected } from '#core/studio/slice.js'
 import { spacing } from '#styles/spacing.js'
 import { Chip } from '#views/components/common/chip.js'
+import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 
 /** The armed track's effect chain, and punch-in where there is a loop region. */
 export function RecordChips () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const navigate = useNavigate()
-  const projectId = useSelector(selectOpenProjectId)
+  const openSheet = useOpenSheet()
   const trackId = useSelector(selectArmedTrackId)
   const effects = useSelector(selectArmedEffects)
   const isPunchEnabled = useSelector(selectIsPunchEnabled)
@@ -25,7 +23,7 @@ export function RecordChips () {
 
   function openEffects () {
     dispatch(trackSelected({ trackId }))
-    navigate(`/projects/${projectId}/effects`)
+    openSheet('effects')
   }
 
   return (
@@ -33,7 +31,7 @@ export function RecordChips () {
       {canPunch && (
         <Chip role='switch' aria-checked={isPunchEnabled} isSelected={isPunchEnabled} icon='ray-start-end' label={t('recording.punch')} onPress={() => dispatch(punchToggled())} />
       )}
-      {effects.map((effect) => <Chip key={effect.id} label={t(`effects.types.${effect.type}.name`)} onPress={openEffects} />)}
+      {effects.map((effect) => <Chip key={effect.id} label={t(`effects.names.${effect.type}`)} onPress={openEffects} />)}
       <Chip icon='tune-variant' label={t(effects.length > 0 ? 'recording.editEffects' : 'recording.addEffects')} disabled={trackId === null} onPress={openEffects} />
     </ScrollView>
   )

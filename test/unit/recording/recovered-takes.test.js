@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { operationRejected, projectClosed } from '#core/project/events.js'
+import { openProject } from '#core/project/thunks.js'
+import { createProject } from '#core/projects/thunks.js'
+import { discardRecoveredTake } from '#core/recording/recovered-list.js'
+import { placeRecoveredTake, saveRecoveredTakeToDevice } from '#core/recording/recovered-thunks.js'
+import { selectRecoveredTakes } from '#core/recording/selectors.js'
+import { toggleRecording } from '#core/recording/thunks.js'
+import { loseAccess } from '#core/sync/thunks.js'
+import { selectUploads } from '#core/uploads/selectors.js'
+import { buildNoteClip } from '#test/builders.js'
+import { decodeFile } from '#test/support/ffmpeg.js'
+import { assertNear, getFrequencyHz } from '#test/support/samples.js'
+
+import { openStudio } from './support/phone.js'
+
+function removeUser (phone) {
+  phone.dispatch(projectClosed({ reason: 'removed' }))
+  return phone.act(loseAccess({ projectId: phone.projectId, reason: 'removed' }))
+}
+
+async function loseUnsentTake (durationMs = 1000) {
+  const phone = await openStudio()
+  await phone.record(durationMs)
+  await removeUser(phone)
+  return { phone, take: phone.select(selectRecoveredTakes)[0] }
+}
+
+async function placeInNewProject (phone, take) {
+  const id = phone.dispatch(createProject({ type: 'music', title: 'Other' }))
+  await phone.dispatch(placeRecoveredTake(take, { id, title: 'Other' }))
+  await phone.act(openProject(id))
+  return id
+}
+
+test('a removed user can save an unsent take of two segments to their device', async () => {
+  const { phone, take } = await loseUnsentTake(31000)
+
+  await phone.dispatch(saveRecoveredTakeToDevice(take))
+
+  const { channels: [samples] } = await decodeFile(phone.disk.savedFiles[0].bytes)
+  assertNear(samples.length / 48, 31000, 10)
+  assertNear(getFrequencyHz(samples), 400, 0.01)
+})
+
+test('a take that is under way when the user is removed is recovered whole', async () => {
+  const phone = await openStudio()
+  await phone.act(toggleRecording())
+  await phone.advance(2000)
+
+  await removeUser(phone)
+
+  assertNear(phone.select(selectRecoveredTakes)[0].durationMs, 2000, 10)
+})
+
+test('a take whose clip and upload are both refused is listed once', async () => {
+  const { phone } = await loseUnsentTake()
+
+  assert.equal(phone.select(selectRecoveredTakes).length, 1)
+  assert.deepEqual(phone.select(selectUploads), {})
+})
+
+test('recovered takes survive a relaunch', async () => {
+  const { phone, take } = await loseUnsentTake()
+
+  const relaunchedPhone = await phone.relaunch()
+
+  assert.deepEqual(relaunchedPhone.select(selectRecoveredTakes), [take])
+})
+
+test('placing a recovered take moves it from the list into a project and its upload queue', async () => {
+  const { phone, take } = await loseUnsentTake()
+
+  const projectId = await placeInNewProject(phone, take)
+
+  const [clip] = phone.listClips()
+  assert.equal(phone.select(selectUploads)[clip.assetId].projectId, projectId)
+  assert.deepEqual(phone.select(selectRecoveredTakes), [])
+})
+
+test('a take that filled the disk can be placed once there is space', async () => {
+  const phone = await openStudio()
+  await phone.act(toggleRecording())
+  await phone.advance(2000)
+  phone.disk.fileSystem.setFreeBytes(0)
+  await phone.advance(500)
+  phone.disk.fileSystem.setFreeBytes(1e9)
+
+  await placeInNewProject(phone, phone.select(selectRecoveredTakes)[0])
+
+  assertNear(phone.listClips()[0].lengthMs, 2000, 130)
+})
+
+test('a rejected take of notes can be placed', async () => {
+  const phone = await openStudio()
+  const clip = buildNoteClip()
+  await phone.act(operationRejected({ projectId: phone.projectId, operation: { type: 'addClip', clip, isTake: true }, reason: 'clipLimit' }))
+
+  await placeInNewProject(phone, phone.select(selectRecoveredTakes)[0])
+
+  assert.deepEqual(phone.listClips()[0].notes, clip.notes)
+})
+
+test('discarding a recovered take deletes its audio', async () => {
+  const { phone, take } = await loseUnsentTake()
+
+  await phone.dispatch(discardRecoveredTake(take.id))
+
+  assert.deepEqual(phone.disk.listPaths().filter((path) => path.endsWith('.flac')), [])
+})
