@@ -3,12 +3,15 @@ import { catalogSlice } from './catalog/slice.js'
 import { chatSlice } from './chat/slice.js'
 import { chatOutboxSlice } from './chat-outbox/slice.js'
 import { connectionSlice } from './connection/slice.js'
+import { exportsSlice } from './exports/slice.js'
 import { groupRecordingSlice } from './group-recording/slice.js'
+import { importsSlice } from './imports/slice.js'
 import { instrumentsSlice } from './instruments/slice.js'
 import { invitesSlice } from './invites/slice.js'
 import { mediaSlice } from './media/slice.js'
 import { moderationSlice } from './moderation/slice.js'
 import { noticesSlice } from './notices/slice.js'
+import { playbackSlice } from './playback/slice.js'
 import { preferencesSlice } from './preferences/slice.js'
 import { presenceSlice } from './presence/slice.js'
 import { projectSlice } from './project/slice.js'
@@ -18,6 +21,7 @@ import { sessionSlice } from './session/slice.js'
 import { studioSlice } from './studio/slice.js'
 import { subscriptionSlice } from './subscription/slice.js'
 import { syncSlice } from './sync/slice.js'
+import { talkbackSlice } from './talkback/slice.js'
 import { uploadsSlice } from './uploads/slice.js'
 
 export const slices = [
@@ -26,12 +30,15 @@ export const slices = [
   chatSlice,
   chatOutboxSlice,
   connectionSlice,
+  exportsSlice,
   groupRecordingSlice,
+  importsSlice,
   instrumentsSlice,
   invitesSlice,
   mediaSlice,
   moderationSlice,
   noticesSlice,
+  playbackSlice,
   preferencesSlice,
   presenceSlice,
   projectSlice,
@@ -41,5 +48,6 @@ export const slices = [
   studioSlice,
   subscriptionSlice,
   syncSlice,
+  talkbackSlice,
   uploadsSlice
 ]

@@ -1,4 +1,5 @@
 import { PortalProvider } from '@gorhom/portal'
+import { notifyManager } from '@tanstack/react-query'
 import { act, render } from '@testing-library/react-native'
 import { NativeRouter, Route, Routes, useLocation } from 'react-router-native'
 
@@ -11,6 +12,9 @@ import { AppProviders } from '#views/components/app/app-providers.js'
 import { NoticeToast } from '#views/components/app/notice-toast.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 import { ROUTER_FUTURE_FLAGS } from '#views/router-flags.js'
+
+// By default React Query notifies from a timer, after the act() that caused the update has ended.
+notifyManager.setScheduler(queueMicrotask)
 
 const THEMES = { light: lightTheme, dark: darkTheme }
 

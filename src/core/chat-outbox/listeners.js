@@ -1,5 +1,4 @@
 import { getMessagesPath } from '#core/chat/message.js'
-import { isTransientError } from '#core/connection/call-function.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { persistForUser } from '#core/lifecycle/persist-for-user.js'
 import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
@@ -35,7 +34,7 @@ async function sendNextMessage (scope) {
     scope.dispatch(messageDequeued(message.clientMessageId))
   } catch (error) {
     scope.throwIfCancelled()
-    if (isTransientError(error)) await scope.delay(RETRY_DELAY_MS)
+    if (error.code === 'unavailable') await scope.delay(RETRY_DELAY_MS)
     else scope.dispatch(messageFailed(message.clientMessageId))
   }
 }

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
 import { useDispatch } from 'react-redux'
 
-import { isTransientError } from '#core/connection/call-function.js'
 import { noticeShown } from '#core/notices/slice.js'
 
-export const getErrorMessageKey = (error) => isTransientError(error) ? 'common.needsConnection' : 'common.genericError'
+const CONNECTION_ERROR_CODES = ['unavailable', 'deadline-exceeded', 'auth/network-request-failed']
+
+export const getErrorMessageKey = (error) => CONNECTION_ERROR_CODES.includes(error.code) ? 'common.needsConnection' : 'common.genericError'
 
 /**
  * Returns a React Query mutation that dispatches `createThunk(variables)`.

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 
-import { clearDownloads, getDownloadedBytes } from '#core/media/thunks.js'
+import { clearAllDownloads, getAllDownloadedBytes } from '#core/account/downloads.js'
 import { ConfirmDialog } from '#views/components/common/confirm-dialog.js'
 import { ListRow } from '#views/components/common/list-row.js'
 import { formatBytes } from '#views/format/bytes.js'
@@ -13,8 +13,8 @@ export function DownloadsRow () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [isConfirming, setIsConfirming] = useState(false)
-  const { data: byteCount, refetch } = useQuery({ queryKey: ['downloadedBytes'], queryFn: () => dispatch(getDownloadedBytes()), networkMode: 'always' })
-  const clearing = useServerAction(clearDownloads, {
+  const { data: byteCount, refetch } = useQuery({ queryKey: ['downloadedBytes'], queryFn: () => dispatch(getAllDownloadedBytes()), networkMode: 'always' })
+  const clearing = useServerAction(clearAllDownloads, {
     async onSettled () {
       await refetch()
       setIsConfirming(false)

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { getAuthFormError } from '#core/session/auth-errors.js'
 import { MAX_DISPLAY_NAME_LENGTH } from '#core/session/form-schemas.js'
 import { selectUser } from '#core/session/selectors.js'
 import { changeDisplayName } from '#core/session/thunks.js'
@@ -12,7 +11,7 @@ import { Avatar } from '#views/components/common/avatar.js'
 import { Button } from '#views/components/common/button.js'
 import { PromptDialog } from '#views/components/common/prompt-dialog.js'
 import { Text } from '#views/components/common/text.js'
-import { useServerAction } from '#views/hooks/use-server-action.js'
+import { getErrorMessageKey, useServerAction } from '#views/hooks/use-server-action.js'
 
 function EditNameDialog ({ displayName, onClose }) {
   const { t } = useTranslation()
@@ -23,7 +22,7 @@ function EditNameDialog ({ displayName, onClose }) {
       label={t('account.name')}
       initialValue={displayName}
       maxLength={MAX_DISPLAY_NAME_LENGTH}
-      error={saving.error && t(getAuthFormError(saving.error).messageKey)}
+      error={saving.error && t(getErrorMessageKey(saving.error))}
       isLoading={saving.isPending}
       onSubmit={saving.mutate}
       onClose={onClose}

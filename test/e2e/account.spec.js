@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto'
+
+import { expectNoAccessibilityViolations } from './support/accessibility.js'
+import { expect, test } from './support/fixtures.js'
+import { getButton, getField, openProjectRow, openTab, submitNewProject, submitSignIn, submitSignUp } from './support/navigation.js'
+import { createSharedProject } from './support/shared-project.js'
+
+test('acceptance check 1: a new user creates a project from the empty state', async ({ openDevice }) => {
+  const page = await openDevice()
+  await expect(getButton(page, 'Sign in')).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+  await submitSignUp(page, { displayName: 'Test Host', email: `user-${randomUUID()}@example.test`, password: 'test-password' })
+  await expect(page.getByText('No projects yet – start one')).toBeVisible()
+
+  await submitNewProject(page, { title: 'Demo', tempoBpm: 100 })
+
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible()
+  await getButton(page, 'Back to projects').click()
+  await expect(getButton(page, 'Demo')).toContainText('Music · 100 bpm')
+  await expectNoAccessibilityViolations(page)
+})
+
+test('acceptance check 11: deleting the account ends its sign-in and its projects', async ({ openDevice }) => {
+  const { owner, guest } = await createSharedProject()
+  const guestPage = await openDevice({ user: guest })
+  await expect(getButton(guestPage, 'Demo')).toBeVisible()
+  const page = await openDevice({ user: owner })
+  await openTab(page, 'Settings')
+  await expectNoAccessibilityViolations(page)
+  await page.getByRole('button', { name: 'Delete account' }).click()
+  await getField(page, 'Type DELETE to confirm').fill('DELETE')
+  await expectNoAccessibilityViolations(page)
+
+  await getButton(page, 'Delete my account').click()
+
+  await submitSignIn(page, owner)
+  await expect(page.getByText('Wrong e-mail or password.')).toBeVisible()
+  await expect(guestPage.getByText('No projects yet – start one')).toBeVisible()
+})
+
+test('a deleted project is restored from Recently deleted', async ({ openDevice }) => {
+  const { owner } = await createSharedProject()
+  const page = await openDevice({ user: owner })
+  await getButton(page, 'Options for Demo').click()
+  await page.getByRole('button', { name: 'Delete project' }).click()
+  await getButton(page, 'Delete').click()
+  await expect(page.getByText('No projects yet – start one')).toBeVisible()
+  await openTab(page, 'Settings')
+  await page.getByRole('button', { name: 'Recently deleted' }).click()
+  await expectNoAccessibilityViolations(page)
+
+  await getButton(page, 'Restore Demo').click()
+
+  await getButton(page, 'Back').click()
+  await openTab(page, 'Projects')
+  await openProjectRow(page, 'Demo')
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible()
+})

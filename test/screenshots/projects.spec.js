@@ -1,0 +1,93 @@
+import { buildNote } from '#test/builders.js'
+import { openLink, setAirplaneMode } from '#test/e2e/support/device.js'
+import { expect, test } from '#test/e2e/support/fixtures.js'
+import { getButton, getField, openChat, openProjectRow, sendChatMessage } from '#test/e2e/support/navigation.js'
+import { saveScreenshot } from '#test/e2e/support/screenshots.js'
+import { createProjectAndGuest, createSharedProject } from '#test/e2e/support/shared-project.js'
+import { createUser } from '#test/e2e/support/users.js'
+import { createTestProject, submitTestOperations } from '#test/integration/emulator-client.js'
+
+const BAR_TICKS = 3840
+
+function createArrangement (barSpansByTrack) {
+  return barSpansByTrack.flatMap((barSpans, trackIndex) => {
+    const trackId = `track-${trackIndex}`
+    const clips = barSpans.map(([startBar, barCount]) => ({
+      id: `${trackId}-${startBar}`, trackId, name: 'Chords', notes: [buildNote()], startTick: startBar * BAR_TICKS, lengthTicks: barCount * BAR_TICKS
+    }))
+    return [
+      { type: 'addTrack', track: { id: trackId, kind: 'instrument', name: 'Keys', colorIndex: trackIndex + 1 } },
+      ...clips.map((clip) => ({ type: 'addClip', clip }))
+    ]
+  })
+}
+
+test('empty project list', async ({ openDevice }) => {
+  const page = await openDevice({ user: await createUser() })
+  await expect(page.getByText('No projects yet – start one')).toBeVisible()
+  await saveScreenshot(page, 'projects-empty')
+  await getButton(page, 'Join a project').click()
+  await saveScreenshot(page, 'join-project')
+  await getButton(page, 'Cancel').click()
+  await getButton(page, 'New').click()
+  await getField(page, 'Title').fill('Demo')
+  await saveScreenshot(page, 'new-project')
+})
+
+test('full project list', async ({ openDevice }) => {
+  const { owner, projectId } = await createSharedProject()
+  await createTestProject(owner, { type: 'podcast', title: 'Episode 14: a very long title that cannot fit on one line of any phone' })
+  await submitTestOperations(owner, await createTestProject(owner, { title: 'Kitchen demo', tempoBpm: 118 }), createArrangement([[[0, 8], [8, 6]], [[2, 14]]]))
+  await submitTestOperations(owner, projectId, createArrangement([[[0, 16], [16, 12]], [[8, 8], [16, 16]], [[0, 32]], [[4, 8], [12, 20]]]))
+  const page = await openDevice({ user: owner })
+  await expect(getButton(page, 'Demo')).toBeVisible()
+  await saveScreenshot(page, 'projects')
+  await getField(page, 'Search').fill('nothing')
+  await saveScreenshot(page, 'projects-no-matches')
+  await getButton(page, 'Show all').click()
+  await setAirplaneMode(page, true)
+  await saveScreenshot(page, 'projects-offline')
+  await getButton(page, 'Options for Demo').click()
+  await saveScreenshot(page, 'project-menu')
+})
+
+test('invites', async ({ openDevice }) => {
+  const { owner, guest, projectId } = await createProjectAndGuest()
+  const link = await owner.backend.callFunction('createInvite', { projectId })
+  const otherInvite = await owner.backend.callFunction('createInvite', { projectId, email: 'a.very.long.address.for.a.guest@example.test' })
+  const guestPage = await openDevice({ user: guest, path: `/invite/${otherInvite.token}` })
+  await expect(getButton(guestPage, 'Use another account')).toBeVisible()
+  await saveScreenshot(guestPage, 'invite-wrong-address')
+  await openLink(guestPage, link.url)
+  await expect(getButton(guestPage, 'Open project')).toBeVisible()
+  await saveScreenshot(guestPage, 'invite-joined')
+  await getButton(guestPage, 'Open project').click()
+  await getButton(guestPage, 'Invite').click()
+  await saveScreenshot(guestPage, 'invite-sheet-editor')
+
+  const ownerPage = await openDevice({ user: owner })
+  await openProjectRow(ownerPage, 'Demo')
+  await getButton(ownerPage, 'Invite').click()
+  await expect(getButton(ownerPage, 'Copy link')).toBeVisible()
+  await saveScreenshot(ownerPage, 'invite-sheet')
+})
+
+test('chat', async ({ openDevice }) => {
+  const { owner, guest } = await createSharedProject()
+  const [ownerPage, guestPage] = await Promise.all([openDevice({ user: owner }), openDevice({ user: guest })])
+  for (const page of [ownerPage, guestPage]) {
+    await openProjectRow(page, 'Demo')
+    await openChat(page)
+  }
+  await saveScreenshot(ownerPage, 'chat-empty')
+  await sendChatMessage(guestPage, 'Moved the bass in half a bar. It sits better under the verse now.')
+  await guestPage.getByRole('switch', { name: 'Pin to the playhead' }).click()
+  await sendChatMessage(guestPage, 'Can we try a harmony on this line?')
+  await expect(ownerPage.getByTestId('chat-message')).toHaveCount(2)
+  await sendChatMessage(ownerPage, 'On it, give me two minutes')
+  await expect(guestPage.getByTestId('chat-message')).toHaveCount(3)
+  await saveScreenshot(ownerPage, 'chat')
+  await setAirplaneMode(ownerPage, true)
+  await sendChatMessage(ownerPage, 'Take 1 is in, have a listen')
+  await saveScreenshot(ownerPage, 'chat-offline')
+})

@@ -1,0 +1,41 @@
+import { act, screen, userEvent } from '@testing-library/react-native'
+
+import { userSignedOut } from '#core/session/slice.js'
+import { AppRoutes } from '#views/routes.js'
+import { renderWithApp } from './render-with-app.js'
+
+const renderRoutes = (path) => renderWithApp(<AppRoutes />, { path, routePath: '/*' })
+
+test('the back button leads from a settings page to Settings', async () => {
+  const { services, getPath } = await renderRoutes('/settings/delete-account')
+
+  await act(async () => services.backButton.press())
+
+  expect(getPath()).toBe('/settings')
+})
+
+test('the back button closes a sheet and stays on its page', async () => {
+  const { services } = await renderRoutes('/projects')
+  await userEvent.press(screen.getByRole('button', { name: 'New' }))
+
+  await act(async () => services.backButton.press())
+
+  expect(screen.queryByText('New project')).toBeNull()
+})
+
+test('signing out leads to the sign-in page', async () => {
+  const { store, getPath } = await renderRoutes('/settings')
+
+  await act(async () => store.dispatch(userSignedOut()))
+
+  expect(getPath()).toBe('/sign-in')
+})
+
+test('an invite link opened while signed out asks to sign in first', async () => {
+  const { store, services } = await renderRoutes('/projects')
+  await act(async () => store.dispatch(userSignedOut()))
+
+  await act(async () => services.links.receiveUrl('roomtone://invite/token'))
+
+  expect(screen.getByText(/You’ve been invited/)).toBeOnTheScreen()
+})
