@@ -14,7 +14,7 @@ import { SheetHeader } from './sheet-header.js'
  * A bottom sheet that overlays its parent, so render it at the root of a page.
  * Without `heightRatio` it fits its content. With `isModal` false the page behind stays interactive.
  */
-export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, isModal = true, isScrollable = true, isPadded = true, children }) {
+export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, isFullWidth = false, isModal = true, isScrollable = true, isPadded = true, children }) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   const { height: windowHeight } = useWindowDimensions()
@@ -22,6 +22,7 @@ export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, i
   useBackHandler(onClose)
 
   const panelSize = { height: heightRatio && windowHeight * heightRatio, marginTop: insets.top + spacing.sm, paddingBottom: insets.bottom }
+  const panelWidth = isFullWidth ? { paddingLeft: insets.left, paddingRight: insets.right } : centeredContent
   const contentStyle = isPadded && styles.padded
 
   return (
@@ -32,7 +33,7 @@ export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, i
         </Animated.View>
       )}
       <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} pointerEvents='box-none' style={styles.keyboardArea}>
-        <Animated.View role='dialog' aria-label={title} aria-modal={isModal} onAccessibilityEscape={onClose} style={[styles.panel, panelSize, panelStyle]}>
+        <Animated.View role='dialog' aria-label={title} aria-modal={isModal} onAccessibilityEscape={onClose} style={[styles.panel, panelWidth, panelSize, panelStyle]}>
           <GestureDetector gesture={dismissGesture}>
             <View collapsable={false}>
               <SheetHeader title={title} accessory={headerAccessory} onClose={onClose} />
@@ -53,7 +54,7 @@ const createStyles = ({ colors }) => ({
   fill: { flex: 1 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   keyboardArea: { flex: 1, justifyContent: 'flex-end' },
-  panel: { ...centeredContent, flexShrink: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  panel: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
   content: { flexGrow: 1, flexShrink: 1 },
   scrollContent: { flexGrow: 1 },
   padded: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
