@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
+    <!-- Keeps the preview on loopback: after a connection error, the Firestore SDK probes a Google address. -->
+    <meta http-equiv="Content-Security-Policy" content="default-src 'self' 'unsafe-inline' 'unsafe-eval' blob: data: http://127.0.0.1:* http://localhost:* ws://127.0.0.1:* ws://localhost:*">
     <title>Roomtone</title>
     <link rel="icon" href="/files/dev/browser/page/icon.svg">
     <link rel="stylesheet" href="/files/dev/browser/page/page.css">
