@@ -10,11 +10,33 @@ import { createAppServices } from '#test/fakes/create-app-services.js'
 import { createFakeDevice } from '#test/fakes/create-fake-device.js'
 
 const WAIT_TIMEOUT_MS = 30000
+const STREAM_RESET_INTERVAL_MS = 5000
+const CLOCK_STEP_MS = 10000
+const CLOCK_TICK_INTERVAL_MS = 100
+const REQUEST_METHOD_NAMES = ['getDocument', 'getDocuments', 'addDocument', 'setDocument', 'deleteDocument', 'reconnect']
 
 const waitForever = () => new Promise(() => {})
 
 export function createNetworkError () {
   return Object.assign(new Error('The network is unavailable'), { code: 'unavailable', reason: null })
+}
+
+function waitForState (store, predicate) {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = store.subscribe(check)
+    const timer = setTimeout(() => {
+      unsubscribe()
+      reject(new Error(`The state did not satisfy ${predicate} within ${WAIT_TIMEOUT_MS} ms`))
+    }, WAIT_TIMEOUT_MS)
+    check()
+
+    function check () {
+      if (!predicate(store.getState())) return
+      clearTimeout(timer)
+      unsubscribe()
+      resolve()
+    }
+  })
 }
 
 /** Returns `service` with methods that never settle once `isRunning` is false, as in a killed process. */
@@ -43,14 +65,12 @@ function connectThroughNetwork (getBackend, { networkStatus, interceptCall, isRu
   }
   const send = (name, data) => (isConnected ? getBackend().callFunction(name, data) : Promise.reject(createNetworkError()))
 
+  const requestMethods = REQUEST_METHOD_NAMES.map((name) => [name, (...parameters) => getBackend()[name](...parameters)])
+  const callFunction = (name, data) => interceptCall(name, () => send(name, data))
+
   return {
     ...getBackend(),
-    ...stopWithProcess({
-      setDocument: (...parameters) => getBackend().setDocument(...parameters),
-      deleteDocument: (...parameters) => getBackend().deleteDocument(...parameters),
-      callFunction: (name, data) => interceptCall(name, () => send(name, data))
-    }, isRunning),
-    reconnect: async () => {},
+    ...stopWithProcess({ ...Object.fromEntries(requestMethods), callFunction }, isRunning),
     subscribeToDocument: subscribeWhileConnected('subscribeToDocument'),
     subscribeToQuery: subscribeWhileConnected('subscribeToQuery')
   }
@@ -103,19 +123,25 @@ export function createTestDevice (user, overrides = {}) {
   device.subscribe = (listener) => store.subscribe(listener)
   device.listPayloads = (actionCreator) => device.actions.filter(actionCreator.match).map((action) => action.payload)
 
-  device.waitUntil = (predicate) => new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`The state did not satisfy ${predicate} within ${WAIT_TIMEOUT_MS} ms`)), WAIT_TIMEOUT_MS)
-    const watchedStore = store
-    const unsubscribe = watchedStore.subscribe(check)
-    check()
-
-    function check () {
-      if (!predicate(watchedStore.getState())) return
-      clearTimeout(timer)
-      unsubscribe()
-      resolve()
+  device.waitUntil = async (predicate) => {
+    // The emulator occasionally corrupts a gRPC listen stream, after which the SDK is silent for a minute.
+    // The app recovers from that on timers, which a fake clock does not run.
+    const resetTimer = setInterval(() => currentUser.backend.reconnect(), STREAM_RESET_INTERVAL_MS)
+    try {
+      await waitForState(store, predicate)
+    } finally {
+      clearInterval(resetTimer)
     }
-  })
+  }
+
+  device.advanceClockUntil = async (predicate) => {
+    const tickTimer = setInterval(() => device.clock.advance(CLOCK_STEP_MS), CLOCK_TICK_INTERVAL_MS)
+    try {
+      await device.waitUntil(predicate)
+    } finally {
+      clearInterval(tickTimer)
+    }
+  }
 
   device.open = (projectId) => {
     device.dispatch(openProject(projectId))

@@ -82,11 +82,11 @@ export function submitOperations ({ firestore, clock }, { userId, projectId, cli
     // An empty call still loads the state, which warms this instance for the first edit.
     const { previousState, editedState, rejections: newRejections } = await applyEntries(projectSnapshot, newEntries, author)
     const rejections = [...earlierRejections, ...newRejections]
-    if (newEntries.length === 0) return { rejections }
+    if (newEntries.length === 0) return { rejections, version: previousState.project.version }
 
     const { sequenceNumber } = newEntries.at(-1)
     const batch = firestore.batch().set(cursorReference, { userId, sequenceNumber, rejections })
     await commitVersion(batch, { projectSnapshot, previousState, editedState, author: { clientId, sequenceNumber }, nowMs })
-    return { rejections }
+    return { rejections, version: previousState.project.version + 1 }
   })
 }

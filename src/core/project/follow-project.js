@@ -1,35 +1,30 @@
 import { convertMembershipsToMembers } from '@roomtone/domain/members.js'
 
 import { waitForRetry } from '#core/connection/backoff.js'
-import { watchDocument, watchQuery } from '#core/connection/subscriptions.js'
+import { watchQuery } from '#core/connection/subscriptions.js'
 import { fetchSnapshot } from '#core/sync/fetch-snapshot.js'
 
 import { receiveLogEntries, receiveSnapshot } from './confirm.js'
 import { selectConfirmed } from './selectors.js'
 import { membersReceived, snapshotLoadFailed } from './slice.js'
+import { watchForStall } from './watch-for-stall.js'
 
 // A listener's result set grows with every edit, so its lower bound moves up after this many log entries.
 const LOG_WINDOW_SIZE = 15
 const LOG_PAGE_SIZE = 100
-// The SDK can stall without an error. A project version that the log does not reach in this time reloads the snapshot.
-const LOG_STALL_TIMEOUT_MS = 5000
 
 /** Keeps the confirmed state of the open project current. Dispatching this returns the function that stops it. */
 export function followProject (projectId) {
-  return (dispatch, getState, { clock }) => {
+  return (dispatch, getState, { backend }) => {
     const projectPath = `projects/${projectId}`
     const getVersion = () => selectConfirmed(getState()).state.project.version
     let isActive = true
     let subscriptions = {}
-    let stallTimer = null
-    let serverVersion = 0
     let denialCount = 0
 
     function unsubscribeAll () {
       Object.values(subscriptions).forEach((unsubscribe) => unsubscribe())
       subscriptions = {}
-      clock.clearTimeout(stallTimer)
-      stallTimer = null
     }
 
     async function reloadSnapshot (failureCount = 0) {
@@ -66,19 +61,9 @@ export function followProject (projectId) {
       }, handleDenial))
     }
 
-    function checkForStall () {
-      const expectedVersion = serverVersion
-      if (stallTimer !== null || expectedVersion <= getVersion()) return
-      stallTimer = clock.setTimeout(() => {
-        stallTimer = null
-        if (getVersion() < expectedVersion) reloadSnapshot()
-        else checkForStall()
-      }, LOG_STALL_TIMEOUT_MS)
-    }
-
-    function handleProject (project) {
-      serverVersion = project?.version ?? 0
-      checkForStall()
+    function handleStall () {
+      backend.reconnect()
+      reloadSnapshot()
     }
 
     function handleMemberships (memberships) {
@@ -87,7 +72,7 @@ export function followProject (projectId) {
 
     function subscribeAll () {
       subscribeToLog()
-      subscriptions.project = dispatch(watchDocument(projectPath, handleProject, handleDenial))
+      subscriptions.stall = dispatch(watchForStall({ projectId, getVersion, onStall: handleStall, onDenied: handleDenial }))
       subscriptions.members = dispatch(watchQuery({ path: `${projectPath}/memberships` }, handleMemberships, handleDenial))
     }
 

@@ -2,7 +2,6 @@ import { createOwnerMember } from '@roomtone/domain/members.js'
 import { createInitialState } from '@roomtone/domain/templates.js'
 import { isAnyOf } from '@reduxjs/toolkit'
 
-import { callFunction } from '#core/connection/call-function.js'
 import { runBetween } from '#core/lifecycle/run-between.js'
 import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { selectUser } from '#core/session/selectors.js'
@@ -42,8 +41,6 @@ async function runSession (scope, { projectId }) {
   await loadFromDevice(scope, projectId)
   await waitUntil(scope, (state) => selectIsProjectOnServer(state, projectId))
   scope.addCleanup(scope.dispatch(followProject(projectId)))
-  // A cold start takes seconds, so the function is started before the first edit needs it. The outcome does not matter.
-  await Promise.allSettled([scope.dispatch(callFunction('submitOperations', { projectId, clientId: 'warm-up', operations: [] }))])
 }
 
 /** Writes the confirmed state to the device while it changes, and once more when the project closes. */

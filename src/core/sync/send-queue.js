@@ -27,7 +27,7 @@ function sendEntries (projectId, clientId, entries) {
       return rejection ? [{ projectId, operation, sequenceNumber, reason: rejection.reason }] : []
     })
     for (const rejection of rejections) dispatch(reportRejection(rejection))
-    dispatch(operationsAcknowledged({ projectId, sequenceNumber: entries.at(-1).sequenceNumber }))
+    dispatch(operationsAcknowledged({ projectId, sequenceNumber: entries.at(-1).sequenceNumber, version: result.version }))
     if (rejections.length > 0) {
       dispatch(rejectedOperationsRemoved({ projectId, sequenceNumbers: rejections.map((rejection) => rejection.sequenceNumber) }))
     }

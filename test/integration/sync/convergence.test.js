@@ -64,7 +64,7 @@ const stepsArbitrary = fc.array(fc.record({
 async function drainQueue (device) {
   device.interceptCall = (name, send) => send()
   device.networkStatus.setIsConnected(true)
-  while (device.select(selectUnsentOperationCount) > 0) await device.clock.advance(MAX_BACKOFF_MS)
+  await device.advanceClockUntil((state) => selectUnsentOperationCount(state) === 0)
 }
 
 /** Reads the documents themselves, not the functions' cache of them. */
@@ -93,7 +93,7 @@ async function checkRun (context, steps) {
 
   const expected = await readStoredState(run.projectId)
   for (const device of devices) {
-    await device.waitUntil((state) => selectConfirmed(state).state.project.version === expected.version)
+    await device.advanceClockUntil((state) => selectConfirmed(state).state.project.version === expected.version)
     assert.deepEqual(device.select(selectComparableState), expected)
     device.kill()
   }
