@@ -1,7 +1,8 @@
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
-import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
+import neostandard from 'neostandard'
 
+const GENERATED_DIRECTORIES = ['.expo/', 'android/', 'build/', 'ios/', 'screenshots/', 'test-results/', 'tmp/']
 const APP_FILES = ['index.js', 'src/**', 'packages/domain/**', 'modules/*/js/**']
 
 const importBans = {
@@ -41,7 +42,7 @@ function applyJsxRulesEverywhere (config) {
 }
 
 export default [
-  ...neostandard({ ignores: resolveIgnoresFromGitignore() }).map(applyJsxRulesEverywhere),
+  ...neostandard({ ignores: GENERATED_DIRECTORIES }).map(applyJsxRulesEverywhere),
   reactHooks.configs['recommended-latest'],
   {
     languageOptions: { ecmaVersion: 'latest' },

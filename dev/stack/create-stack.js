@@ -29,8 +29,8 @@ export function createStack ({ isPersistent, bundleVariant }) {
     return part
   }
 
-  function runScript (name, scriptPath, readyPattern) {
-    return track(startProcess({ name, command: process.execPath, commandArguments: [scriptPath], readyPattern }))
+  function runScript (name, commandArguments, readyPattern) {
+    return track(startProcess({ name, command: process.execPath, commandArguments, readyPattern }))
   }
 
   async function start () {
@@ -43,16 +43,17 @@ export function createStack ({ isPersistent, bundleVariant }) {
     track(await startAppServer({ mailSink }))
 
     const emulators = track(startEmulators({ isPersistent }))
-    const mediaStore = runScript('media-store', 'dev/stack/run-media-store.js', /listening/)
+    const mediaStoreOptions = isPersistent ? ['--build-demo-sounds'] : []
+    const mediaStore = runScript('media-store', ['dev/stack/run-media-store.js', ...mediaStoreOptions], /listening/)
     const metro = bundleVariant && track(startMetro())
 
     const backendReady = Promise.all([
-      reportProgress('Audio engine', runScript('engine-build', 'cli/build-engine.js').ready),
+      reportProgress('Audio engine', runScript('engine-build', ['cli/build-engine.js']).ready),
       reportProgress('Firebase emulators', emulators.ready),
       reportProgress('Media store', mediaStore.ready)
     ])
     await Promise.all([
-      backendReady.then(() => reportProgress('Test accounts and catalog', runScript('seed', 'dev/seed/run-seed.js').ready)),
+      backendReady.then(() => reportProgress('Test accounts and catalog', runScript('seed', ['dev/seed/run-seed.js']).ready)),
       metro && reportProgress('App bundle', metro.ready.then(() => buildBrowserBundle(bundleVariant)))
     ])
 
