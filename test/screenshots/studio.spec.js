@@ -3,9 +3,10 @@ import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 import { createDemoSong } from '#dev/catalog/demo-song.js'
 import { setAirplaneMode } from '#test/e2e/support/device.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
+import { getButton } from '#test/e2e/support/navigation.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
 import { createStudioProject } from '#test/e2e/support/studio-project.js'
-import { dragBy, getButton, getClip, getPoint, openStudio, selectClip, tapPoint } from '#test/e2e/support/timeline.js'
+import { dragBy, getClip, getPoint, openStudio, selectClip, tapPoint } from '#test/e2e/support/timeline.js'
 import { addTestMember, closeClients, createTestUser } from '#test/integration/emulator-client.js'
 
 const WIDE_VIEWPORTS = [{ width: 844, height: 390 }, { width: 820, height: 1180 }, { width: 1180, height: 820 }]
@@ -163,13 +164,13 @@ test('a project that cannot be shown', async ({ openDevice }) => {
   const { owner, projectId, title } = await createStudioProject()
   const page = await openDevice({ user: owner })
   await page.route('**/getProjectSnapshot', () => {})
-  await page.getByRole('button', { name: title }).first().click()
+  await getButton(page, title).click()
   await expect(page.getByRole('progressbar', { name: 'Opening the project' })).toBeVisible()
   await saveScreenshot(page, 'studio-loading')
   await page.unrouteAll()
   await page.route('**/getProjectSnapshot', (route) => route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }))
   await page.reload()
-  await page.getByRole('button', { name: title }).first().click()
+  await getButton(page, title).click()
   await expect(getButton(page, 'Retry')).toBeVisible()
   await saveScreenshot(page, 'studio-error')
   await setAirplaneMode(page, true)

@@ -7,8 +7,8 @@ import { selectUpload } from '#core/uploads/selectors.js'
 import { convertFramesToMs, convertMsToTicks, getTicksPerBar } from '@roomtone/domain/time.js'
 
 import { getDraggedPlacement, isSamePlacement } from './block-drag.js'
-import { createClipBlock, createPlaceClipOperation, getClipSpan } from './clip-placement.js'
-import { selectClips, selectSnapIntervalMs } from './selectors.js'
+import { createClipBlock, createPlaceClipOperation, findClipAt, getClipSpan } from './clip-placement.js'
+import { selectClips, selectSelectedClip, selectSelectedTrackId, selectSnapIntervalMs, selectTrackClips } from './selectors.js'
 import { clipSelected } from './slice.js'
 
 const UNSNAPPED_NUDGE_MS = 100
@@ -79,6 +79,24 @@ export function duplicateClip (clip) {
 
 export function updateClip (clipId, fields) {
   return submitOperation({ type: 'updateClip', clipId, fields })
+}
+
+/** Selects the clip under the playhead on the selected track, unless a clip is selected already. */
+export function ensureClipSelected () {
+  return (dispatch, getState) => {
+    const state = getState()
+    if (selectSelectedClip(state)) return
+    const clip = findClipAt(selectTrackClips(state, selectSelectedTrackId(state)), dispatch(getPlayheadMs()), 1)
+    if (clip) dispatch(markClipSelected(clip))
+  }
+}
+
+/** Lengthens a note clip by one bar. */
+export function appendBar ({ id: clipId, trackId, startTick, offsetTicks, lengthTicks }) {
+  return (dispatch, getState) => {
+    const ticksPerBar = getTicksPerBar(selectProject(getState()).timeSignature)
+    dispatch(submitOperation({ type: 'placeClip', clipId, trackId, startTick, offsetTicks, lengthTicks: lengthTicks + ticksPerBar }))
+  }
 }
 
 /** Adds and selects an empty note clip that starts at the playhead's bar. */

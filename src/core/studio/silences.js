@@ -6,10 +6,10 @@ const MIN_THRESHOLD = 10 ** (-54 / 20)
 const NOISE_FLOOR_QUANTILE = 0.05
 const SPEECH_QUANTILE = 0.99
 const NOISE_MARGIN_RATIO = 3
-const MAX_SPEECH_RATIO = 0.1
+const MAX_SPEECH_RATIO = 0.04
 const MAX_QUANTILE_SAMPLE_COUNT = 20000
 
-// Each microphone has its own noise floor. The threshold sits above it, but at least 20 dB below the speech.
+// Each microphone has its own noise floor. The threshold sits above it, but at least 28 dB below the speech.
 function getSoundThreshold (peaks) {
   const stride = Math.ceil(peaks.length / MAX_QUANTILE_SAMPLE_COUNT)
   const sorted = Float32Array.from({ length: Math.floor(peaks.length / stride) }, (_, index) => peaks[index * stride])

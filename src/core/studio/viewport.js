@@ -19,6 +19,7 @@ const MAX_EDGE_SPEED_PIXELS_PER_MS = 0.5
  * @typedef {object} Frame The fixed geometry of a scrollable surface.
  * @property {number} width The visible width of the lanes.
  * @property {number} height
+ * @property {number} [uncoveredHeight] The part of `height` that no sheet covers.
  * @property {number} rowHeight
  * @property {number} contentHeight
  * @property {{ startMs: number, endMs: number }} bounds The times that can be shown.

@@ -1,14 +1,12 @@
 import { expect } from '@playwright/test'
 
+import { openProjectRow } from './navigation.js'
+
 const DRAG_STEP_COUNT = 6
 
 export async function openStudio (page, title) {
-  await page.getByRole('button', { name: title }).first().click()
+  await openProjectRow(page, title)
   await expect(page.getByTestId('lanes')).toBeVisible()
-}
-
-export function getButton (page, name) {
-  return page.getByRole('button', { name, exact: true })
 }
 
 /** Finds clips by the start of their label, such as 'Verse' or 'Verse, Vocals, 0:02.0 to 0:06.0'. */

@@ -22,6 +22,10 @@ test('a recording without pauses is sound throughout', () => {
   assert.deepEqual(findSoundRanges(buildPeaks(0.5, 0.2, 0.4)), [createRange(0, 3000)])
 })
 
+test('soft words between digital silence are sound', () => {
+  assert.deepEqual(findSoundRanges(buildPeaks(0, 0.03, 0.6, 0)), [createRange(1000, 3000)])
+})
+
 test('a quiet speaker is not mistaken for silence', () => {
   assert.deepEqual(findSoundRanges(buildPeaks(0.0003, 0.01, 0.0003)), [createRange(1000, 2000)])
 })

@@ -1,8 +1,9 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { addNoteClip } from '#core/studio/clip-thunks.js'
+import { addNoteClip, ensureClipSelected } from '#core/studio/clip-thunks.js'
 import { selectSelectedClip, selectSelectedTrack } from '#core/studio/selectors.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { Sheet } from '#views/components/common/sheet.js'
@@ -19,11 +20,13 @@ export function NoteEditorSheet () {
   const closeSheet = useCloseSheet()
   const track = useSelector(selectSelectedTrack)
   const clip = useSelector(selectSelectedClip)
+  useEffect(() => { dispatch(ensureClipSelected()) }, [dispatch])
   if (track?.kind !== 'instrument') return <SheetRedirect />
 
   return (
     <Sheet
       title={t('notes.title', { name: clip?.name || track.name })}
+      isFullWidth
       heightRatio={1}
       isScrollable={false}
       isPadded={false}

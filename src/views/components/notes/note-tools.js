@@ -2,7 +2,9 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated'
+import { useDispatch } from 'react-redux'
 
+import { appendBar } from '#core/studio/clip-thunks.js'
 import { MAX_VELOCITY, MIN_VELOCITY, getLoudestVelocity, quantizeNotes, scaleVelocities, transposeNotes } from '#core/studio/note-edits.js'
 import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
 import { Chip } from '#views/components/common/chip.js'
@@ -68,6 +70,7 @@ export function VelocityRow ({ editing }) {
 
 export function NoteTools ({ editing, isVertical }) {
   const { t } = useTranslation()
+  const dispatch = useDispatch()
   const { clip, isKit, gridTicks, selectedNote, targetNotes, replaceTargets } = editing
   const isEmpty = targetNotes.length === 0
 
@@ -79,7 +82,9 @@ export function NoteTools ({ editing, isVertical }) {
   const tools = [
     { label: t('notes.tools.quantize'), icon: 'magnet-on', disabled: isEmpty, onPress: () => replaceTargets(quantizeNotes(targetNotes, { clip, gridTicks })) },
     ...transposeTools,
-    { label: t('common.delete'), icon: 'trash-can-outline', disabled: !selectedNote, onPress: () => replaceTargets([]) }
+    selectedNote
+      ? { label: t('common.delete'), icon: 'trash-can-outline', onPress: () => replaceTargets([]) }
+      : { label: t('notes.tools.addBar'), icon: 'table-column-plus-after', onPress: () => dispatch(appendBar(clip)) }
   ]
   return <ToolBar tools={tools} isVertical={isVertical} />
 }

@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react'
+import { useCallback, useEffect, useMemo, useRef } from 'react'
+import { scheduleOnUI } from 'react-native-worklets'
 import { useDispatch } from 'react-redux'
 
 import { seekPlayback } from '#core/playback/thunks.js'
@@ -8,9 +9,11 @@ import { GridButton } from '#views/components/timeline/grid-button.js'
 import { GridLines } from '#views/components/timeline/grid-lines.js'
 import { RowLayer, TimeLayer } from '#views/components/timeline/layers.js'
 import { Ruler } from '#views/components/timeline/ruler.js'
+import { useFrame, useViewport } from '#views/components/timeline/timeline-context.js'
 import { TimelineSurface } from '#views/components/timeline/timeline-surface.js'
 import { useBlockDrag } from '#views/components/timeline/use-block-drag.js'
 import { useLaneGesture } from '#views/components/timeline/use-lane-gesture.js'
+import { scrollTimeTo } from '#views/components/timeline/viewport-motion.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 import { Notes, SelectedNoteFrame } from './note-views.js'
@@ -18,6 +21,17 @@ import { PitchHeaders, PitchStripes } from './pitch-rows.js'
 
 const GRID_IDS = ['off', ...Object.keys(NOTE_VALUE_TICKS)]
 const MIN_HIT_WIDTH = 14
+
+/** Scrolls to the time that "Add bar" appends, which would otherwise be out of view. */
+function useAppendedTimeReveal (endMs) {
+  const viewport = useViewport()
+  const frame = useFrame()
+  const previousEndMs = useRef(endMs)
+  useEffect(() => {
+    if (endMs > previousEndMs.current) scheduleOnUI(scrollTimeTo, viewport, frame, previousEndMs.current)
+    previousEndMs.current = endMs
+  }, [viewport, frame, endMs])
+}
 
 /** A tap on an empty cell adds a note. Notes are selected, moved and resized as clips are. Belongs in a TimelineProvider. */
 export function PianoRoll ({ editing }) {
@@ -49,6 +63,7 @@ export function PianoRoll ({ editing }) {
     return createNoteBlock(note, { timebase, rowPitches })
   }, [findNote, selectNote, timebase, rowPitches])
 
+  useAppendedTimeReveal(timebase.bounds.endMs)
   const { controls } = useBlockDrag({ snapIntervalMs, onDrop: dropBlock })
   const laneGesture = useLaneGesture({ controls, selectedBlock, onTap: selectOrAddNote, onPickUp: pickUpNote })
 
@@ -61,7 +76,7 @@ export function PianoRoll ({ editing }) {
       lanesTestId='note-lanes'
     >
       <RowLayer><PitchStripes editing={editing} /></RowLayer>
-      <TimeLayer><GridLines snapIntervalMs={snapIntervalMs} /></TimeLayer>
+      <TimeLayer><GridLines isProminent snapIntervalMs={snapIntervalMs} /></TimeLayer>
       <RowLayer>
         <TimeLayer><Notes editing={editing} color={color} /></TimeLayer>
       </RowLayer>

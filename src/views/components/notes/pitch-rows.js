@@ -63,6 +63,6 @@ const createStyles = ({ colors }) => ({
   header: { justifyContent: 'center', paddingLeft: spacing.sm, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
   darkHeader: { backgroundColor: colors.background },
   whiteKey: { borderColor: colors.textSecondary, backgroundColor: colors.text },
-  stripe: { borderColor: colors.surfaceSunken, backgroundColor: colors.background },
-  darkStripe: { borderColor: colors.surfaceSunken, backgroundColor: colors.surfaceSunken }
+  stripe: { borderColor: colors.surfaceSunken, backgroundColor: colors.surfaceRaised },
+  darkStripe: { borderColor: colors.surfaceSunken, backgroundColor: colors.background }
 })

@@ -75,6 +75,7 @@ export function Fader ({ label, value, defaultValue, valueText, travel, isVertic
         style={isVertical ? styles.vertical : styles.horizontal}
       >
         <View style={isVertical ? styles.verticalRail : styles.horizontalRail} />
+        {isVertical && <View style={[styles.defaultMark, { top: (1 - defaultValue) * length + THUMB_LENGTH / 2 }]} />}
         <Animated.View style={[styles.thumb, isVertical ? styles.verticalThumb : styles.horizontalThumb, thumbStyle]}>
           <View style={isVertical ? styles.verticalGroove : styles.horizontalGroove} />
         </Animated.View>
@@ -88,6 +89,7 @@ const createStyles = ({ colors }) => ({
   horizontal: { flex: 1, height: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   verticalRail: { flex: 1, width: 2, backgroundColor: colors.border },
   horizontalRail: { height: 2, backgroundColor: colors.border },
+  defaultMark: { position: 'absolute', width: 16, height: 1, backgroundColor: colors.textSecondary },
   thumb: { position: 'absolute', justifyContent: 'center', backgroundColor: colors.text },
   verticalThumb: { top: 0, width: THUMB_BREADTH, height: THUMB_LENGTH },
   horizontalThumb: { left: 0, width: THUMB_LENGTH, height: 26, alignItems: 'center' },

@@ -17,6 +17,7 @@ import { SheetRedirect } from './sheet-redirect.js'
 import { SheetTransport } from './sheet-transport.js'
 
 const PREFERRED_HEIGHT = 560
+const MIN_REGULAR_HEIGHT = 480
 
 function MasterMeter () {
   const styles = useStyles(createStyles)
@@ -42,6 +43,7 @@ export function MixerSheet () {
   return (
     <Sheet
       title={t('studio.tools.mixer')}
+      isFullWidth
       isModal={false}
       isPadded={false}
       heightRatio={Math.min(1, PREFERRED_HEIGHT / height)}
@@ -50,7 +52,7 @@ export function MixerSheet () {
       onClose={closeSheet}
     >
       <ScrollView horizontal style={styles.strips}>
-        {tracks.map((track) => <MixerStrip key={track.id} track={track} />)}
+        {tracks.map((track) => <MixerStrip key={track.id} track={track} isCompact={height < MIN_REGULAR_HEIGHT} />)}
       </ScrollView>
     </Sheet>
   )

@@ -23,6 +23,7 @@ import { Fader } from './fader.js'
 import { MuteSoloButtons } from './mute-solo-buttons.js'
 
 const UNITY_TRAVEL = convertVolumeToTravel(1)
+const COMPACT_KNOB_SIZE = 36
 
 function formatPan (pan, t) {
   const percent = Math.round(Math.abs(pan) * 100)
@@ -61,7 +62,7 @@ function VolumeControl ({ track }) {
   )
 }
 
-export const MixerStrip = memo(function MixerStrip ({ track }) {
+export const MixerStrip = memo(function MixerStrip ({ track, isCompact }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const color = useTheme().trackColors[track.colorIndex]
@@ -80,6 +81,8 @@ export const MixerStrip = memo(function MixerStrip ({ track }) {
       </Touchable>
       <Knob
         isBipolar
+        isLabelHidden={isCompact}
+        size={isCompact ? COMPACT_KNOB_SIZE : undefined}
         label={t('studio.mixer.pan')}
         accessibilityLabel={t('studio.mixer.panLabel', { name: track.name })}
         value={track.pan}
@@ -101,6 +104,6 @@ const createStyles = ({ colors }) => ({
   strip: { width: 90, alignItems: 'center', borderRightWidth: 1, borderColor: colors.border },
   nameButton: { alignSelf: 'stretch', minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
   name: { fontFamily: fontFamilies.monoBold },
-  faderRow: { flex: 1, minHeight: 96, flexDirection: 'row', gap: 2, marginVertical: spacing.sm },
+  faderRow: { flex: 1, minHeight: 64, flexDirection: 'row', gap: 2, marginVertical: spacing.xs },
   volume: { width: '100%', textAlign: 'center' }
 })

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import { useDispatch } from 'react-redux'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
+import { selectPeaksVersion } from '#core/media/selectors.js'
 import { loadSoundRanges } from '#core/studio/silence-thunks.js'
 import { findPauses } from '#core/studio/silences.js'
 
@@ -9,8 +10,9 @@ import { findPauses } from '#core/studio/silences.js'
 export function usePauses (clips) {
   const dispatch = useDispatch()
   const assetIds = useMemo(() => [...new Set(clips.flatMap((clip) => clip.assetId ?? []))].sort(), [clips])
+  const peaksVersions = useSelector((state) => assetIds.map((assetId) => selectPeaksVersion(state, assetId)), shallowEqual)
   const { data: soundRangesByAssetId } = useQuery({
-    queryKey: ['sound-ranges', assetIds],
+    queryKey: ['sound-ranges', assetIds, peaksVersions],
     queryFn: () => dispatch(loadSoundRanges(assetIds)),
     networkMode: 'always',
     structuralSharing: false,

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProject, selectTracks } from '#core/project/selectors.js'
 import { SNAP_IDS } from '#core/studio/grid.js'
-import { selectSelectedClip, selectSelectedTrack, selectSnapId } from '#core/studio/selectors.js'
+import { selectMarkers, selectSelectedClip, selectSelectedTrack, selectSnapId } from '#core/studio/selectors.js'
 import { snapChanged } from '#core/studio/slice.js'
 import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
 import { Icon } from '#views/components/common/icon.js'
@@ -13,7 +13,7 @@ import { Touchable } from '#views/components/common/touchable.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 
-import { LANE_HEIGHT } from './dimensions.js'
+import { LANE_HEIGHT, MAX_TIMELINE_FONT_SCALE } from './dimensions.js'
 import { GridButton } from './grid-button.js'
 import { GridLines } from './grid-lines.js'
 import { Lane } from './lane.js'
@@ -33,8 +33,8 @@ function AddTrackButton ({ top }) {
   const openSheet = useOpenSheet()
   return (
     <Touchable aria-label={t('studio.addTrack.title')} onPress={() => openSheet('add-track')} style={[styles.addTrack, { top }]}>
-      <Icon name='plus' size={18} color='textSecondary' />
-      <Text variant='label' color='textSecondary'>{t('studio.addTrack.title')}</Text>
+      <Icon name='plus' size={16} color='textSecondary' />
+      <Text variant='label' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('studio.addTrack.title')}</Text>
     </Touchable>
   )
 }
@@ -53,6 +53,7 @@ export function Arrangement () {
   const tracks = useSelector(selectTracks)
   const selectedTrack = useSelector(selectSelectedTrack)
   const selectedClip = useSelector(selectSelectedClip)
+  const hasMarkers = useSelector((state) => selectMarkers(state).length > 0)
   const { startRowIndex, endRowIndex } = useRenderWindow()
   const { controls, activeDrag, laneGesture, clipBlock, rangeBlock, loopBlock, snapIntervalMs } = useArrangementEditing()
 
@@ -60,7 +61,7 @@ export function Arrangement () {
   const hasSolo = tracks.some((track) => track.solo)
 
   const ruler = (
-    <Ruler controls={controls} spanBlock={rangeBlock ?? loopBlock} snapIntervalMs={snapIntervalMs}>
+    <Ruler controls={controls} spanBlock={rangeBlock ?? loopBlock} snapIntervalMs={snapIntervalMs} hasFlags={hasMarkers}>
       {loopBlock && <LoopRegion region={loopBlock} />}
       <TimeLayer><MarkerFlags /></TimeLayer>
       {rangeBlock && <SelectedRange range={rangeBlock} handleHeight={0} />}
@@ -103,5 +104,5 @@ export function Arrangement () {
 
 const createStyles = ({ colors }) => ({
   separator: { position: 'absolute', right: 0, left: 0, height: 1, backgroundColor: colors.border },
-  addTrack: { position: 'absolute', left: 0, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm }
+  addTrack: { position: 'absolute', left: 0, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: spacing.xs, paddingRight: spacing.xl }
 })

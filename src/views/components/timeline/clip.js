@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -32,6 +32,12 @@ const NUDGES = {
 }
 const ACTION_NAMES = ['activate', ...Object.keys(NUDGES)]
 
+/** Returns the `actions` prop of a Clip. Hundreds of clips can be visible, so a lane translates them once. */
+export function useClipActions () {
+  const { t } = useTranslation()
+  return useMemo(() => ACTION_NAMES.map((name) => ({ name, label: t(`studio.clip.actions.${name}`) })), [t])
+}
+
 function useClipAccessibility (clip, trackName, status) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -44,7 +50,6 @@ function useClipAccessibility (clip, trackName, status) {
     'aria-label': status.description ? `${label}, ${status.description}` : label,
     'aria-valuenow': clip.startMs,
     'aria-valuetext': start,
-    accessibilityActions: ACTION_NAMES.map((name) => ({ name, label: t(`studio.clip.actions.${name}`) })),
     onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
       dispatch(actionName === 'activate' ? markClipSelected(clip) : nudgeClip(clip, NUDGES[actionName]))
     }
@@ -52,7 +57,7 @@ function useClipAccessibility (clip, trackName, status) {
 }
 
 /** Only the part between `visibleStartMs` and `visibleEndMs` has a view, however long the clip is. */
-export const Clip = memo(function Clip ({ clip, trackName, color, isAudible, visibleStartMs, visibleEndMs, pixelsPerMs }) {
+export const Clip = memo(function Clip ({ clip, trackName, color, isAudible, actions, visibleStartMs, visibleEndMs, pixelsPerMs }) {
   const { colors } = useTheme()
   const status = useClipStatus(clip)
   const accessibilityProps = useClipAccessibility(clip, trackName, status)
@@ -67,7 +72,7 @@ export const Clip = memo(function Clip ({ clip, trackName, color, isAudible, vis
   const drawing = { clip, startX, endX, pixelsPerMs }
 
   return (
-    <View testID='clip' {...accessibilityProps} style={[clipStyles.box, boxStyle]}>
+    <View testID='clip' accessibilityActions={actions} {...accessibilityProps} style={[clipStyles.box, boxStyle]}>
       <ClipBackground color={tintColor} stripColor={inkColor} />
       {clipWidth >= MIN_CONTENT_WIDTH && (
         <View style={[clipStyles.origin, { left: -startX }]}>

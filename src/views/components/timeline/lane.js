@@ -9,7 +9,7 @@ import { NoteRecordingClip } from '#views/components/instruments/note-recording-
 import { RecordingClip } from '#views/components/recording/recording-clip.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-import { Clip } from './clip.js'
+import { Clip, useClipActions } from './clip.js'
 import { LANE_HEIGHT } from './dimensions.js'
 import { useRenderWindow } from './timeline-context.js'
 
@@ -17,6 +17,7 @@ import { useRenderWindow } from './timeline-context.js'
 export const Lane = memo(function Lane ({ track, rowIndex, isAudible, draggedClipId }) {
   const { trackColors } = useTheme()
   const renderWindow = useRenderWindow()
+  const actions = useClipActions()
   const clips = useSelector((state) => selectTrackClips(state, track.id), shallowEqual)
 
   return (
@@ -30,6 +31,7 @@ export const Lane = memo(function Lane ({ track, rowIndex, isAudible, draggedCli
             trackName={track.name}
             color={trackColors[track.colorIndex]}
             isAudible={isAudible && clip.id !== draggedClipId}
+            actions={actions}
             visibleStartMs={visibleSpan.startMs}
             visibleEndMs={visibleSpan.endMs}
             pixelsPerMs={renderWindow.pixelsPerMs}

@@ -13,10 +13,12 @@ import { CLIP_HEIGHT, CLIP_INSET } from './dimensions.js'
 import { RowSpanView } from './span-view.js'
 import { useSpanBox } from './use-span-box.js'
 
+const OUTLINE_WIDTH = 2
+
 function PeerSelection ({ clip, displayName, colorIndex }) {
   const color = useTheme().trackColors[colorIndex]
   const rowIndex = useSelector(selectTracks).findIndex((track) => track.id === clip.trackId)
-  const box = useSpanBox('peer', { ...getClipSpan(clip), rowIndex })
+  const box = useSpanBox('peer', { ...getClipSpan(clip), rowIndex }, OUTLINE_WIDTH)
   return (
     <RowSpanView testID='peer-selection' box={box} style={[styles.outline, { borderColor: color }]}>
       <View style={[styles.tag, { backgroundColor: color }]}>
@@ -36,7 +38,7 @@ export function PeerSelections () {
 }
 
 const styles = StyleSheet.create({
-  outline: { top: CLIP_INSET - 1, height: CLIP_HEIGHT + 2, alignItems: 'flex-end', justifyContent: 'flex-end', borderWidth: 2, overflow: 'hidden' },
-  tag: { maxWidth: 110, paddingHorizontal: 5 },
+  outline: { top: CLIP_INSET - 1, height: CLIP_HEIGHT + 2, alignItems: 'flex-end', justifyContent: 'flex-end', borderWidth: OUTLINE_WIDTH, overflow: 'hidden' },
+  tag: { maxWidth: '100%', paddingHorizontal: 5 },
   name: { fontFamily: fontFamilies.monoBold }
 })

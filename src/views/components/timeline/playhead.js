@@ -3,6 +3,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import Svg, { Path } from 'react-native-svg'
 import { useSelector } from 'react-redux'
 
+import { clamp } from '#core/studio/clamp.js'
 import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { usePlayheadMs } from '#views/hooks/use-engine-status.js'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -37,13 +38,15 @@ function usePlayheadFollow (playheadMs) {
 export function Playhead () {
   const { colors } = useTheme()
   const { scrollMs, pixelsPerMs, draft } = useViewport()
+  const { width } = useFrame()
   const playheadMs = usePlayheadMs()
   const color = useSelector(selectIsTransportLocked) ? colors.accent : colors.text
   usePlayheadFollow(playheadMs)
 
   const positionStyle = useAnimatedStyle(() => {
     const timeMs = draft.value?.kind === 'playhead' ? draft.value.startMs : playheadMs.value
-    return { transform: [{ translateX: (timeMs - scrollMs.value) * pixelsPerMs.value }] }
+    const offset = (timeMs - scrollMs.value) * pixelsPerMs.value
+    return { opacity: offset > -1 && offset <= width ? 1 : 0, transform: [{ translateX: clamp(offset, 0, width) }] }
   })
 
   return (

@@ -30,7 +30,7 @@ function DraggedClip ({ clip, color, box, activeDrag }) {
   const endX = isMove ? Math.min(getX(clipStartMs + clip.lengthMs), getX(activeDrag.anchorMs) + width) : getX(renderWindow.endMs)
 
   return (
-    <View style={layout.dragged}>
+    <View testID='dragged-clip' style={layout.dragged}>
       <ClipBackground color={color} />
       <ClipTitle title={clip.name} />
       <Animated.View style={[clipStyles.content, contentStyle]}>

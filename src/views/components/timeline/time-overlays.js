@@ -71,8 +71,8 @@ export function SelectedRange ({ range, handleHeight }) {
 }
 
 const createStyles = ({ colors }) => ({
-  flagSlot: { position: 'absolute', top: 8, width: MAX_MARKER_FLAG_WIDTH, alignItems: 'flex-start' },
-  flag: { maxWidth: MAX_MARKER_FLAG_WIDTH, minWidth: 48, paddingHorizontal: 4, backgroundColor: colors.warning },
+  flagSlot: { position: 'absolute', top: 0, width: MAX_MARKER_FLAG_WIDTH, alignItems: 'flex-start' },
+  flag: { maxWidth: MAX_MARKER_FLAG_WIDTH, paddingHorizontal: 4, lineHeight: 14, backgroundColor: colors.warning },
   markerLine: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.warning },
   preview: { position: 'absolute', top: 0, bottom: 0, backgroundColor: withOpacity(colors.accent, 0.35) },
   loopRegion: { justifyContent: 'flex-end', backgroundColor: withOpacity(colors.text, 0.06) },

@@ -52,7 +52,7 @@ export function TimelineSurface ({ corner, ruler, rowHeaders, laneGesture, lanes
           </View>
         </GestureDetector>
       </View>
-      <View style={[styles.timeColumn, { width }]}>
+      <View style={{ width }}>
         {ruler}
         <GestureDetector gesture={laneGesture}>
           <View collapsable={false} testID={lanesTestId} style={styles.clipped}>
@@ -76,6 +76,5 @@ const createStyles = ({ colors }) => ({
   clipped: { flex: 1, overflow: 'hidden' },
   // The lanes find what was touched by its time and row, so their views take no touches.
   drawing: { flex: 1, pointerEvents: 'none' },
-  timeColumn: { overflow: 'hidden' },
   overlay: { position: 'absolute', top: RULER_HEIGHT, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'box-none' }
 })

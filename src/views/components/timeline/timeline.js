@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
+import { useMatch } from 'react-router-native'
 
 import { selectPositionMs } from '#core/playback/selectors.js'
 import { selectProject, selectTracks } from '#core/project/selectors.js'
@@ -20,21 +21,29 @@ const MIN_WIDE_WIDTH = 640
 const INITIAL_BAR_WIDTH = 64
 const INITIAL_PODCAST_PIXELS_PER_MS = 64 / 10000
 const MIN_CONTENT_END_MS = 30000
+// These sheets edit the selected track and leave the top of the timeline in view, so that track scrolls up there.
+const TRACK_SHEET_NAMES = ['clip', 'instrument']
+const UNCOVERED_RATIO = 0.25
 
 function SizedTimeline ({ size }) {
   const project = useSelector(selectProject)
   const trackCount = useSelector((state) => selectTracks(state).length)
   const contentEndMs = useSelector((state) => Math.max(selectProjectLengthMs(state), selectPositionMs(state)) || MIN_CONTENT_END_MS)
 
+  const isUnderSheet = TRACK_SHEET_NAMES.includes(useMatch('/projects/:projectId/:sheetName')?.params.sheetName)
+  const height = Math.max(1, size.height - RULER_HEIGHT)
+  const uncoveredHeight = isUnderSheet ? Math.min(height, Math.max(LANE_HEIGHT, height * UNCOVERED_RATIO)) : height
+
   const frame = useMemo(() => ({
     width: Math.max(1, size.width - (size.width >= MIN_WIDE_WIDTH ? WIDE_HEADER_WIDTH : HEADER_WIDTH)),
-    height: Math.max(1, size.height - RULER_HEIGHT),
+    height,
+    uncoveredHeight,
     rowHeight: LANE_HEIGHT,
-    contentHeight: trackCount * LANE_HEIGHT + ADD_TRACK_HEIGHT,
+    contentHeight: trackCount * LANE_HEIGHT + ADD_TRACK_HEIGHT + height - uncoveredHeight,
     bounds: PROJECT_BOUNDS,
     maxVisibleMs: PROJECT_BOUNDS.endMs,
     contentEndMs
-  }), [size, trackCount, contentEndMs])
+  }), [size.width, height, uncoveredHeight, trackCount, contentEndMs])
 
   const pixelsPerMs = project.type === 'podcast' ? INITIAL_PODCAST_PIXELS_PER_MS : INITIAL_BAR_WIDTH / getMeter(project).barMs
   return (

@@ -47,11 +47,11 @@ function useSelectedClipBlock () {
 
 function useSelectedTrackReveal () {
   const viewport = useViewport()
-  const { height, rowHeight, contentHeight } = useFrame()
+  const { height, uncoveredHeight, rowHeight, contentHeight } = useFrame()
   const rowIndex = useSelector((state) => selectTracks(state).findIndex((track) => track.id === selectSelectedTrackId(state)))
   useEffect(() => {
-    if (rowIndex >= 0) scheduleOnUI(revealRow, viewport, { height, rowHeight, contentHeight }, rowIndex)
-  }, [viewport, height, rowHeight, contentHeight, rowIndex])
+    if (rowIndex >= 0) scheduleOnUI(revealRow, viewport, { height, uncoveredHeight, rowHeight, contentHeight }, rowIndex)
+  }, [viewport, height, uncoveredHeight, rowHeight, contentHeight, rowIndex])
 }
 
 /** Connects the timeline's gestures to the selection and to operations. */

@@ -75,6 +75,6 @@ export function finishZoom (viewport) {
 export function revealRow (viewport, frame, rowIndex) {
   'worklet'
   const top = rowIndex * frame.rowHeight
-  const scrollY = clamp(viewport.scrollY.value, top + frame.rowHeight - frame.height, top)
+  const scrollY = clamp(viewport.scrollY.value, top + frame.rowHeight - frame.uncoveredHeight, top)
   viewport.scrollY.value = clamp(scrollY, 0, getMaxScrollY(frame))
 }

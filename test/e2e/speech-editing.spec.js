@@ -1,0 +1,64 @@
+import { getVoiceTrackId } from '@roomtone/domain/templates.js'
+
+import { closeClients } from '#test/integration/emulator-client.js'
+import { expectNoAccessibilityViolations } from './support/accessibility.js'
+import { expect, test } from './support/fixtures.js'
+import { getButton } from './support/navigation.js'
+import { createStudioProject } from './support/studio-project.js'
+import { dragBy, getClip, getPoint, openStudio } from './support/timeline.js'
+
+// A podcast opens with ten seconds in this width.
+const TEN_SECOND_WIDTH = 64
+
+test.afterEach(closeClients)
+
+/** The host is silent from 2 s to 18 s, but the guest speaks from 2 s to 8 s of that. */
+async function openEpisode (openDevice) {
+  const { owner, title } = await createStudioProject({
+    type: 'podcast',
+    assets: [{ id: 'host', durationSeconds: 20, phrases: [[0, 2], [18, 20]] }, { id: 'guest', durationSeconds: 20, phrases: [[2, 8]] }],
+    createOperations: ({ uid }) => [
+      { type: 'addTrack', track: { id: 'guest', kind: 'audio', name: 'Guest' } },
+      { type: 'addClip', clip: { id: 'host', trackId: getVoiceTrackId(uid), name: 'Question', assetId: 'host', lengthMs: 20000 } },
+      { type: 'addClip', clip: { id: 'guest', trackId: 'guest', name: 'Answer', assetId: 'guest', lengthMs: 20000 } },
+      { type: 'addMarker', marker: { id: 'outro', name: 'Outro', positionMs: 18000 } }
+    ]
+  })
+  const page = await openDevice({ user: owner, hasTouch: true })
+  await openStudio(page, title)
+  return page
+}
+
+test('a range that is dragged out and cut shortens every track', async ({ openDevice }) => {
+  const page = await openEpisode(openDevice)
+  await getButton(page, 'Range').click()
+
+  await dragBy(page, await getPoint(page.getByTestId('lanes').getByTestId('selected-range'), 1), { x: TEN_SECOND_WIDTH / 2 })
+  await expect(page.getByText('0:10.0 selected')).toBeVisible()
+  await getButton(page, 'Cut out').click()
+
+  await expect(getClip(page, 'Question, Test Host, 0:00.0 to 0:10.0')).toBeVisible()
+  await expect(getClip(page, 'Answer, Guest, 0:00.0 to 0:10.0')).toBeVisible()
+})
+
+test('shortening silences removes only the pause that both voices share', async ({ openDevice }) => {
+  const page = await openEpisode(openDevice)
+
+  await getButton(page, 'Silences').click()
+  await expect(page.getByText('1 pause · 0:09.5 shorter')).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+  await getButton(page, 'Shorten').click()
+
+  await expect(getClip(page, 'Answer, Guest, 0:00.0 to 0:08.2')).toBeVisible()
+  await expect(getClip(page, 'Question, Test Host, 0:08.2 to 0:10.5')).toBeVisible()
+})
+
+test('a marker in the list moves the playhead to it', async ({ openDevice }) => {
+  const page = await openEpisode(openDevice)
+  await getButton(page, 'Markers').click()
+
+  await page.getByRole('button', { name: '0:18 Outro' }).click()
+
+  await expect(page.getByRole('slider', { name: 'Playhead' })).toHaveAttribute('aria-valuenow', '18000')
+  await expectNoAccessibilityViolations(page)
+})
