@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -24,10 +24,9 @@ export function NoticeToast () {
 
   useEffect(() => {
     if (!notice) return
-    AccessibilityInfo.announceForAccessibility(message)
     const timer = clock.setTimeout(() => dispatch(noticeDismissed()), DISPLAY_DURATION_MS[notice.tone])
     return () => clock.clearTimeout(timer)
-  }, [notice, message, clock, dispatch])
+  }, [notice, clock, dispatch])
 
   if (!notice) return null
   return (

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { Button } from './button.js'
 import { Icon } from './icon.js'
@@ -15,8 +16,9 @@ const TONES = {
 
 export function Banner ({ message, tone = 'info', icon, actionLabel, onAction, style }) {
   const styles = useStyles(createStyles)
+  useAnnouncement(message)
   return (
-    <View role='alert' aria-live='polite' style={[styles.banner, style]}>
+    <View role='alert' style={[styles.banner, style]}>
       <Icon name={icon ?? TONES[tone].icon} size={18} color={TONES[tone].color} />
       <Text variant='bodySmall' style={styles.message}>{message}</Text>
       {actionLabel && <Button variant='ghost' size='compact' label={actionLabel} onPress={onAction} style={styles.action} />}

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '#styles/spacing.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { Icon } from './icon.js'
 import { Text } from './text.js'
 
 export function FieldError ({ message }) {
+  useAnnouncement(message)
   return (
-    <View role='alert' aria-live='polite' style={styles.row}>
+    <View role='alert' style={styles.row}>
       <Icon name='alert-circle-outline' size={16} color='accent' style={styles.icon} />
       <Text variant='bodySmall' color='accent' style={styles.message}>{message}</Text>
     </View>

@@ -29,6 +29,7 @@ export function Menu ({ title, items, onClose }) {
                 disabled={item.disabled}
                 isDestructive={item.isDestructive}
                 aria-current={item.isSelected}
+                accessibilityState={{ selected: item.isSelected }}
                 leading={item.icon && <Icon name={item.icon} color={item.isDestructive ? 'accent' : 'text'} />}
                 trailing={item.isSelected ? <Icon name='check' color='accent' /> : null}
                 onPress={() => selectItem(item)}
