@@ -1,7 +1,7 @@
 import { createLimiter } from '@roomtone/native-audio/effects/effect-processor.js'
 import { createLoudnessMeter } from '@roomtone/native-audio/effects/loudness-meter.js'
 
-const CEILING_DB = -1.5
+const CEILING_DB = -2.5
 // Long enough for the limiter's state at the start of a loop to be its state at the end.
 const PRE_ROLL_FRAME_COUNT = 48000
 const TOLERANCE_LU = 0.3

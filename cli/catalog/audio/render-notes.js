@@ -5,6 +5,11 @@ import { createOfflineRenderer } from '@roomtone/native-audio/offline-renderer.j
 
 const BLOCK_FRAME_COUNT = 4096
 
+/** The engine's file interface, with `buffer` as the content of every path. */
+export function createBufferFiles (buffer) {
+  return { getSize: () => buffer.length, read: (path, offset, destination) => buffer.copy(destination, 0, offset) }
+}
+
 function createPlan ({ notes, effects, tempoBpm }) {
   const lengthTicks = Math.max(...notes.map((note) => note.startTick + note.lengthTicks))
   const state = createProjectState({
@@ -23,9 +28,8 @@ function createPlan ({ notes, effects, tempoBpm }) {
  * @returns {Float32Array[]} the left and right channels, `frameCount` long
  */
 export function renderNotes ({ engineModule, sampleSet, notes, effects = [], tempoBpm, frameCount }) {
-  const files = { getSize: () => sampleSet.length, read: (path, offset, destination) => sampleSet.copy(destination, 0, offset) }
   const plan = createPlan({ notes, effects, tempoBpm })
-  const renderer = createOfflineRenderer({ module: engineModule, files, plan })
+  const renderer = createOfflineRenderer({ module: engineModule, files: createBufferFiles(sampleSet), plan })
   const channels = [new Float32Array(frameCount), new Float32Array(frameCount)]
 
   for (let frame = 0; frame < frameCount; frame += BLOCK_FRAME_COUNT) {

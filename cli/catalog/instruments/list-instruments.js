@@ -5,14 +5,14 @@ import { DRUM_KITS } from './drum-kits.js'
 import { SAMPLED_INSTRUMENTS } from './sampled-instruments.js'
 import { FLUID_INSTRUMENTS, MUSESCORE_INSTRUMENTS } from './soundfont-instruments.js'
 
-const isAcousticPiano = ({ category }) => category === 'piano'
+const isPiano = ({ category }) => category === 'piano'
 
 const DEFINITIONS = [
-  ...FLUID_INSTRUMENTS.filter(isAcousticPiano),
+  ...FLUID_INSTRUMENTS.filter(isPiano),
   ...DRUM_KITS,
   ...MUSESCORE_INSTRUMENTS,
   ...SAMPLED_INSTRUMENTS,
-  ...FLUID_INSTRUMENTS.filter((instrument) => !isAcousticPiano(instrument))
+  ...FLUID_INSTRUMENTS.filter((instrument) => !isPiano(instrument))
 ].map((definition) => ({ id: createSlug(definition.name), ...definition }))
 
 /** Every instrument as `{ id, name, category, source }`, in the order that the app lists them. */

@@ -14,7 +14,6 @@ const MUSESCORE_PRESETS = {
   },
   organ: {
     'Drawbar organ': 'Drawbar Organ',
-    'Chorused drawbar organ': 'Detuned Organ 1',
     'Jazz organ': 'Percussive Organ',
     'Chorused jazz organ': 'Detuned Organ 2',
     'Rock organ': 'Rock Organ',
@@ -95,26 +94,9 @@ const MUSESCORE_PRESETS = {
     'Full orchestra': 'Orchestral Pad',
     Violin: 'Violin',
     'Slow violin': 'Slow Violin',
-    Fiddle: 'Fiddle',
     Viola: 'Viola',
     Cello: 'Cello',
     'Double bass': 'Contrabass',
-    'Violins, marcato': 'Violins Fast',
-    'Violins, legato': 'Violins Slow',
-    'Violins, tremolo': 'Violins Tremolo',
-    'Violins, pizzicato': 'Violins Pizzicato',
-    'Violas, marcato': 'Violas Fast',
-    'Violas, legato': 'Violas Slow',
-    'Violas, tremolo': 'Violas Tremolo',
-    'Violas, pizzicato': 'Violas Pizzicato',
-    'Cellos, marcato': 'Celli Fast',
-    'Cellos, legato': 'Celli Slow',
-    'Cellos, tremolo': 'Celli Tremolo',
-    'Cellos, pizzicato': 'Celli Pizzicato',
-    'Double basses, marcato': 'Basses Fast',
-    'Double basses, legato': 'Basses Slow',
-    'Double basses, tremolo': 'Basses Tremolo',
-    'Double basses, pizzicato': 'Basses Pizzicato',
     Harp: 'Harp',
     'Nylon guitar': 'Nylon String Guitar',
     'Steel guitar': 'Steel String Guitar',
@@ -129,7 +111,6 @@ const MUSESCORE_PRESETS = {
     'Feedback guitar': 'Feedback Guitar',
     'Guitar harmonics': 'Guitar Harmonics',
     'Guitar feedback': 'Guitar Feedback',
-    Ukulele: 'Ukulele',
     Mandolin: 'Mandolin',
     Banjo: 'Banjo',
     Sitar: 'Sitar',
@@ -181,13 +162,14 @@ const MUSESCORE_PRESETS = {
   }
 }
 
-// MuseScore's acoustic pianos are 100 MB each. The other presets here are ones that MuseScore replaced.
+// MuseScore's acoustic pianos are 100 MB each. The other presets here are ones that sound different in MuseScore.
 const FLUID_PRESETS = {
   piano: {
     'Grand piano': 'Yamaha Grand Piano',
     'Bright piano': 'Bright Yamaha Grand',
     'Mellow piano': 'Mellow Yamaha Grand',
-    'Honky-tonk piano': 'Honky Tonk'
+    'Honky-tonk piano': 'Honky Tonk',
+    'Ballad FM piano': 'Legend EP 2'
   },
   synth: {
     'Vintage saw': 'Saw Wave',
@@ -196,10 +178,34 @@ const FLUID_PRESETS = {
     'Vintage pad': 'Warm Pad',
     'Vintage sweep': 'Sweep Pad',
     'Vintage synth brass': 'Synth Brass 1',
-    'Vintage synth strings': 'Synth Strings 1'
+    'Vintage synth strings': 'Synth Strings 1',
+    'Silky synth strings': 'Synth Strings 2',
+    'Resonant synth strings': 'Synth Strings 3',
+    'Mellow synth brass': 'Synth Brass 2',
+    'Velocity synth brass': 'Synth Brass 4',
+    'Guitar synth': 'Charang',
+    'Vintage fifths': 'Fifth Sawtooth Wave',
+    'Vintage mono lead': 'Bass + Lead',
+    'Bowed pad': 'Bowed Glass',
+    'Steel pad': 'Metal Pad',
+    'Airy pad': 'Halo Pad',
+    'Film pad': 'Soundtrack',
+    'Star pad': 'Star Theme',
+    'Nylon pad': 'Atmosphere',
+    'Shimmer keys': 'Brightness'
   },
   bass: {
-    'Vintage synth bass': 'Synth Bass 1'
+    'Vintage synth bass': 'Synth Bass 1',
+    'Vintage FM bass': 'Synth Bass 2'
+  },
+  strings: {
+    'Studio strings': 'Strings',
+    'Studio tremolo strings': 'Tremolo',
+    'Studio slow strings': 'Slow Strings'
+  },
+  other: {
+    'Chamber choir': 'Ahh Choir',
+    'Studio flute': 'Flute'
   }
 }
 

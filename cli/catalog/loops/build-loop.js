@@ -1,4 +1,4 @@
-import { THUMBNAIL_BAR_COUNT, encodeThumbnail } from '@roomtone/domain/catalog/thumbnail.js'
+import { THUMBNAIL_STEP_COUNT, encodeThumbnail } from '@roomtone/domain/catalog/thumbnail.js'
 import { SAMPLE_RATE, convertTicksToFrames } from '@roomtone/domain/time.js'
 import { decodeAudio } from '../audio/decode-audio.js'
 import { encodeFlac } from '../audio/encode-flac.js'
@@ -6,7 +6,7 @@ import { normalizeLoop } from '../audio/loudness.js'
 import { getRelativePeaks, getSignature } from '../audio/measurements.js'
 import { renderNotes } from '../audio/render-notes.js'
 import { findLoopProblems } from '../checks.js'
-import { TICKS_PER_BAR } from './patterns.js'
+import { STEPS_PER_BAR, TICKS_PER_BAR } from './patterns.js'
 
 const MAX_TAIL_FRAME_COUNT = 6 * SAMPLE_RATE
 const TAIL_FADE_FRAME_COUNT = SAMPLE_RATE
@@ -14,7 +14,7 @@ const SEAM_FADE_FRAME_COUNT = 32
 const PEAKS_PER_BAR = 64
 
 // Loops of one role match each other, and a set balances with every fader at its default.
-const ROLE_TARGETS_LUFS = { drums: -20, bass: -21, chords: -23, melody: -23, texture: -26, percussion: -28 }
+const ROLE_TARGETS_LUFS = { drums: -21, bass: -22, chords: -24, melody: -24, texture: -26, percussion: -28 }
 
 function getRole ({ role, instrument }) {
   if (role) return role
@@ -52,6 +52,11 @@ function conformRecordedLoop ({ ffmpeg }, { path, repeatCount = 1 }, frameCount)
   })
 }
 
+function measureThumbnail (channels, barCount) {
+  const stepPeaks = getRelativePeaks(channels, barCount * STEPS_PER_BAR)
+  return encodeThumbnail(Array.from({ length: THUMBNAIL_STEP_COUNT }, (_, step) => stepPeaks[step % stepPeaks.length]))
+}
+
 export function buildLoop (tools, loop) {
   const frameCount = convertTicksToFrames(loop.bars * TICKS_PER_BAR, loop.bpm)
   const source = loop.notes ? renderComposedLoop(tools, loop, frameCount) : conformRecordedLoop(tools, loop, frameCount)
@@ -60,7 +65,7 @@ export function buildLoop (tools, loop) {
   return {
     bytes: encodeFlac(tools.engineModule, channels),
     peaks: getRelativePeaks(channels, loop.bars * PEAKS_PER_BAR),
-    thumbnail: encodeThumbnail(getRelativePeaks(channels, THUMBNAIL_BAR_COUNT)),
+    thumbnail: measureThumbnail(channels, loop.bars),
     frameCount,
     signature: getSignature(channels),
     problems: findLoopProblems({ channels, expectedFrameCount: frameCount, lufs, targetLufs })

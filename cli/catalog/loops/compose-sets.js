@@ -19,6 +19,8 @@ const COMPOSERS = {
   melody: composeMelody
 }
 
+const DEFAULT_LABELS = { drums: 'drums', percussion: 'perc', bass: 'bass' }
+
 const TONICS = {
   major: { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9 },
   minor: { Cm: 0, 'C#m': 1, Dm: 2, Em: 4, Fm: 5, 'F#m': 6, Gm: 7, Am: 9, Bm: 11 }
@@ -27,11 +29,11 @@ const TONICS = {
 const isUnpitched = (role) => COMPOSERS[role] === composeGroove
 
 /**
- * Identifies a part by its rhythm and its pitch classes relative to the key. A copy in another key, octave,
+ * Identifies a part by its rhythm and its pitch classes relative to the first chord. A copy in another key, octave,
  * inversion, tempo, swing, velocity or instrument has the same fingerprint.
  */
-function getFingerprint (role, notes, key) {
-  const getDegree = (pitch) => isUnpitched(role) ? pitch : (pitch - key.tonicPitchClass) % 12
+function getFingerprint (role, notes, progression) {
+  const getDegree = (pitch) => isUnpitched(role) ? pitch : (pitch - progression.getChordAt(0).root) % 12
   const onsets = notes.map((note) => `${Math.floor(note.startTick / 80)}:${getDegree(note.pitch)}`)
   return [...new Set(onsets)].sort().join()
 }
@@ -39,7 +41,7 @@ function getFingerprint (role, notes, key) {
 function composeDistinctNotes (role, context, usedFingerprints) {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     const notes = COMPOSERS[role](context)
-    const fingerprint = getFingerprint(role, notes, context.key)
+    const fingerprint = getFingerprint(role, notes, context.progression)
     if (usedFingerprints.has(fingerprint)) continue
     usedFingerprints.add(fingerprint)
     return notes
@@ -57,7 +59,7 @@ function composePart ({ genre, role, set, usedFingerprints }) {
 
   return {
     id: `${set.id}-${role}`,
-    name: `${set.name} ${style.label ?? role}`,
+    name: `${set.name} ${style.label ?? DEFAULT_LABELS[role]}`,
     setName: set.name,
     genre: genre.name,
     instrument: style.instrument ?? role,

@@ -8,6 +8,8 @@ const CHORUS = { type: 'chorus', params: { rateHz: 0.6, depth: 0.45, wetRatio: 0
 const TAPE_WOW = { type: 'chorus', params: { rateHz: 0.5, depth: 0.3, wetRatio: 0.6 } }
 // Leaves the low end to the kick and the bass.
 const LOW_CUT = createFilter('highPass', 130)
+// Some synth samples carry a DC offset, which wastes headroom.
+const SUBSONIC_CUT = createFilter('highPass', 25)
 
 export const EFFECT_CHAINS = {
   tightDrums: [PUNCH, createReverb('room', 0.05, 0.4)],
@@ -15,17 +17,17 @@ export const EFFECT_CHAINS = {
   bigDrums: [PUNCH, createReverb('plate', 0.2, 1.3)],
   dustyDrums: [PUNCH, createDrive(9, 0.5, 7000), createFilter('lowPass', 7500), createReverb('room', 0.07, 0.5)],
   drivenDrums: [PUNCH, createDrive(12, 0.4, 12000), createReverb('room', 0.06, 0.7)],
-  cleanBass: [PUNCH],
-  roundBass: [PUNCH, createFilter('lowPass', 900)],
-  drivenBass: [createDrive(16, 0.5, 2500), PUNCH],
-  acidBass: [createFilter('lowPass', 1100, 0.6), createDrive(12, 0.6, 5000)],
+  cleanBass: [SUBSONIC_CUT, PUNCH],
+  roundBass: [SUBSONIC_CUT, PUNCH, createFilter('lowPass', 900)],
+  drivenBass: [SUBSONIC_CUT, createDrive(16, 0.5, 2500), PUNCH],
+  acidBass: [SUBSONIC_CUT, createFilter('lowPass', 1100, 0.6), createDrive(12, 0.6, 5000)],
   room: [LOW_CUT, createReverb('room', 0.16, 0.9)],
   plate: [LOW_CUT, createReverb('plate', 0.22, 1.7)],
-  hall: [createReverb('hall', 0.32, 2.8)],
+  hall: [SUBSONIC_CUT, createReverb('hall', 0.32, 2.8)],
   wide: [LOW_CUT, CHORUS, createReverb('plate', 0.22, 2)],
   echo: [LOW_CUT, createDelay('dottedEighth', 0.22), createReverb('plate', 0.18, 1.8)],
   dubEcho: [createFilter('highPass', 300), createDelay('dottedEighth', 0.3), createReverb('plate', 0.15, 1.4)],
-  space: [CHORUS, createDelay('dottedQuarter', 0.25), createReverb('hall', 0.42, 4.5)],
+  space: [SUBSONIC_CUT, CHORUS, createDelay('dottedQuarter', 0.25), createReverb('hall', 0.42, 4.5)],
   tape: [LOW_CUT, TAPE_WOW, createFilter('lowPass', 3200), createReverb('room', 0.2, 1.2)],
   amplifier: [createDrive(14, 0.7, 5000), createFilter('highPass', 90), createReverb('room', 0.12, 0.8)]
 }

@@ -1,9 +1,11 @@
 import { getLoopKey } from '@roomtone/domain/catalog/catalog-files.js'
-import { THUMBNAIL_BAR_COUNT, encodeThumbnail } from '@roomtone/domain/catalog/thumbnail.js'
+import { THUMBNAIL_STEP_COUNT, encodeThumbnail } from '@roomtone/domain/catalog/thumbnail.js'
 import { composeSets } from './compose-sets.js'
 import { listGenres } from './list-genres.js'
-import { TICKS_PER_BAR } from './patterns.js'
+import { TICKS_PER_STEP } from './patterns.js'
 import { RECORDED_LOOPS } from './recorded-loops.js'
+
+const ENERGY_RATIO_PER_STEP = 0.8
 
 let loops = null
 
@@ -25,14 +27,12 @@ export function findLoop (loopId) {
 }
 
 /** Draws a loop that is not rendered yet from the decay of its notes. */
-function estimateThumbnail ({ notes = [], bars }) {
-  const ticksPerSpan = bars * TICKS_PER_BAR / THUMBNAIL_BAR_COUNT
-  const energies = new Array(THUMBNAIL_BAR_COUNT).fill(0)
+function estimateThumbnail ({ notes = [] }) {
+  const energies = new Array(THUMBNAIL_STEP_COUNT).fill(0)
   for (const { startTick, lengthTicks, velocity } of notes) {
-    const firstIndex = Math.floor(startTick / ticksPerSpan)
-    for (let index = firstIndex; index * ticksPerSpan < startTick + lengthTicks; index++) {
-      energies[index % THUMBNAIL_BAR_COUNT] += velocity ** 4 / 2 ** (index - firstIndex)
-    }
+    const firstStep = Math.floor(startTick / TICKS_PER_STEP)
+    const endStep = Math.min(THUMBNAIL_STEP_COUNT, (startTick + lengthTicks) / TICKS_PER_STEP)
+    for (let step = firstStep; step < endStep; step++) energies[step] += velocity ** 4 * ENERGY_RATIO_PER_STEP ** (step - firstStep)
   }
   const highestEnergy = Math.max(...energies) || 1
   return encodeThumbnail(energies.map((energy) => Math.sqrt(energy / highestEnergy)))

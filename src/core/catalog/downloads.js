@@ -1,5 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
-import { getItemKey } from '@roomtone/domain/catalog/catalog-files.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { CorruptDownloadError, downloadItem, getItemDirectories, loadStoredItem } from './item-files.js'
 import { selectVerifiedFile } from './selectors.js'
@@ -26,7 +25,7 @@ function fetchItem (item) {
     const reportProgress = (progress) => dispatch(itemDownloadProgressed({ ...item, progress }))
     try {
       const storedFile = await loadStoredItem(services.fileSystem, item)
-      if (!storedFile && selectIsOffline(getState())) throw new Error(`${getItemKey(item)} is not stored on the device`)
+      if (!storedFile && selectIsOffline(getState())) throw new Error(`The ${item.kind} ${item.id} is not stored on the device`)
       const file = storedFile ?? await downloadUntilIntact(services, item, reportProgress)
       dispatch(itemVerified({ ...item, ...file }))
       return file
@@ -48,7 +47,7 @@ export function loadCatalogItem ({ kind, id }) {
     const verifiedFile = selectVerifiedFile(getState(), kind, id)
     if (verifiedFile) return verifiedFile
 
-    const key = getItemKey({ kind, id })
+    const key = `${kind}/${id}`
     const pendingLoads = getPendingLoads(fileSystem)
     if (!pendingLoads.has(key)) {
       pendingLoads.set(key, dispatch(fetchItem({ kind, id })).finally(() => pendingLoads.delete(key)))

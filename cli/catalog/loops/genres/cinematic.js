@@ -57,7 +57,7 @@ export const CINEMATIC = {
     },
     percussion: { sounds: ['tabla-kit', 'room-kit'], effects: 'hall', layers: [STICKS, [{ lowTom: 'X... .... ..o. ....' }, { hat: 'Xoo. Xoo. XooX ooXo' }, { midTom: 'x..o ..x. .o.. x.oo' }, { snare: 'x.oo .o.. x.oo .oxo' }]] },
     bass: {
-      sounds: ['double-basses-marcato', 'cellos-marcato'],
+      sounds: ['double-bass', 'string-ensemble'],
       effects: 'hall',
       patterns: [
         '1--- ---- ---- ----',
@@ -72,7 +72,7 @@ export const CINEMATIC = {
       { label: 'choir', instrument: 'vocals', sounds: ['choir-aahs'], effects: 'space', patterns: PAD_PATTERNS }
     ],
     texture: [
-      { label: 'ostinato', instrument: 'strings', sounds: ['violas-marcato', 'violins-pizzicato'], effects: 'hall', patterns: OSTINATOS },
+      { label: 'ostinato', instrument: 'strings', sounds: ['string-ensemble', 'pizzicato-strings'], effects: 'hall', patterns: OSTINATOS },
       { label: 'piano', instrument: 'piano', sounds: ['mellow-piano'], effects: 'space', lowestPitch: 62, patterns: EIGHTH_ARPEGGIOS }
     ],
     melody: [

@@ -73,7 +73,7 @@ export const HIP_HOP = {
       { label: 'keys', instrument: 'piano', sounds: ['tine-piano'], effects: 'room', patterns: CHOPS }
     ],
     texture: [
-      { label: 'strings', instrument: 'strings', sounds: ['string-ensemble', 'violins-legato'], effects: 'tape', lowestPitch: 62, patterns: PAD_PATTERNS },
+      { label: 'strings', instrument: 'strings', sounds: ['string-ensemble', 'slow-strings'], effects: 'tape', lowestPitch: 62, patterns: PAD_PATTERNS },
       { label: 'harp', instrument: 'strings', sounds: ['harp'], effects: 'tape', patterns: EIGHTH_ARPEGGIOS }
     ],
     melody: [

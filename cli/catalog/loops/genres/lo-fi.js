@@ -50,7 +50,7 @@ export const LO_FI = {
           { rim: BACKBEAT },
           { rim: '.... x... .... ....', snare: '.... .... .o.. x...' }
         ],
-        [HATS.eighths, HATS.skipping, HATS.openOnFour, HATS.ride]
+        [HATS.eighths, HATS.skipping, HATS.openOnFour, HATS.gallop]
       ]
     },
     percussion: { sounds: ['jazz-kit'], effects: 'tape', layers: [SHAKERS, STICKS] },

@@ -1,4 +1,5 @@
-export const THUMBNAIL_BAR_COUNT = 24
+/** A thumbnail has one amplitude for each of a loop's first sixteenth notes, which shows its rhythm. */
+export const THUMBNAIL_STEP_COUNT = 24
 
 const RADIX = 36
 

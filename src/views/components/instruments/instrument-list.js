@@ -28,6 +28,7 @@ function InstrumentRow ({ instrument, isSelected, onChoose }) {
       titleColor={isSelected ? 'accent' : 'text'}
       description={download.isAvailable && download.status === 'missing' ? categoryName : `${categoryName} · ${download.label}`}
       aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={!download.isAvailable}
       leading={<CategoryIcon category={instrument.category} />}
       trailing={icon && <Icon name={icon} size={18} color={isSelected ? 'accent' : 'textSecondary'} />}

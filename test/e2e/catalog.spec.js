@@ -1,0 +1,81 @@
+import { listLoops } from '#cli/catalog/loops/list-loops.js'
+import { expectNoAccessibilityViolations } from './support/accessibility.js'
+import { setAirplaneMode } from './support/device.js'
+import { expect, test } from './support/fixtures.js'
+import { getButton } from './support/navigation.js'
+import { getKeyPoint, openEmptyStudio, openSheet } from './support/sound-sheets.js'
+import { getPoint, tapPoint, touchPoints } from './support/timeline.js'
+
+const ENVELOPE_WINDOW_MS = 10
+
+// Four bars with a kick on every beat.
+const LOOP_AT_90_BPM = listLoops().find(({ role, bpm, notes }) =>
+  role === 'drums' && bpm === 90 && notes.filter(({ pitch, startTick }) => pitch === 36 && startTick % 960 < 20).length === 16)
+
+/** The RMS level of the engine's live output in each 10 ms window. */
+function measureEnvelope (page, durationMs) {
+  return page.evaluate(async ([durationMs, windowFrames]) => {
+    const { left } = await window.roomtoneDevice.measureOutput(durationMs)
+    return Array.from({ length: Math.floor(left.length / windowFrames) }, (_, index) =>
+      Math.hypot(...left.slice(index * windowFrames, (index + 1) * windowFrames)) / Math.sqrt(windowFrames))
+  }, [durationMs, ENVELOPE_WINDOW_MS * 48])
+}
+
+async function measureLevel (page) {
+  return Math.max(...await measureEnvelope(page, 200))
+}
+
+/** The lag, between 450 and 700 ms, at which the envelope best repeats. */
+function findBeatPeriodMs (envelope) {
+  const lags = Array.from({ length: 26 }, (_, index) => 45 + index)
+  const scores = lags.map((lag) => envelope.slice(0, -70).reduce((sum, level, index) => sum + level * envelope[index + lag], 0))
+  return lags[scores.indexOf(Math.max(...scores))] * ENVELOPE_WINDOW_MS
+}
+
+test('acceptance check 4: a 90 bpm loop is added at the playhead and stretched to 120 bpm', async ({ openDevice }) => {
+  const page = await openEmptyStudio(openDevice)
+  await tapPoint(page, await getPoint(page.getByRole('slider', { name: 'Playhead' }).getByText('3', { exact: true }), 0))
+  const sheet = await openSheet(page, 'Loops')
+  await sheet.getByRole('textbox', { name: 'Search loops' }).fill(LOOP_AT_90_BPM.name)
+  await expectNoAccessibilityViolations(page)
+
+  await sheet.getByRole('button', { name: `Add ${LOOP_AT_90_BPM.name}` }).click()
+  await expect(page.getByText(`Added ${LOOP_AT_90_BPM.name}`)).toBeVisible()
+  await sheet.getByRole('button', { name: 'Close' }).click()
+
+  await expect(page.getByTestId('clip')).toHaveAccessibleName(/0:04\.0 to 0:12\.0/)
+  await getButton(page, 'Play').click()
+  await expect.poll(() => measureLevel(page)).toBeGreaterThan(0.01)
+  expect(findBeatPeriodMs(await measureEnvelope(page, 4000))).toBe(500)
+})
+
+test('a loop that was never downloaded cannot be added offline', async ({ openDevice }) => {
+  const page = await openEmptyStudio(openDevice)
+  const sheet = await openSheet(page, 'Loops')
+  const addButton = sheet.getByRole('button', { name: /^Add / }).first()
+  await expect(addButton).toBeEnabled()
+
+  await setAirplaneMode(page, true)
+
+  await expect(addButton).toBeDisabled()
+})
+
+test('a held key and a glissando by a second finger are heard and recorded', async ({ openDevice }) => {
+  const page = await openEmptyStudio(openDevice)
+  const sheet = await openSheet(page, 'Instrument')
+  await expect(sheet.getByText('Downloaded', { exact: true })).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+  await sheet.getByRole('button', { name: 'Record', exact: true }).click()
+  await page.waitForFunction(() => window.roomtoneDevice.services.audioEngine.getStatus().transportState === 'playing')
+
+  const [heldPoint, firstPoint, lastPoint] = await Promise.all(['C3', 'E3', 'G3'].map((name) => getKeyPoint(page, name)))
+  const touch = await touchPoints(page, [heldPoint, firstPoint])
+  await touch.moveTo([heldPoint, lastPoint])
+  await expect.poll(() => measureLevel(page)).toBeGreaterThan(0.01)
+  await touch.lift()
+  await sheet.getByRole('button', { name: 'Stop recording' }).click()
+
+  await expect(page.getByTestId('clip')).toHaveAccessibleName(/^Grand piano/)
+  await sheet.getByRole('button', { name: 'Edit notes' }).click()
+  await expect(page.getByTestId('note')).toHaveCount(4)
+})

@@ -1,0 +1,13 @@
+import { screen, userEvent } from '@testing-library/react-native'
+
+import { renderWithApp } from '#test/views/render-with-app.js'
+import { CreditsPage } from '#views/pages/credits-page.js'
+
+test('pressing a sound bank shows its copyright notice', async () => {
+  await renderWithApp(<CreditsPage />)
+  expect(screen.queryByText(/Frank Wen/)).toBeNull()
+
+  await userEvent.press(screen.getByRole('button', { name: /^FluidR3 Mono/ }))
+
+  expect(screen.getByText(/Frank Wen/)).toBeOnTheScreen()
+})
