@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
-import { Outlet, useParams } from 'react-router-native'
+import { useOutlet, useParams } from 'react-router-native'
 
 import { selectIsOffline } from '#core/connection/slice.js'
 import { selectOpenProjectId, selectProjectStatus } from '#core/project/selectors.js'
@@ -19,6 +19,7 @@ export function StudioPage () {
   const dispatch = useDispatch()
   const { projectId } = useParams()
   const status = useSelector((state) => selectOpenProjectId(state) === projectId ? selectProjectStatus(state) : 'loading')
+  const sheet = useOutlet()
   const isOffline = useSelector(selectIsOffline)
 
   useEffect(() => {
@@ -27,14 +28,21 @@ export function StudioPage () {
   }, [dispatch, projectId])
 
   const isReady = status === 'ready'
+  // A screen reader would otherwise reach the controls that a sheet covers.
+  const isCovered = isReady && sheet !== null
   return (
     <View style={styles.page}>
-      <View style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         {isReady
           ? <StudioWorkspace />
           : <><ClosedStudioHeader /><StudioPlaceholder status={status} isOffline={isOffline} /></>}
       </View>
-      {isReady && <><Outlet /><RecordingDialogs /></>}
+      {isReady && <>{sheet}<RecordingDialogs /></>}
     </View>
   )
 }

@@ -9,7 +9,7 @@ import { FrameContext, RenderWindowContext, ViewportContext } from './timeline-c
 
 function isSameWindow (first, second) {
   'worklet'
-  return second !== null && Object.keys(first).every((key) => first[key] === second[key])
+  return Object.keys(first).every((key) => first[key] === second[key])
 }
 
 function useViewportValues (initialView) {
@@ -33,7 +33,8 @@ export function TimelineProvider ({ frame, initialView, children }) {
   const viewport = useViewportValues(view)
   const { scrollMs, scrollY, pixelsPerMs, layoutPixelsPerMs } = viewport
   const { width, height, rowHeight } = frame
-  const [renderWindow, setRenderWindow] = useState(() => getRenderWindow({ ...view, visibleMs: width / view.pixelsPerMs, height, rowHeight }))
+  const [initialWindow] = useState(() => getRenderWindow({ ...view, visibleMs: width / view.pixelsPerMs, height, rowHeight }))
+  const [renderWindow, setRenderWindow] = useState(initialWindow)
 
   useAnimatedReaction(
     () => getRenderWindow({
@@ -45,7 +46,7 @@ export function TimelineProvider ({ frame, initialView, children }) {
       rowHeight
     }),
     (current, previous) => {
-      if (!isSameWindow(current, previous)) scheduleOnRN(setRenderWindow, current)
+      if (!isSameWindow(current, previous ?? initialWindow)) scheduleOnRN(setRenderWindow, current)
     },
     [width, height, rowHeight]
   )

@@ -1,0 +1,107 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { submitOperation } from '#core/project/thunks.js'
+import { buildNote, buildNoteClip, buildProject, buildTrack } from '#test/builders.js'
+
+import { getSlider, layOut, pressControl, renderStudio, runAction } from './render-studio.js'
+
+const NOTES = [buildNote({ pitch: 60, startTick: 50 }), buildNote({ pitch: 64, startTick: 1000 })]
+
+function buildKeys ({ instrumentId = 'grand-piano', clips }) {
+  return buildProject({ tracks: [buildTrack({ id: 'instrument-track-1', name: 'Piano', kind: 'instrument', instrumentId })], clips })
+}
+
+async function openEditor ({ instrumentId, notes = NOTES } = {}) {
+  const app = await renderStudio(buildKeys({ instrumentId, clips: [buildNoteClip({ notes })] }))
+  await runAction(getSlider(/^Keys/), 'activate')
+  await pressControl('Notes')
+  await layOut('piano-roll')
+  const getClip = () => app.getProjectState().clips['note-clip-1']
+  return { ...app, getClip, listValues: (field) => getClip().notes.map((note) => note[field]) }
+}
+
+test('Quantize moves every note to the grid', async () => {
+  const { listValues } = await openEditor()
+
+  await pressControl('Quantize')
+
+  expect(listValues('startTick')).toEqual([0, 960])
+})
+
+test('transposing with no selection moves every note', async () => {
+  const { listValues } = await openEditor()
+
+  await pressControl('+Oct')
+
+  expect(listValues('pitch')).toEqual([72, 76])
+})
+
+test('transposing a selected note leaves the others', async () => {
+  const { listValues } = await openEditor()
+  await runAction(getSlider(/^E4/), 'activate')
+
+  await pressControl('Lower')
+
+  expect(listValues('pitch')).toEqual([60, 63])
+})
+
+test('the velocity fader changes the selected note', async () => {
+  const { listValues } = await openEditor()
+  await runAction(getSlider(/^C4/), 'activate')
+
+  await runAction(getSlider('Velocity'), 'increment')
+
+  expect(listValues('velocity')).toEqual([106, 100])
+})
+
+test('Delete removes the selected note', async () => {
+  const { listValues } = await openEditor()
+  await runAction(getSlider(/^C4/), 'activate')
+
+  await pressControl('Delete')
+
+  expect(listValues('pitch')).toEqual([64])
+})
+
+test('Undo reverts a note edit', async () => {
+  const { getClip } = await openEditor()
+  await pressControl('Raise')
+
+  await pressControl('Undo')
+
+  expect(getClip().notes).toEqual(NOTES)
+})
+
+test('Add bar lengthens the clip by a bar', async () => {
+  const { getClip } = await openEditor()
+
+  await pressControl('Add bar')
+
+  expect(getClip().lengthTicks).toBe(7680)
+})
+
+test('a note that is added elsewhere appears in the open editor', async () => {
+  const { store } = await openEditor()
+
+  await act(async () => store.dispatch(submitOperation({ type: 'editNotes', clipId: 'note-clip-1', added: [buildNote({ pitch: 62 })] })))
+
+  expect(getSlider(/^D4/)).toBeOnTheScreen()
+})
+
+test('a kit names its rows, and a screen reader adds a hit from one', async () => {
+  const { listValues } = await openEditor({ instrumentId: 'studio-kit', notes: [] })
+
+  await runAction(screen.getByRole('button', { name: 'Snare' }), 'addNote')
+
+  expect(listValues('pitch')).toEqual([38])
+})
+
+test('a track without clips offers to start one', async () => {
+  const { getProjectState } = await renderStudio(buildKeys({ clips: [] }))
+  await pressControl('Piano track, selected')
+  await pressControl('Write notes')
+
+  await pressControl('New clip')
+
+  expect(Object.values(getProjectState().clips)).toEqual([expect.objectContaining({ notes: [], lengthTicks: 7680 })])
+})

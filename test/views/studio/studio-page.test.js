@@ -1,0 +1,186 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { seekPlayback } from '#core/playback/thunks.js'
+import { buildClip, buildMarker, buildProject, buildTrack } from '#test/builders.js'
+
+import { getSlider, pressControl, renderStudio, renderStudioPage, runAction } from './render-studio.js'
+
+const buildSong = () => buildProject({ clips: [buildClip({ name: 'Verse', startMs: 2000, lengthMs: 4000 })] })
+const createRefusal = (code, reason) => () => Promise.reject(Object.assign(new Error(code), { code, reason }))
+
+async function renderWithSelectedClip () {
+  const app = await renderStudio(buildSong())
+  await runAction(getSlider(/^Verse/), 'activate')
+  return app
+}
+
+describe('before the project is shown', () => {
+  test('a skeleton shows while it loads', async () => {
+    await renderStudioPage(() => new Promise(() => {}))
+
+    expect(screen.getByRole('progressbar', { name: 'Opening the project' })).toBeOnTheScreen()
+  })
+
+  test('a project that is not cached explains itself offline', async () => {
+    const { services } = await renderStudioPage(createRefusal('unavailable'))
+
+    await act(async () => services.networkStatus.setIsConnected(false))
+
+    expect(await screen.findByText("This project isn't on this phone yet")).toBeOnTheScreen()
+  })
+
+  test('a removed member is told why the Studio closed', async () => {
+    await renderStudioPage(createRefusal('permission-denied', 'notMember'))
+
+    expect(await screen.findByText('You no longer have access')).toBeOnTheScreen()
+  })
+})
+
+describe('an empty project', () => {
+  test.each(['Record audio', 'Play an instrument', 'Add a loop', 'Import audio'])('offers "%s"', async (name) => {
+    await renderStudio(buildProject({ tracks: [buildTrack()] }))
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen()
+  })
+})
+
+describe('the header', () => {
+  test('says Saving until the server has an edit', async () => {
+    await renderStudio(buildSong())
+
+    await pressControl('Mute Vocals', 'switch')
+
+    expect(screen.getByText('Saving')).toBeOnTheScreen()
+  })
+
+  test('says Offline without a connection', async () => {
+    const { services } = await renderStudio(buildSong())
+
+    await act(async () => services.networkStatus.setIsConnected(false))
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen()
+  })
+})
+
+describe('clips', () => {
+  test('a clip far outside the view is not mounted', async () => {
+    await renderStudio(buildProject({ clips: [buildClip(), buildClip({ id: 'far', startMs: 600000 })] }))
+
+    expect(screen.getAllByTestId('clip')).toHaveLength(1)
+  })
+
+  test('the view of an hour-long clip is a few screens wide', async () => {
+    await renderStudio(buildProject({ clips: [buildClip({ lengthMs: 3600000 })] }))
+
+    expect(screen.getByTestId('clip')).toHaveStyle({ width: 511 })
+  })
+
+  test('a clip whose audio has not been uploaded by its owner says so', async () => {
+    const { backend } = await renderStudio(buildSong())
+
+    await act(async () => backend.emit('projects/project-1/assets', []))
+
+    expect(await screen.findByText('Still on another phone')).toBeOnTheScreen()
+  })
+
+  test('a clip whose owner deleted their account says that it was removed', async () => {
+    const { backend } = await renderStudio(buildSong())
+
+    await act(async () => backend.emit('projects/project-1/assets', [{ id: 'asset-1', ownerId: 'gone', uploadState: 'unavailable' }]))
+
+    expect(await screen.findByText('Recording removed')).toBeOnTheScreen()
+  })
+
+  test('a screen reader moves a clip by one grid step', async () => {
+    await renderStudio(buildSong())
+
+    await runAction(getSlider(/^Verse/), 'increment')
+
+    expect(getSlider(/^Verse, Vocals, 0:02.5 to 0:06.5/)).toBeOnTheScreen()
+  })
+
+  test('Duplicate places a copy after the clip', async () => {
+    await renderWithSelectedClip()
+
+    await pressControl('Duplicate')
+
+    expect(getSlider(/^Verse, Vocals, 0:06.0 to 0:10.0/)).toBeOnTheScreen()
+  })
+
+  test('Split explains itself when the playhead is outside the clip', async () => {
+    await renderWithSelectedClip()
+
+    await pressControl('Split')
+
+    expect(screen.getByText('Move the playhead onto the clip, then tap Split.')).toBeOnTheScreen()
+  })
+
+  test('Undo brings back a deleted clip', async () => {
+    await renderWithSelectedClip()
+    await pressControl('Delete')
+
+    await pressControl('Undo')
+
+    expect(getSlider(/^Verse/)).toBeOnTheScreen()
+  })
+
+  test('Redo deletes the clip again', async () => {
+    await renderWithSelectedClip()
+    await pressControl('Delete')
+    await pressControl('Undo')
+
+    await pressControl('Redo')
+
+    expect(screen.queryByTestId('clip')).toBeNull()
+  })
+
+  test('a clip with other takes offers them', async () => {
+    const { getPath } = await renderStudio(buildProject({ clips: [buildClip({ takeGroupId: 'group-1' })] }))
+    await runAction(getSlider(/^Take 1/), 'activate')
+
+    await pressControl('Takes')
+
+    expect(getPath()).toBe('/projects/project-1/takes')
+  })
+})
+
+describe('a podcast', () => {
+  const buildEpisode = () => buildProject({ type: 'podcast', clips: [buildClip({ lengthMs: 30000 })], markers: [buildMarker()] })
+
+  test('has no metronome', async () => {
+    await renderStudio(buildEpisode())
+
+    expect(screen.queryByRole('switch', { name: 'Metronome' })).toBeNull()
+  })
+
+  test('adds a numbered marker at the playhead', async () => {
+    const { store, getProjectState } = await renderStudio(buildEpisode())
+    await act(async () => store.dispatch(seekPlayback(7000)))
+
+    await pressControl('Add marker')
+
+    expect(Object.values(getProjectState().markers)).toContainEqual(expect.objectContaining({ name: 'Marker 2', positionMs: 7000 }))
+  })
+
+  test('ends the range at the playhead', async () => {
+    const { store } = await renderStudio(buildEpisode())
+    await pressControl('Range')
+    await act(async () => store.dispatch(seekPlayback(12000)))
+
+    await pressControl('End here')
+
+    expect(screen.getByText('0:12.0 selected')).toBeOnTheScreen()
+  })
+
+  test('restores a cut range with one Undo', async () => {
+    const { store, getProjectState } = await renderStudio(buildEpisode())
+    await act(async () => store.dispatch(seekPlayback(10000)))
+    await pressControl('Range')
+    await pressControl('Cut out')
+    expect(Object.values(getProjectState().clips)).toHaveLength(2)
+
+    await pressControl('Undo')
+
+    expect(getProjectState().clips).toEqual(buildEpisode().clips)
+  })
+})
