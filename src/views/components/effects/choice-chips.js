@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '#styles/spacing.js'
 import { Chip } from '#views/components/common/chip.js'
 
-/** A single choice that wraps instead of scrolling, so the selected option is always in view. */
+const MAX_SINGLE_ROW_COUNT = 4
+
+/** A single choice in one or two even rows. It wraps instead of scrolling, so the selected option is always in view. */
 export function ChoiceChips ({ label, options, value, onChange, disabled }) {
+  const columnStyle = options.length > MAX_SINGLE_ROW_COUNT && { minWidth: `${Math.floor(100 / Math.ceil(options.length / 2))}%` }
   return (
     <View role='radiogroup' aria-label={label} style={styles.chips}>
       {options.map((option) => (
@@ -16,6 +19,7 @@ export function ChoiceChips ({ label, options, value, onChange, disabled }) {
           isSelected={option.value === value}
           disabled={disabled}
           onPress={() => option.value !== value && onChange(option.value)}
+          style={[styles.chip, columnStyle]}
         />
       ))}
     </View>
@@ -23,5 +27,6 @@ export function ChoiceChips ({ label, options, value, onChange, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs }
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs / 2 },
+  chip: { flexGrow: 1, paddingHorizontal: spacing.xs / 2 }
 })

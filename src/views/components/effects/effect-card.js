@@ -48,13 +48,17 @@ export function EffectCard ({ effect, color, handle, isExpanded, onToggle }) {
           {!isExpanded && <Icon name='chevron-down' size={18} color='textSecondary' />}
         </Touchable>
         {isExpanded && <IconButton icon='trash-can-outline' size={18} color='textSecondary' label={t('effects.remove', { name })} onPress={removeCard} />}
-        {isLocked
-          ? <UnlockChip />
-          : <Switch label={name} value={effect.enabled} onChange={(enabled) => dispatch(updateEffect(effect.id, { enabled }))} />}
+        {!isLocked && <Switch label={name} value={effect.enabled} onChange={(enabled) => dispatch(updateEffect(effect.id, { enabled }))} />}
+        {isLocked && !isExpanded && <UnlockChip />}
       </View>
       {isExpanded && (
         <View style={styles.controls}>
-          {isLocked && <Text variant='bodySmall' color='textSecondary'>{t('effects.tuner.locked')}</Text>}
+          {isLocked && (
+            <View style={styles.lockNotice}>
+              <Text variant='bodySmall' color='textSecondary' style={styles.lockMessage}>{t('effects.tuner.locked')}</Text>
+              <UnlockChip />
+            </View>
+          )}
           <EffectControls effect={effect} color={color} disabled={isLocked} />
         </View>
       )}
@@ -67,5 +71,7 @@ const createStyles = ({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs, paddingRight: spacing.md },
   toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET_SIZE, marginRight: spacing.sm },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md }
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  lockNotice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lockMessage: { flex: 1 }
 })

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useRef } from 'react'
 import { useSelector } from 'react-redux'
 import { useLocation, useNavigate, useParams } from 'react-router-native'
 
@@ -15,13 +15,12 @@ export function useTunerUnlock (onUnlocked) {
   const navigate = useNavigate()
   const { pathname, state } = useLocation()
   const isUnlocked = useSelector(selectIsEntitled) && state?.unlockedEffectType === 'vocalTuner'
-
-  const finishUnlock = useEffectEvent(() => {
-    navigate(pathname, { replace: true })
-    onUnlocked()
-  })
+  const hasFinished = useRef(false)
 
   useEffect(() => {
-    if (isUnlocked) finishUnlock()
-  }, [isUnlocked])
+    if (!isUnlocked || hasFinished.current) return
+    hasFinished.current = true
+    navigate(pathname, { replace: true })
+    onUnlocked()
+  }, [isUnlocked, navigate, onUnlocked, pathname])
 }
