@@ -77,6 +77,11 @@ export default [
   banImports(['src/core/**'], ['tooling', 'server', 'services', 'views', 'react', 'firebase']),
   banImports(['packages/domain/**'], ['tooling', 'server', 'services', 'views', 'core', 'react', 'firebase']),
   banImports(['functions/**'], ['tooling', 'services', 'views', 'core', 'react']),
+  {
+    // These host the WebAssembly core in Node and in the preview. `npm run bundle` fails if the app imports them.
+    files: ['modules/native-audio/js/{node-files,wasm-instance}.js'],
+    rules: { 'no-restricted-globals': 'off', 'no-restricted-imports': ['error', { patterns: [importBans.tooling] }] }
+  },
   { files: ['dev/browser/**', 'test/e2e/**', 'test/screenshots/**'], languageOptions: { globals: { ...globals.browser, ...globals.audioWorklet } } },
   { files: ['test/views/**'], languageOptions: { globals: globals.jest } },
   // A Playwright fixture calls a parameter named `use`, which is not React's hook.

@@ -1,5 +1,7 @@
 import './test-run/use-test-ports.js'
+import { findExecutable } from '#dev/stack/find-executable.js'
 import { runWithStack } from '#dev/stack/run-with-stack.js'
+import { findChromium } from '#test/e2e/support/find-chromium.js'
 import { runSuite, suites } from './test-run/suites.js'
 
 const requestedNames = process.argv.slice(2)
@@ -9,6 +11,20 @@ const unknownName = suiteNames.find((name) => !Object.hasOwn(suites, name))
 if (unknownName) {
   console.error(`The suite must be one of ${Object.keys(suites).join(', ')}, received ${unknownName}`)
   process.exit(2)
+}
+
+function checkTestPrograms () {
+  if (suiteNames.includes('e2e')) findChromium()
+  if (!findExecutable(['ffmpeg'])) {
+    throw new Error('ffmpeg was not found on PATH: install it. The tests use it as an independent decoder and loudness meter.')
+  }
+}
+
+try {
+  checkTestPrograms()
+} catch (error) {
+  console.error(error.message)
+  process.exit(1)
 }
 
 function formatCounts ({ passedCount, failedCount }) {

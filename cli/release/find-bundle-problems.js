@@ -1,5 +1,10 @@
-// Tooling, server code, and the server's copyleft codecs.
-const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|cli|functions)\/|node_modules\/(react-native-web|firebase-admin|@ffmpeg|wasm-media-encoders)\//
+const FORBIDDEN_SOURCE_PATTERNS = [
+  /^\/?(dev|test|cli|functions)\//,
+  // Hermes has no WebAssembly.
+  /native-audio\/js\/(node-files|wasm-instance)\.js$/,
+  // The last two are the server's copyleft codecs.
+  /node_modules\/(react-native-web|firebase-admin|@ffmpeg|wasm-media-encoders)\//
+]
 
 // Each stands for a real service that no stand-in may replace in a release.
 const REQUIRED_PACKAGES = [
@@ -16,7 +21,7 @@ const REQUIRED_PACKAGES = [
 
 /** `sourcePaths` are a bundle's source files, relative to the project's root. Returns one sentence for each problem. */
 export function findBundleProblems (sourcePaths) {
-  const forbiddenPaths = sourcePaths.filter((sourcePath) => FORBIDDEN_SOURCE_PATTERN.test(sourcePath))
+  const forbiddenPaths = sourcePaths.filter((sourcePath) => FORBIDDEN_SOURCE_PATTERNS.some((pattern) => pattern.test(sourcePath)))
   const missingPackages = REQUIRED_PACKAGES.filter((name) => !sourcePaths.some((sourcePath) => sourcePath.includes(`node_modules/${name}/`)))
 
   return [

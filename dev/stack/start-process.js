@@ -1,16 +1,17 @@
+import { createWriteStream } from 'node:fs'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { createWriteStream } from 'node:fs'
 import { execa } from 'execa'
 import { rootDirectory, stateDirectory } from './directories.js'
 import { StartError } from './start-error.js'
 
 const STOP_TIMEOUT_MS = 30000
+const RECENT_OUTPUT_LENGTH = 2000
 
 /**
  * Starts a child process whose output goes to `<name>.log` in the state directory.
  * `ready` resolves when the output matches `readyPattern`, or without a pattern when the process succeeds.
- * `exited` resolves with an error that names the log.
+ * `exited` resolves with an error that names the log and quotes its end.
  */
 export function startProcess ({ name, command, commandArguments, environment, readyPattern, directory = rootDirectory }) {
   const logPath = path.join(stateDirectory, `${name}.log`)
@@ -26,8 +27,13 @@ export function startProcess ({ name, command, commandArguments, environment, re
   })
   child.all.pipe(createWriteStream(logPath))
 
+  let recentOutput = ''
+  child.all.on('data', (chunk) => {
+    recentOutput = (recentOutput + chunk).slice(-RECENT_OUTPUT_LENGTH)
+  })
+
   const exited = child.then(({ exitCode }) => {
-    return new StartError(`The ${name} process exited with code ${exitCode}: see ${path.relative(rootDirectory, logPath)}.`)
+    return new StartError(`The ${name} process exited with code ${exitCode}. The end of ${path.relative(rootDirectory, logPath)}:\n${recentOutput}`)
   })
 
   const ready = new Promise((resolve, reject) => {
