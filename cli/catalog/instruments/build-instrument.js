@@ -25,10 +25,8 @@ function createTestBeat () {
 }
 
 /** An arpeggio and a long note, so that slow attacks are measured too, in the instrument's usual register. */
-function createTestPhrase (category, zones) {
-  const lowestPitch = Math.min(...zones.map((zone) => zone.settings.lowPitch))
-  const highestPitch = Math.max(...zones.map((zone) => zone.settings.highPitch))
-  const rootPitch = Math.min(Math.max(category === 'bass' ? 36 : 55, lowestPitch), highestPitch - 12)
+function createTestPhrase (category) {
+  const rootPitch = category === 'bass' ? 36 : 55
   return [
     ...[0, 4, 7, 12].map((interval, beat) => createTestNote(rootPitch + interval, beat, 1)),
     createTestNote(rootPitch + 5, 4, 4)
@@ -38,7 +36,7 @@ function createTestPhrase (category, zones) {
 /** Builds a sample set whose test phrase has the same loudness as every other instrument's. */
 export function buildInstrument ({ engineModule, engineExports, ffmpeg }, instrument) {
   const zones = createZones(ffmpeg, instrument)
-  const notes = isDrumKit(instrument.id) ? createTestBeat() : createTestPhrase(instrument.category, zones)
+  const notes = isDrumKit(instrument.id) ? createTestBeat() : createTestPhrase(instrument.category)
   const renderTest = (sampleSet) => renderNotes({ engineModule, sampleSet, notes, tempoBpm: TEST_TEMPO_BPM, frameCount: TEST_FRAME_COUNT })
 
   const sourceLufs = measureLufs(engineExports, renderTest(encodeSampleSet(zones)))

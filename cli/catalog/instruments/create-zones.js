@@ -2,7 +2,7 @@ import { getSamplePath } from 'supersonic-scsynth-samples'
 import { DRUM_PITCHES, isDrumKit } from '@roomtone/domain/catalog/drum-map.js'
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
 import { decodeAudio } from '../audio/decode-audio.js'
-import { getPeak, mixToMono } from '../audio/measurements.js'
+import { convertDbToGain, getPeak, mixToMono } from '../audio/measurements.js'
 import { LOOP_MODES, createZone } from './sample-set-format.js'
 import { findPreset } from './sound-banks.js'
 import { extractZones } from './soundfont-zones.js'
@@ -11,15 +11,15 @@ const listPitches = (lowPitch, highPitch) => Array.from({ length: highPitch - lo
 
 const KEYBOARD_PITCHES = listPitches(12, 108)
 const GENERAL_MIDI_DRUM_PITCHES = listPitches(35, 81)
-const FALLBACK_KIT = { bankId: 'museScore', presetName: 'TR-808' }
+const FALLBACK_PRESET_NAMES = ['TR-808', 'Standard']
 const HAT_NAMES = ['hat', 'pedalHat', 'openHat']
 const HAT_CHOKE_GROUP = 1
 const FADE_OUT_FRAMES = 240
 const ONSET_THRESHOLD = 0.01
 
-// The peak level of each one-shot at full velocity, which balances it against the fallback kit.
-const DRUM_LEVELS_DB = { kick: -3, snare: -5, tightSnare: -6, clap: -7, hat: -14, pedalHat: -16, openHat: -14, crash: -12, ride: -15 }
-const DEFAULT_DRUM_LEVEL_DB = -9
+// The peak level of each one-shot at full velocity, which balances it against the fallback kits.
+const DRUM_LEVELS_DB = { kick: 0, snare: -1, tightSnare: -2, clap: -3, hat: -7, pedalHat: -9, openHat: -8, crash: -5, ride: -5 }
+const DEFAULT_DRUM_LEVEL_DB = -6
 
 // Bands of the SoundFont velocity curve, in which gain is the square of velocity.
 const VELOCITY_BANDS = [[1, 31], [32, 63], [64, 95], [96, 127]]
@@ -56,7 +56,7 @@ function createOneShotKitZones (ffmpeg, { drums }) {
   for (const [drumName, drum] of Object.entries(drums)) {
     const [sampleName, semitones = 0] = [drum].flat()
     const pitch = DRUM_PITCHES[drumName]
-    const gain = 10 ** ((DRUM_LEVELS_DB[drumName] ?? DEFAULT_DRUM_LEVEL_DB) / 20)
+    const gain = convertDbToGain(DRUM_LEVELS_DB[drumName] ?? DEFAULT_DRUM_LEVEL_DB)
     zones.push(...createVelocityZones(loadOneShot(ffmpeg, sampleName), gain, {
       lowPitch: pitch,
       highPitch: pitch,
@@ -65,15 +65,39 @@ function createOneShotKitZones (ffmpeg, { drums }) {
       chokeGroup: HAT_NAMES.includes(drumName) ? HAT_CHOKE_GROUP : 0
     }))
   }
-  const fallbackPitches = Object.entries(DRUM_PITCHES).filter(([name]) => !drums[name]).map(([, pitch]) => pitch)
-  return [...zones, ...extractDrumZones(FALLBACK_KIT, fallbackPitches)]
+  return zones
+}
+
+/** Gives every pad a sound, from the first fallback kit that has it. */
+function addMissingDrums (kitZones) {
+  const zones = [...kitZones]
+  const isMissing = (pitch) => !zones.some(({ settings }) => settings.lowPitch <= pitch && pitch <= settings.highPitch)
+  for (const presetName of FALLBACK_PRESET_NAMES) {
+    zones.push(...extractDrumZones({ bankId: 'museScore', presetName }, Object.values(DRUM_PITCHES).filter(isMissing)))
+  }
+  return zones
+}
+
+/** Stretches the outermost zones across the rest of the keyboard, so that no key is silent. */
+function extendKeyRange (zones) {
+  const lowestPitch = Math.min(...zones.map(({ settings }) => settings.lowPitch))
+  const highestPitch = Math.max(...zones.map(({ settings }) => settings.highPitch))
+  return zones.map(({ sample, settings }) => ({
+    sample,
+    settings: {
+      ...settings,
+      lowPitch: settings.lowPitch === lowestPitch ? 0 : settings.lowPitch,
+      highPitch: settings.highPitch === highestPitch ? 127 : settings.highPitch
+    }
+  }))
 }
 
 export function createZones (ffmpeg, { id, source }) {
-  if (source.type === 'oneShotKit') return createOneShotKitZones(ffmpeg, source)
+  if (source.type === 'oneShotKit') return addMissingDrums(createOneShotKitZones(ffmpeg, source))
   if (source.type === 'oneShot') {
     const fields = { rootPitch: source.rootPitch, volumeEnvelope: { releaseSeconds: 0.25 } }
     return createVelocityZones(loadOneShot(ffmpeg, source.sampleName), 1, fields)
   }
-  return isDrumKit(id) ? extractDrumZones(source, GENERAL_MIDI_DRUM_PITCHES) : extractZones(findPreset(source), KEYBOARD_PITCHES)
+  if (isDrumKit(id)) return addMissingDrums(extractDrumZones(source, GENERAL_MIDI_DRUM_PITCHES))
+  return extendKeyRange(extractZones(findPreset(source), KEYBOARD_PITCHES))
 }

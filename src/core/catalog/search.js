@@ -1,8 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
+const NON_ASCII_PATTERN = /[^ -~]/
+
 /** Ignores case, accents and hyphens, so that "lofi" finds "Lo-fi" and "hip hop" finds "Hip-hop". */
 function normalizeText (text) {
-  return text.toLowerCase().normalize('NFD').replace(/[\u0300-\u036f-]/g, '').replace(/♯/g, '#').replace(/♭/g, 'b')
+  const lowerCaseText = text.toLowerCase().replaceAll('-', '')
+  // Unicode normalization is a slow platform call in Hermes, and few names need it.
+  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText
+  return lowerCaseText.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replaceAll('♯', '#').replaceAll('♭', 'b')
 }
 
 function getSearchText ({ name, category, genre, instrument, bpm, key }) {
@@ -11,12 +16,14 @@ function getSearchText ({ name, category, genre, instrument, bpm, key }) {
 }
 
 /** Computed once for each list of entries. Call it ahead of the first keystroke to keep that one fast. */
-export const getSearchIndex = weakMapMemoize((entries) => entries.map(getSearchText))
+export const getSearchIndex = weakMapMemoize((entries) => entries.map((entry) => ({ entry, text: getSearchText(entry) })))
 
 function filterEntries (entries, searchText, matchesFilters) {
-  const searchIndex = getSearchIndex(entries)
-  const terms = normalizeText(searchText).split(/\s+/).filter(Boolean)
-  return entries.filter((entry, index) => matchesFilters(entry) && terms.every((term) => searchIndex[index].includes(term)))
+  let matches = getSearchIndex(entries)
+  for (const term of normalizeText(searchText).split(/\s+/)) {
+    matches = matches.filter(({ text }) => text.includes(term))
+  }
+  return matches.map(({ entry }) => entry).filter(matchesFilters)
 }
 
 export function filterInstruments (instruments, { searchText = '', category = null }) {

@@ -1,4 +1,4 @@
-import { MAX_NOTES_PER_CLIP } from '@roomtone/domain/limits.js'
+import { MAX_NOTES_PER_CLIP, MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { TICKS_PER_QUARTER_NOTE, convertMsToTicks, getTicksPerBar } from '@roomtone/domain/time.js'
 
 // A player who aims at the first beat is often slightly early. Earlier notes belong to the count-in.
@@ -52,15 +52,16 @@ export function createNoteRecorder ({ startMs, loopEndMs, tempoBpm }) {
 }
 
 /** Places `notes` in a clip of whole bars, so that duplicating it repeats the part in time. */
-export function createRecordedClip (notes, timeSignature) {
+export function createRecordedClip (notes, { tempoBpm, timeSignature }) {
   const ticksPerBar = getTicksPerBar(timeSignature)
   const firstBar = Math.floor(Math.min(...notes.map((note) => note.startTick)) / ticksPerBar)
   // A note that is released just after a bar line does not add a bar.
   const lastTick = Math.max(...notes.map((note) => note.startTick + Math.max(1, note.lengthTicks - MAX_EARLY_TICKS)))
   const startTick = firstBar * ticksPerBar
+  const maxEndTick = Math.floor(convertMsToTicks(MAX_PROJECT_LENGTH_MS, tempoBpm))
   return {
     startTick,
-    lengthTicks: Math.ceil(lastTick / ticksPerBar) * ticksPerBar - startTick,
+    lengthTicks: Math.min(maxEndTick, Math.ceil(lastTick / ticksPerBar) * ticksPerBar) - startTick,
     notes: notes.map((note) => ({ ...note, startTick: note.startTick - startTick }))
   }
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { MAX_NOTES_PER_CLIP } from '@roomtone/domain/limits.js'
+import { MAX_NOTES_PER_CLIP, MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { convertMsToFrames } from '@roomtone/domain/time.js'
 import { TRANSPORT_STATES } from '@roomtone/native-audio/status.js'
 import { createNoteRecorder, createRecordedClip } from '#core/instruments/note-recorder.js'
@@ -22,7 +22,7 @@ async function startRecording () {
     const values = [services.audioEngine.getTrackSlot('track-1'), 64, velocity, convertMsToFrames(timelineMs), TRANSPORT_STATES.indexOf('playing'), 0]
     binding.emitEvent({ name: 'notePlayed', values })
   }
-  return { store, emitNote, listClips: () => Object.values(selectProjectState(store.getState()).clips) }
+  return { store, services, emitNote, listClips: () => Object.values(selectProjectState(store.getState()).clips) }
 }
 
 test('notes take their times from the engine and become a clip', async () => {
@@ -46,6 +46,26 @@ test('pausing ends the recording and keeps its notes', async () => {
 
   assert.equal(selectIsRecordingNotes(store.getState()), false)
   assert.equal(listClips().length, 1)
+})
+
+test('leaving the app ends the recording and keeps its notes', async () => {
+  const { services, emitNote, listClips } = await startRecording()
+
+  emitNote(90, 0)
+  services.appState.setIsActive(false)
+  await flushTasks()
+
+  assert.equal(listClips().length, 1)
+})
+
+test('a note that is held past 60 minutes ends the recording and is kept', async () => {
+  const { emitNote, listClips } = await startRecording()
+
+  emitNote(90, MAX_PROJECT_LENGTH_MS - 500)
+  emitNote(0, MAX_PROJECT_LENGTH_MS + 500)
+  await flushTasks()
+
+  assert.deepEqual(listClips().map((clip) => clip.startMs + clip.lengthMs), [MAX_PROJECT_LENGTH_MS])
 })
 
 test('a recording with no notes adds no clip', async () => {
@@ -91,5 +111,5 @@ test('the recorder keeps no more notes than a clip holds', () => {
 })
 
 test('a note that ends just after the bar line does not add a bar to the clip', () => {
-  assert.equal(createRecordedClip([buildNote({ lengthTicks: 3900 })], '4/4').lengthTicks, 3840)
+  assert.equal(createRecordedClip([buildNote({ lengthTicks: 3900 })], { tempoBpm: 120, timeSignature: '4/4' }).lengthTicks, 3840)
 })
