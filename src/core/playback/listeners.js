@@ -5,7 +5,7 @@ import { forEachValue } from '#core/lifecycle/watch-state.js'
 import { operationRejected } from '#core/project/events.js'
 import { selectMetronome, selectPlanInputs } from './engine-selectors.js'
 import { followPlayhead } from './follow-playhead.js'
-import { selectActiveLoopRegion, selectIsPlaying, selectIsPlayingForRecording } from './selectors.js'
+import { selectActiveLoopRegion, selectIsPlaying, selectIsPlayingForRecording, selectTransportRequestCount } from './selectors.js'
 import { endPreview, stopPlayback } from './thunks.js'
 
 const EMPTY_PLAN = { tracks: [], endFrame: 0 }
@@ -34,13 +34,19 @@ function sendProjectToEngine (scope) {
 /** An idle stream would keep the phone awake in the background, and hold its audio focus. */
 function runOutputWhileNeeded (scope) {
   const { audioEngine, appState } = scope.extra
-  function updateOutput (isAppActive) {
-    audioEngine.send(isAppActive || selectIsPlaying(scope.getState()) ? 'startOutput' : 'stopOutput')
+  const startOutput = () => audioEngine.send('startOutput')
+  const stopOutput = () => audioEngine.send('stopOutput')
+
+  // A pause does not restart the output, because another app taking the focus may be what caused it.
+  function followTransport () {
+    if (selectIsPlaying(scope.getState())) startOutput()
+    else if (!appState.getIsActive()) stopOutput()
   }
 
-  scope.addCleanup(appState.subscribe(updateOutput))
-  scope.addCleanup(() => audioEngine.send('stopOutput'))
-  return forEachValue(scope, selectIsPlaying, () => updateOutput(appState.getIsActive()))
+  startOutput()
+  scope.addCleanup(stopOutput)
+  scope.addCleanup(appState.subscribe((isActive) => isActive ? startOutput() : followTransport()))
+  return forEachValue(scope, selectTransportRequestCount, followTransport)
 }
 
 /** Pauses for a phone call, a failed device or unplugged headphones. A recording handles these itself. */

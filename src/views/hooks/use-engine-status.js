@@ -45,9 +45,21 @@ export function usePlayheadMs () {
   return playheadMs
 }
 
+/** Follows two consecutive indexes with one read a frame. */
+function useStatusPair (firstIndex) {
+  const { readStatusValues } = useServices().audioEngine
+  const first = useSharedValue(0)
+  const second = useSharedValue(0)
+  useFrameCallback(() => {
+    const values = firstIndex < 0 ? [0, 0] : readStatusValues().subarray(firstIndex)
+    first.value = values[0]
+    second.value = values[1]
+  })
+  return [first, second]
+}
+
 function useStereoLevels (leftIndex) {
-  const left = useStatusValue(leftIndex)
-  const right = useStatusValue(leftIndex < 0 ? NO_STATUS_INDEX : leftIndex + 1)
+  const [left, right] = useStatusPair(leftIndex)
   const peak = useDerivedValue(() => Math.max(left.value, right.value))
   return { left, right, peak }
 }
@@ -76,7 +88,6 @@ export function useTalkbackLevel (userId) {
 export function useEffectMeters (effectId) {
   const { watchEffect } = useServices().audioEngine
   useEffect(() => watchEffect(effectId), [effectId, watchEffect])
-  const firstMeter = useStatusValue(STATUS_INDEX.effectMeters)
-  const secondMeter = useStatusValue(STATUS_INDEX.effectMeters + 1)
+  const [firstMeter, secondMeter] = useStatusPair(STATUS_INDEX.effectMeters)
   return useDerivedValue(() => [firstMeter.value, secondMeter.value])
 }

@@ -31,7 +31,7 @@ export function createMediaLibrary () {
     const encoder = createAssetEncoder({ module: engineModule, sampleRate: SAMPLE_RATE, channelCount, onSegment })
     const interleaved = new Float32Array(channels[0].length * channelCount)
     encoder.write(interleaved.map((_, index) => channels[index % channelCount][Math.floor(index / channelCount)]))
-    encoder.finish()
+    contents.set(`/${id}/peaks.bin`, encoder.finish().peaksBytes)
     return { segmentPaths, channelCount }
   }
 
