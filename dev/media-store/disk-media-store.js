@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { createReadStream, existsSync } from 'node:fs'
-import { copyFile, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { copyFile, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises'
 import path from 'node:path'
-import { buffer } from 'node:stream/consumers'
 
 const STAGING_DIRECTORY_NAME = '.staging'
 
@@ -39,9 +38,11 @@ export function createDiskMediaStore (directory) {
     return writeAtomically(key, stagingPath => copyFile(filePath, stagingPath))
   }
 
-  function get (key, range) {
+  async function get (key, range) {
     if (range === undefined) return readFile(getFilePath(key))
-    return buffer(createReadStream(getFilePath(key), { start: range.start, end: range.end - 1, highWaterMark: range.end - range.start }))
+    const file = await open(getFilePath(key))
+    const { buffer, bytesRead } = await file.read({ buffer: Buffer.alloc(range.end - range.start), position: range.start }).finally(() => file.close())
+    return buffer.subarray(0, bytesRead)
   }
 
   async function list (prefix) {

@@ -8,7 +8,6 @@ import { DEV_CREDENTIALS } from './config.js'
 import { createDiskMediaStore } from './disk-media-store.js'
 import { hasValidSignature } from './verify-signature.js'
 
-const LISTING_PAGE_SIZE = 1000
 const RANGE_PATTERN = /^bytes=(\d+)-(\d*)$/
 const CORS_HEADERS = new Headers({
   'access-control-allow-origin': '*',
@@ -20,7 +19,7 @@ const CORS_HEADERS = new Headers({
 async function sendListing ({ store, searchParams, response }) {
   const objects = await store.list(searchParams.get('prefix') ?? '')
   const startIndex = Number(searchParams.get('continuation-token') ?? 0)
-  const endIndex = startIndex + LISTING_PAGE_SIZE
+  const endIndex = startIndex + Number(searchParams.get('max-keys'))
   const ListBucketResult = {
     IsTruncated: endIndex < objects.length,
     NextContinuationToken: endIndex,
@@ -49,7 +48,7 @@ async function sendFile ({ filePath, request, response }) {
  * @param {object} options
  * @param {(key: string) => Promise<Uint8Array | null>} [options.buildMissingObject] Supplies an object on its first GET.
  */
-export async function startMediaStoreServer ({ directory, port, buildMissingObject = async () => null, getTimeMs = Date.now }) {
+export async function startMediaStoreServer ({ directory, port, buildMissingObject = async () => null }) {
   const store = createDiskMediaStore(directory)
 
   async function sendObject ({ key, request, response }) {
@@ -67,7 +66,7 @@ export async function startMediaStoreServer ({ directory, port, buildMissingObje
     if (request.method === 'OPTIONS') return response.writeHead(204).end()
 
     const url = new URL(request.url, `http://${request.headers.host}`)
-    if (!await hasValidSignature({ request, url, nowMs: getTimeMs() })) return response.writeHead(403).end()
+    if (!await hasValidSignature({ request, url })) return response.writeHead(403).end()
 
     const key = decodeURIComponent(url.pathname).slice(`/${DEV_CREDENTIALS.bucket}/`.length)
     if (key === '') return sendListing({ store, searchParams: url.searchParams, response })

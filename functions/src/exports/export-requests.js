@@ -3,12 +3,23 @@ import { getTargetLufs, MAX_ACTIVE_EXPORT_COUNT } from '@roomtone/domain/exports
 import { DAY_MS } from '@roomtone/domain/limits.js'
 import { requireMember } from '#functions/common/membership.js'
 import { createRefusal } from '#functions/common/refusal.js'
+import { createIfAbsent } from '#functions/media/create-if-absent.js'
 import { getExportReference, getFailedFields, isExportClaimable, updateExport } from './export-store.js'
 
 const MAX_WAIT_MS = DAY_MS
 
 function enqueueExport (enqueueTask, { projectId, id: exportId }) {
   return enqueueTask('renderExport', { projectId, exportId })
+}
+
+/** Refuses when the user's limit is filled by exports that were written before the one at `reference`. */
+async function requireFreeSlot (firestore, { reference, userId }) {
+  const { docs } = await firestore.collectionGroup('exports').where('activeOwnerId', '==', userId).select().get()
+  const createTime = docs.find(snapshot => snapshot.ref.isEqual(reference))?.createTime
+  const earlierCount = docs.filter(snapshot => createTime === undefined || snapshot.createTime < createTime).length
+  if (earlierCount >= MAX_ACTIVE_EXPORT_COUNT) {
+    throw createRefusal('failed-precondition', 'exportLimit', `A user has at most ${MAX_ACTIVE_EXPORT_COUNT} unfinished exports`)
+  }
 }
 
 /** Queues an export. The client picks `exportId`, so a repeated request makes no second export. */
@@ -33,13 +44,12 @@ export async function createExport ({ firestore, clock, enqueueTask }, { project
     createdAt: clock.getTimeMs()
   }
 
-  await firestore.runTransaction(async transaction => {
-    if ((await transaction.get(reference)).exists) return
-    const activeExports = await transaction.get(firestore.collectionGroup('exports').where('activeOwnerId', '==', userId))
-    if (activeExports.size >= MAX_ACTIVE_EXPORT_COUNT) {
-      throw createRefusal('failed-precondition', 'exportLimit', `A user has at most ${MAX_ACTIVE_EXPORT_COUNT} unfinished exports`)
-    }
-    transaction.create(reference, exportDocument)
+  await requireFreeSlot(firestore, { reference, userId })
+  const isCreated = await createIfAbsent(reference, exportDocument)
+  // Simultaneous requests all pass the first check. The order of their writes decides which of them stay.
+  await requireFreeSlot(firestore, { reference, userId }).catch(async error => {
+    if (isCreated) await reference.delete()
+    throw error
   })
   await enqueueExport(enqueueTask, exportDocument)
   return {}

@@ -43,11 +43,10 @@ function startHeartbeat ({ reference, leaseId, clock }) {
 }
 
 async function renderSnapshot ({ mediaStore, loadEngine }, { snapshot, exportDocument, keyPrefix, heartbeat }) {
-  const { title, version } = snapshot.state.project
   try {
     const source = await loadRenderSource({ ...snapshot, mediaStore, engineModule: await loadEngine(), signal: heartbeat.signal })
     const files = await storeExportFiles(source, { exportDocument, keyPrefix, onProgress: heartbeat.setProgress })
-    return getFinishedFields({ ...files, state: 'ready', progress: 1, title, projectVersion: version })
+    return getFinishedFields({ ...files, state: 'ready', progress: 1 })
   } catch (error) {
     if (error instanceof ExportError) return getFailedFields(error.reason)
     if (!heartbeat.signal.aborted) logger.error(`Export ${keyPrefix} failed`, error)
@@ -72,6 +71,7 @@ export async function renderExport (dependencies, { projectId, exportId }) {
   const keyPrefix = `${exportKeyPrefix}${leaseId}-`
   const heartbeat = startHeartbeat({ reference, leaseId, clock })
   const outcome = await renderSnapshot(dependencies, { snapshot, exportDocument, keyPrefix, heartbeat }).finally(heartbeat.stop)
-  const isPublished = await updateLeasedExport(reference, leaseId, outcome)
+  const { title, version } = snapshot.state.project
+  const isPublished = await updateLeasedExport(reference, leaseId, { ...outcome, title, projectVersion: version })
   if (!isPublished || outcome.state === 'failed') await mediaStore.deletePrefix(keyPrefix)
 }

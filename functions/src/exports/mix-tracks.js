@@ -44,16 +44,15 @@ async function * sumTracks (source, { tracks, workerCount, minFrameCount, maxFra
   const workers = partitionTracks(tracks, workerCount).map(trackIds => startMixWorker(source, trackIds))
   const requestChunks = chunks => workers.map((worker, index) => ({ chunk: chunks[index], reply: worker.call('renderChunk', chunks[index]) }))
   const queue = Array.from({ length: QUEUE_DEPTH }, () => requestChunks(workers.map(createSharedChunk)))
-  const silence = createSharedChunk()
   try {
     for (let startFrame = 0; startFrame < maxFrameCount; startFrame += CHUNK_FRAME_COUNT) {
       source.signal?.throwIfAborted()
       const requests = queue.shift()
       const replies = await Promise.all(requests.map(request => request.reply))
-      const audibleChunks = requests.filter((_, index) => !replies[index].isSilent).map(request => request.chunk)
-      if (audibleChunks.length === 0 && startFrame >= minFrameCount) return
-      yield sliceChunk(audibleChunks.length === 0 ? silence : sumChunks(audibleChunks), 0, maxFrameCount - startFrame)
-      queue.push(requestChunks(requests.map(request => request.chunk)))
+      if (startFrame >= minFrameCount && replies.every(reply => reply.isSilent)) return
+      const chunks = requests.map(request => request.chunk)
+      yield sliceChunk(sumChunks(chunks), 0, maxFrameCount - startFrame)
+      queue.push(requestChunks(chunks))
     }
   } finally {
     await Promise.all(workers.map(worker => worker.terminate()))

@@ -8,7 +8,7 @@ const renderer = createOfflineRenderer({ module: engineModule, files: createRemo
 
 function renderChunk (chunk) {
   const output = renderer.render(chunk.left.length)
-  if (!output.isSilent) copyChunk(output, chunk)
+  copyChunk(output, chunk)
   return { isSilent: output.isSilent }
 }
 

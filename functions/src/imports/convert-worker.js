@@ -27,11 +27,14 @@ function getDownmixFilter (channelCount) {
   return `aformat=sample_fmts=flt,pan=stereo|c0=${left}|c1=${right}`
 }
 
-function getOutputArguments ({ channelCount, sampleRate, isMp4, declaredSeconds }) {
-  // FFmpeg leaves AAC's final padding in place, and MP4 declares the true length.
-  const maxSeconds = (isMp4 && declaredSeconds) || MAX_SOURCE_SECONDS
+// FFmpeg leaves the final padding of AAC in place and trims too much of a short Vorbis file, so both are cut at the container's length.
+function getDecodeArguments ({ codecName, channelCount, sampleRate, exactSeconds }) {
+  const isCutAtLength = exactSeconds !== null && ['aac', 'vorbis'].includes(codecName)
   const filterArguments = channelCount > 2 ? ['-af', `${getDownmixFilter(channelCount)},alimiter=limit=1:level=0:latency=1`] : []
-  return [...filterArguments, '-ar', String(sampleRate), '-t', String(maxSeconds)]
+  return {
+    inputArguments: isCutAtLength && codecName === 'vorbis' ? ['-flags2', '+skip_manual'] : [],
+    outputArguments: [...filterArguments, '-ar', String(sampleRate), '-t', String(isCutAtLength ? exactSeconds : MAX_SOURCE_SECONDS)]
+  }
 }
 
 function convertSource (description) {
@@ -45,7 +48,7 @@ function convertSource (description) {
     bitsPerSample: isLosslessAt16Bits ? 16 : 24,
     onSegment: (segmentIndex, bytes) => callParent('storeSegment', segmentIndex, bytes)
   })
-  const isDecoded = ffmpeg.decodeInput({ channelCount, outputArguments: getOutputArguments(description), onSamples: encoder.write })
+  const isDecoded = ffmpeg.decodeInput({ channelCount, ...getDecodeArguments(description), onSamples: encoder.write })
   if (!isDecoded) return { failureReason: 'notAudio' }
 
   const { frameCount, peaksBytes } = encoder.finish()
@@ -53,6 +56,7 @@ function convertSource (description) {
   return frameCount === 0 ? { failureReason: 'empty' } : { frameCount, channelCount, peaksBytes }
 }
 
+// One FFmpeg instance runs out of stack after about 150 runs, which is more than an asset has segments.
 function measurePeaks ({ keys, channelCount }) {
   const encoder = createAssetEncoder({ module: engineModule, sampleRate: ASSET_SAMPLE_RATE, channelCount, bitsPerSample: 16, onSegment: () => {} })
   for (const key of keys) {

@@ -3,8 +3,7 @@ import { getSegmentCount, getSegmentIndexes, MAX_ASSET_COUNT } from '@roomtone/d
 import { requireMember } from '#functions/common/membership.js'
 import { createRefusal } from '#functions/common/refusal.js'
 import { createAssetDocument, getAssetReference, getUploadedFields, isAssetComplete, requireOwnAsset, updateAsset } from './asset-store.js'
-
-const ALREADY_EXISTS_CODE = 6
+import { createIfAbsent } from './create-if-absent.js'
 
 /** Idempotent for the asset's owner. */
 export async function createAsset ({ firestore, clock }, { projectId, assetId, channelCount, userId }) {
@@ -12,12 +11,8 @@ export async function createAsset ({ firestore, clock }, { projectId, assetId, c
   const reference = getAssetReference(firestore, { projectId, assetId })
   const { count } = (await reference.parent.count().get()).data()
   if (count >= MAX_ASSET_COUNT) throw createRefusal('permission-denied', 'assetLimit', `A project holds at most ${MAX_ASSET_COUNT} assets`)
-  try {
-    await reference.create(createAssetDocument({ projectId, assetId, ownerId: userId, channelCount, createdAt: clock.getTimeMs() }))
-  } catch (error) {
-    if (error.code !== ALREADY_EXISTS_CODE) throw error
-    await requireOwnAsset(firestore, { projectId, assetId, userId })
-  }
+  const asset = createAssetDocument({ projectId, assetId, ownerId: userId, channelCount, createdAt: clock.getTimeMs() })
+  if (!await createIfAbsent(reference, asset)) await requireOwnAsset(firestore, { projectId, assetId, userId })
   return {}
 }
 

@@ -6,6 +6,7 @@ import { getMimeType } from '@roomtone/domain/exports/file-name.js'
 
 const URL_LIFETIME_SECONDS = 15 * 60
 const RETRY_COUNT = 3
+const MAX_PAGE_SIZE = 1000
 const DELETE_CONCURRENCY = 16
 
 const listingParser = new XMLParser({ parseTagValue: false, isArray: name => name === 'Contents' })
@@ -58,20 +59,21 @@ export function createS3MediaStore ({ endpoint, bucket, region, accessKeyId, sec
     return new Uint8Array(await response.arrayBuffer())
   }
 
-  async function listPage (prefix, continuationToken) {
+  async function listPage (prefix, pageSize, continuationToken) {
     const url = new URL(`/${bucket}`, endpoint)
     url.searchParams.set('list-type', '2')
     url.searchParams.set('prefix', prefix)
+    url.searchParams.set('max-keys', pageSize)
     if (continuationToken) url.searchParams.set('continuation-token', continuationToken)
     const response = await sendRequest(url, { method: 'GET' })
     return listingParser.parse(await response.text()).ListBucketResult
   }
 
-  async function list (prefix) {
+  async function list (prefix, { pageSize = MAX_PAGE_SIZE } = {}) {
     const objects = []
     let page
     do {
-      page = await listPage(prefix, page?.NextContinuationToken)
+      page = await listPage(prefix, pageSize, page?.NextContinuationToken)
       for (const entry of page.Contents ?? []) {
         objects.push({ key: entry.Key, sizeBytes: Number(entry.Size) })
       }

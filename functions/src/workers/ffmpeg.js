@@ -10,15 +10,19 @@ const MAX_LOG_LINE_COUNT = 200
 // Playlist and script formats could name other inputs, so only audio containers are opened.
 const INPUT_ARGUMENTS = ['-format_whitelist', 'wav,w64,aiff,caf,flac,mp3,aac,mov,ogg,matroska', '-i', INPUT_PATH]
 
+export async function createFfmpegCore () {
+  // The build targets web workers and reads this global while it loads.
+  globalThis.self ??= { location: { href: import.meta.url } }
+  const { default: createCore } = await import('@ffmpeg/core')
+  return createCore({ wasmBinary: await readFile(createRequire(import.meta.url).resolve('@ffmpeg/core/wasm')) })
+}
+
 /**
  * Loads FFmpeg's WebAssembly build, which blocks its thread: call it in a worker.
  * Its one input is read on demand and its output is streamed, so memory does not grow with the file.
  */
 export async function loadFfmpeg () {
-  // The build targets web workers and reads this global while it loads.
-  globalThis.self = { location: { href: import.meta.url } }
-  const { default: createCore } = await import('@ffmpeg/core')
-  const core = await createCore({ wasmBinary: await readFile(createRequire(import.meta.url).resolve('@ffmpeg/core/wasm')) })
+  const core = await createFfmpegCore()
   const { FS } = core
   let logLines = []
   let writeOutput = null
@@ -71,10 +75,10 @@ export async function loadFfmpeg () {
   }
 
   /** Decodes the first audio stream, passing whole interleaved frames to `onSamples`. Returns false when FFmpeg fails. */
-  function decodeInput ({ channelCount, outputArguments = [], onSamples }) {
+  function decodeInput ({ channelCount, inputArguments = [], outputArguments = [], onSamples }) {
     writeOutput = createFrameAssembler(channelCount, onSamples)
     const formatArguments = ['-ac', String(channelCount), '-f', 'f32le', '-flush_packets', '0', OUTPUT_DEVICE_PATH]
-    return runProgram(core.exec, [...INPUT_ARGUMENTS, '-map', '0:a:0', ...outputArguments, ...formatArguments]).exitCode === 0
+    return runProgram(core.exec, [...inputArguments, ...INPUT_ARGUMENTS, '-map', '0:a:0', ...outputArguments, ...formatArguments]).exitCode === 0
   }
 
   return { setInput, probeInput, measureInputSeconds, decodeInput }

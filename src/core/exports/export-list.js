@@ -1,4 +1,5 @@
 import { getExtension, getSafeBaseName } from '@roomtone/domain/exports/file-name.js'
+import { isExportActive } from '@roomtone/domain/exports/options.js'
 
 const RECENT_EXPORT_COUNT = 8
 
@@ -18,11 +19,14 @@ export function getStemsFile ({ title, stems }) {
   return stems && { ...stems, fileName: `${getSafeBaseName(title)} stems.${getExtension(stems.storageKey)}` }
 }
 
-/** Returns the newest export that answers the chosen options: a file of this project version, or the user's own unfinished one. */
+/**
+ * Returns the newest export that answers the chosen options. That is a file of this project version, or one of the
+ * user's own that is unfinished or failed at this version.
+ */
 export function findMatchingExport (recentExports, { options, version, userId }) {
   return recentExports.find(exportDocument => {
     const hasSameOptions = Object.entries(getExportOptions(exportDocument)).every(([name, value]) => options[name] === value)
-    if (!hasSameOptions || exportDocument.state === 'failed') return false
-    return exportDocument.state === 'ready' ? exportDocument.projectVersion === version : exportDocument.ownerId === userId
+    const isCurrent = isExportActive(exportDocument) || exportDocument.projectVersion === version
+    return hasSameOptions && isCurrent && (exportDocument.state === 'ready' || exportDocument.ownerId === userId)
   })
 }

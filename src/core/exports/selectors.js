@@ -17,7 +17,7 @@ export const selectSoloTrackNames = createSelector([selectTracks], tracks => tra
 /** Returns the version that an export made now would render, or null while edits are unsent. */
 export function selectExportableVersion (state) {
   if (selectHasUnsentOperations(state, selectOpenProjectId(state))) return null
-  return selectConfirmed(state)?.project.version ?? null
+  return selectConfirmed(state)?.state.project.version ?? null
 }
 
 const selectPendingClips = createSelector(

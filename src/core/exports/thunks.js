@@ -1,27 +1,14 @@
-import { addListener } from '@reduxjs/toolkit'
 import { getMimeType } from '@roomtone/domain/exports/file-name.js'
 import { callFunction } from '#core/connection/call-function.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { downloadFile } from '#core/media/download-file.js'
 import { getExportsDirectory } from '#core/media/paths.js'
+import { waitForState } from '#core/media/wait-for-state.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { selectHasUnsentOperations } from '#core/sync/selectors.js'
 import { exportRequested } from './slice.js'
-
-function waitForState (predicate) {
-  return (dispatch, getState) => new Promise(resolve => {
-    if (predicate(getState())) return resolve()
-    dispatch(addListener({
-      predicate: (action, state) => predicate(state),
-      effect: (action, { unsubscribe }) => {
-        unsubscribe()
-        resolve()
-      }
-    }))
-  })
-}
 
 /** Queues an export once this device's edits have reached the server. Resolves with its id. */
 export function requestExport ({ projectId, format, isNormalized, hasStems }) {

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { listClipSegments } from '@roomtone/domain/assets/clip-segments.js'
+import { selectIsOffline } from '#core/connection/slice.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { selectUploads } from '#core/uploads/selectors.js'
 import { selectAssets, selectPeaksVersion } from './selectors.js'
@@ -15,6 +16,12 @@ function getDistanceMs (segment, positionMs) {
 const selectClipSegments = createSelector([state => selectProjectState(state)?.clips], (clips = {}) => {
   return Object.values(clips).filter(clip => clip.assetId !== null).flatMap(listClipSegments)
 })
+
+/** True just after a project opens on a new device, when its clips are known and their files are not. */
+export function selectIsAwaitingAssetList (state) {
+  const isRemote = segment => !(segment.assetId in selectUploads(state))
+  return state.media.projectId !== null && !state.media.isLoaded && !selectIsOffline(state) && selectClipSegments(state).some(isRemote)
+}
 
 /** Returns the open project's segments that the server has and this device may lack, nearest to the playhead first. */
 export const selectMissingSegments = createSelector(

@@ -6,21 +6,23 @@ import { selectUpload } from '#core/uploads/selectors.js'
 import { listCachedAssets } from './asset-cache.js'
 import { downloadAssetFile } from './download-file.js'
 import { downloadSegments } from './download-segments.js'
-import { selectMissingSegments } from './download-selectors.js'
+import { selectIsAwaitingAssetList, selectMissingSegments } from './download-selectors.js'
 import { getAssetDirectory, getExportsDirectory } from './paths.js'
 import { selectAssets, selectPeaksVersion } from './selectors.js'
 import { downloadPositionChanged, downloadsCleared } from './slice.js'
+import { waitForState } from './wait-for-state.js'
 
 const PRELOAD_DURATION_MS = 3000
 const PARTIAL_PEAKS_FILE_NAME = 'partial-peaks.bin'
 
 /** Moves the download queue to `positionMs`, and resolves once what is heard there has arrived or failed. */
 export function prepareAudioAt (positionMs) {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     dispatch(downloadPositionChanged(positionMs))
+    await dispatch(waitForState(state => !selectIsAwaitingAssetList(state)))
     const audibleSegments = selectMissingSegments(getState())
       .filter(segment => segment.endMs > positionMs && segment.startMs < positionMs + PRELOAD_DURATION_MS)
-    return dispatch(downloadSegments(audibleSegments))
+    await dispatch(downloadSegments(audibleSegments))
   }
 }
 

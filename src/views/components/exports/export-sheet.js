@@ -7,12 +7,14 @@ import { selectIsOffline } from '#core/connection/slice.js'
 import { findMatchingExport, getExportOptions } from '#core/exports/export-list.js'
 import { selectExportableVersion, selectHasClips, selectPendingUploaders, selectSoloTrackNames } from '#core/exports/selectors.js'
 import { exportSheetToggled } from '#core/exports/slice.js'
+import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { selectProject } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { Banner } from '#views/components/common/banner.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
+import { PendingTakes } from '#views/components/recording/pending-takes.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
 import { ExportCard } from './export-card.js'
 import { ExportFooter } from './export-footer.js'
@@ -54,6 +56,7 @@ function ProjectExportSheet ({ project }) {
   const hasClips = useSelector(selectHasClips)
   const soloTrackNames = useSelector(selectSoloTrackNames)
   const uploaders = useSelector(selectPendingUploaders)
+  const hasUsableBackup = useSelector((state) => selectPendingTakes(state).some((take) => take.backupMs > 0))
   const { data: recentExports = [], isPending, isError, refetch } = useRecentExports(project.id)
   const { options, shownExport, setSelection } = useExportSelection(recentExports)
   const otherExports = recentExports.filter((exportDocument) => exportDocument !== shownExport)
@@ -73,6 +76,7 @@ function ProjectExportSheet ({ project }) {
       {soloTrackNames.length > 0 && <Banner tone='warning' message={t('exports.solo', { count: soloTrackNames.length, names: soloTrackNames.join(', ') })} />}
       <ExportOptions project={project} options={options} onChange={(nextOptions) => setSelection({ options: nextOptions })} />
       {shownExport && <ExportCard key={shownExport.id} exportDocument={shownExport} isWaitingForUploads={uploaders.length > 0} />}
+      {hasUsableBackup && <PendingTakes />}
       {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
       {shownExport && isExportActive(shownExport) && <NotificationPrompt />}
       {isPending && !isOffline && <Skeleton height={50} />}

@@ -1,0 +1,103 @@
+import { readFile } from 'node:fs/promises'
+
+import { addTestMember, closeClients, createTestUser } from '#test/integration/emulator-client.js'
+import { addTestClip, createTestAsset, encodeTake } from '#test/support/emulator-media.js'
+import { decodeFile, describeTone, measureEbur128, synthesizeFile } from '#test/support/ffmpeg.js'
+import { getFrequencyHz, getPeakDb, sliceSeconds } from '#test/support/samples.js'
+
+import { expectNoAccessibilityViolations } from './support/accessibility.js'
+import { getDeviceEvents } from './support/device.js'
+import { expect, test } from './support/fixtures.js'
+import { getButton } from './support/navigation.js'
+import { measureOutput, openInStudio, recordUntil } from './support/recording.js'
+import { createStudioProject } from './support/studio-project.js'
+
+const getClip = (page) => page.getByTestId('clip')
+
+test.afterEach(closeClients)
+
+async function saveExport (page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Save').click()])
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) }
+}
+
+async function importFile (page, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByRole('button', { name: 'Import audio' }).click()])
+  await chooser.setFiles({ mimeType: 'audio/mpeg', ...file })
+}
+
+test('an MP3 export downloads, decodes to the mix and opens the share sheet', async ({ openDevice }) => {
+  const { owner, projectId, title } = await createStudioProject({ title: 'Night/Bus' })
+  const asset = await createTestAsset(owner, projectId)
+  await asset.uploadTake(encodeTake(3))
+  await addTestClip(owner, asset, { lengthMs: 3000 })
+  const page = await openInStudio(openDevice, { user: owner, title })
+  await getButton(page, 'Export').click()
+
+  await getButton(page, 'Export MP3').click()
+  const { fileName, bytes } = await saveExport(page)
+  await expectNoAccessibilityViolations(page)
+  await getButton(page, 'Share').click()
+
+  const { channels: [left] } = await decodeFile(bytes)
+  expect(fileName).toBe('Night Bus.mp3')
+  expect(left.length / 48000).toBeCloseTo(3.05, 1)
+  expect(getFrequencyHz(sliceSeconds(left, 1, 2))).toBeCloseTo(440, 0)
+  expect((await measureEbur128(bytes)).integratedLufs).toBeCloseTo(-14, 0)
+  await expect(page.getByRole('dialog', { name: 'Share sheet' })).toBeVisible()
+  expect(await getDeviceEvents(page, 'share')).toMatchObject([{ fileName, mimeType: 'audio/mpeg', sizeBytes: bytes.length }])
+})
+
+test('a recorded take plays on a second device', async ({ openDevice }) => {
+  const { owner, title } = await createStudioProject()
+  const firstPage = await openInStudio(openDevice, { user: owner, title, microphone: { type: 'tone', frequencyHz: 660, gain: 0.5 } })
+  await recordUntil(firstPage, '59:56')
+  await expect(getClip(firstPage)).toHaveAttribute('aria-label', /Uploaded$/)
+  await firstPage.close()
+
+  const secondPage = await openInStudio(openDevice, { user: owner, title })
+  await getButton(secondPage, 'Play').click()
+
+  await expect.poll(async () => {
+    const samples = await measureOutput(secondPage, 200)
+    return getPeakDb(samples) > -12 && getFrequencyHz(samples)
+  }, { intervals: [0] }).toBeCloseTo(660, -1)
+})
+
+test('an export names the guest that it waits for, starts by itself and sends a notification', async ({ openDevice }) => {
+  const { owner, projectId, title } = await createStudioProject()
+  const guest = await createTestUser({ displayName: 'Test Guest' })
+  await addTestMember(owner, projectId, guest)
+  const asset = await createTestAsset(guest, projectId)
+  await addTestClip(guest, asset, { lengthMs: 1000 })
+  const page = await openInStudio(openDevice, { user: owner, title })
+  await getButton(page, 'Export').click()
+  await getButton(page, 'Export MP3').click()
+  await getButton(page, 'Notify me').click()
+  await expect(getButton(page, 'Remove clips: Test Guest')).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+  await getButton(page, 'Close').click()
+
+  await asset.uploadTake(encodeTake(1))
+
+  await expect.poll(() => getDeviceEvents(page, 'notification')).toMatchObject([{ title: 'Your export is ready' }])
+})
+
+test('an imported file with a wrong extension becomes a clip of its length', async ({ openDevice }) => {
+  const { owner, title } = await createStudioProject()
+  const page = await openInStudio(openDevice, { user: owner, title })
+
+  await importFile(page, { name: 'Заметка.MP3', buffer: Buffer.from(await synthesizeFile(describeTone({ seconds: 2, sampleRate: 44100 }), '-f ipod')) })
+
+  await expect(getClip(page)).toHaveAttribute('aria-label', 'Заметка, Vocals, 0:00.0 to 0:02.0, Uploaded')
+})
+
+test('a file that is not audio gets a message and adds no clip', async ({ openDevice }) => {
+  const { owner, title } = await createStudioProject()
+  const page = await openInStudio(openDevice, { user: owner, title })
+
+  await importFile(page, { name: 'lyrics.mp3', buffer: Buffer.from('Verse one') })
+
+  await expect(page.getByText('“lyrics.mp3” isn’t audio that Roomtone can read.')).toBeVisible()
+  await expect(getClip(page)).toHaveCount(0)
+})
