@@ -15,7 +15,7 @@ export function buildItems ({ builder, mediaStore, kind, definitions, onProgress
 
   return pLimit(builder.workerCount * JOBS_PER_WORKER).map(definitions, async (definition) => {
     const { objects, thumbnail, problems, frameCount, signature } = await builder.buildItem(kind, definition)
-    const duplicateId = findDuplicate({ id: definition.id, frameCount, signature })
+    const duplicateId = findDuplicate({ id: definition.relativePath ?? definition.id, frameCount, signature })
     if (duplicateId) problems.push(`sounds the same as ${duplicateId}`)
     if (problems.length === 0) {
       for (const [key, bytes] of objects) await mediaStore.put(key, bytes)

@@ -1,4 +1,5 @@
-import { mkdir, writeFile } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { mkdir, readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { createDiskMediaStore } from '#dev/media-store/disk-media-store.js'
 import { createS3MediaStore } from '#functions/media/s3-media-store.js'
@@ -31,8 +32,11 @@ function openDirectory (directory) {
   return {
     mediaStore: createDiskMediaStore(directory),
     async publishEntries (kind, entries) {
+      const filePath = path.join(directory, `${kind}s.json`)
+      const earlierEntries = existsSync(filePath) ? JSON.parse(await readFile(filePath, 'utf8')) : []
+      const entriesById = new Map([...earlierEntries, ...entries].map((entry) => [entry.id, entry]))
       await mkdir(directory, { recursive: true })
-      await writeFile(path.join(directory, `${kind}s.json`), JSON.stringify(entries, null, 2))
+      await writeFile(filePath, JSON.stringify([...entriesById.values()], null, 2))
     }
   }
 }

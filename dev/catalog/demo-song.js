@@ -45,7 +45,11 @@ function listParts () {
       colorIndex: 2,
       volume: 0.7,
       effects: EFFECT_CHAINS.wide,
-      clips: [createNoteClip('Intro chords', heldChords, 0), createNoteClip('Verse chords', composeKeys('x--- --x- ---- x-..'), 4), createNoteClip('Outro chords', heldChords, 20)]
+      clips: [
+        createNoteClip('Intro chords', heldChords, 0),
+        createNoteClip('Verse chords', composeKeys('x--- --x- ---- x-..'), 4),
+        { ...createNoteClip('Outro chords', heldChords, 20), fadeOutMs: 2500 }
+      ]
     },
     { name: 'Drums', colorIndex: 4, clips: [createLoopClip('drums', 4, 16)] },
     { name: 'Bass', colorIndex: 3, clips: [createLoopClip('bass', 4, 18)] },
@@ -58,7 +62,7 @@ function listParts () {
       clips: [createNoteClip('Tease', hook.slice(0, 7), 2, 2), createNoteClip('Hook', hook, 12), createNoteClip('Hook', hook, 16)]
     },
     { name: 'Chops', colorIndex: 0, pan: -0.2, clips: [createLoopClip('chords', 8, 12)] },
-    { name: 'Texture', colorIndex: 5, clips: [createLoopClip('texture', 12, 12)] },
+    { name: 'Texture', colorIndex: 5, clips: [{ ...createLoopClip('texture', 12, 12), fadeOutMs: 5000 }] },
     { name: 'Percussion', colorIndex: 6, pan: 0.25, clips: [createLoopClip('percussion', 2, 2), createLoopClip('percussion', 12, 8)] },
     { name: 'Cymbals', instrumentId: 'studio-kit', colorIndex: 4, volume: 0.7, clips: [4, 12, 20].map((bar) => createNoteClip('Crash', crash, bar, 1)) }
   ]

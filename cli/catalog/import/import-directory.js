@@ -16,7 +16,9 @@ const isHidden = (relativePath) => relativePath.split(path.sep).some((name) => n
 async function classifyFile ({ builder, directory, relativePath, defaultGenre }) {
   if (!WAV_PATTERN.test(relativePath)) return { reason: 'it is not a WAV file' }
   const filePath = path.join(directory, relativePath)
-  const { loop, reason } = classifyLoop({ relativePath, inspection: await builder.inspectFile(filePath), defaultGenre })
+  // The directory's own name often gives the genre of the whole pack.
+  const namedPath = path.join(path.basename(path.resolve(directory)), relativePath)
+  const { loop, reason } = classifyLoop({ relativePath: namedPath, inspection: await builder.inspectFile(filePath), defaultGenre })
   if (!loop) return { reason }
   // Devices cache a loop by id for good, so the id changes whenever the audio does.
   const hash = createHash('sha256').update(await readFile(filePath)).update(String(loop.bpm)).digest('hex')

@@ -41,7 +41,7 @@ const INSTRUMENT_PATTERNS = {
 }
 
 // Words such as "groove" describe any part, so they count only when no instrument is named.
-const WEAK_INSTRUMENT_PATTERNS = { bass: '808', drums: 'beats?|breaks?|breakbeat|groove|kit', synth: 'melody|chords?' }
+const WEAK_INSTRUMENT_PATTERNS = { bass: '808', drums: 'beats?|breaks?|breakbeat|groove|kit', mallets: 'vibes', synth: 'melody|chords?' }
 
 const createWordPattern = (pattern) => new RegExp(`(^| )(${pattern})( |$)`)
 

@@ -24,6 +24,8 @@ export function getServerCatalogQuery (services, kind) {
     ...SHARED_OPTIONS,
     queryKey: ['catalog', kind, 'server'],
     queryFn: async () => listEntries(await refreshPages(services, kind)),
-    staleTime: REFRESH_INTERVAL_MS
+    staleTime: REFRESH_INTERVAL_MS,
+    // The Firestore SDK has already retried by the time a read fails.
+    retry: false
   }
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { createHash } from 'node:crypto'
-import { mkdtemp, rm, writeFile } from 'node:fs/promises'
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { after, test } from 'node:test'
@@ -36,8 +36,11 @@ function createWavFile (frequencyHz) {
 }
 
 async function importFiles (context, files) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'roomtone-loops-'))
-  context.after(() => rm(directory, { recursive: true }))
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'roomtone-loops-'))
+  context.after(() => rm(temporaryDirectory, { recursive: true }))
+  // The import reads this directory's name, so it must not be a random one.
+  const directory = path.join(temporaryDirectory, 'pack')
+  await mkdir(directory)
   for (const [name, bytes] of Object.entries(files)) await writeFile(path.join(directory, name), bytes)
   return importDirectory({ builder, destination: createMemoryDestination(), directory })
 }

@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { networkStatusChanged } from '#core/connection/slice.js'
+import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { buildCatalogLoop } from '#test/fakes/create-fake-catalog.js'
 import { LoopsSheet } from '#views/components/loops/loops-sheet.js'
 import { renderSheet } from './render-sheet.js'
@@ -86,4 +87,10 @@ test('offline with no cached list, the sheet says so', async () => {
   await renderSheet(<LoopsSheet />, { isOffline: true })
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen()
+})
+
+test('a catalog that cannot be read offers Retry', async () => {
+  await renderSheet(<LoopsSheet />, { services: { backend: createFakeBackend() } })
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
 })
