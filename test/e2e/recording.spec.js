@@ -91,7 +91,7 @@ test('the recording pages in Settings have no accessibility violations', async (
   const page = await openDevice({ user: owner })
   await openTab(page, 'Settings')
 
-  for (const name of [/latency/i, /^Microphone test/, /^Recovered recordings/]) {
+  for (const name of [/^Calibrate/, /^Microphone test/, /^Recovered recordings/]) {
     await page.getByRole('button', { name }).click()
     await expect(getButton(page, 'Back')).toBeVisible()
     await expectNoAccessibilityViolations(page)

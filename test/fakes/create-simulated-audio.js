@@ -3,10 +3,8 @@ import { createAudioEngine } from '@roomtone/native-audio/audio-engine.js'
 import { decodeMessages, encodeMessages } from '@roomtone/native-audio/messages.js'
 import { createWasmEngine } from '@roomtone/native-audio/wasm-engine.js'
 
-export const PHONE_MICROPHONE = { id: 'built-in', name: 'Microphone', kind: 'builtInMicrophone', sampleRate: 48000 }
-export const BLUETOOTH_HEADSET = { id: 'headset', name: 'Test Headset', kind: 'bluetooth', sampleRate: 16000 }
-export const HEADPHONES = { id: 'headphones', name: 'Headphones', kind: 'wired', sampleRate: 48000 }
-export const SPEAKER = { id: 'speaker', name: 'Speaker', kind: 'speaker', sampleRate: 48000 }
+import { BLUETOOTH_HEADSET, HEADPHONES, PHONE_MICROPHONE } from './audio-ports.js'
+
 export const ROUND_TRIP_MS = 20
 
 const BLOCK_FRAMES = convertMsToFrames(10)

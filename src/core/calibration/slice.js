@@ -1,12 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-const initialState = { status: 'idle', probeCount: 0, failure: null }
+import { inputClosed } from '#core/recording/slice.js'
+
+const initialState = { runId: null, status: 'idle', probeCount: 0, failure: null }
 
 export const calibrationSlice = createSlice({
   name: 'calibration',
   initialState,
   reducers: {
-    calibrationStarted: () => ({ ...initialState, status: 'measuring' }),
+    calibrationStarted: (state, { payload: { runId } }) => ({ ...initialState, runId, status: 'measuring' }),
     probeCompleted (state) {
       state.probeCount++
     },
@@ -14,6 +16,9 @@ export const calibrationSlice = createSlice({
     calibrationFailed: (state, { payload: failure }) => ({ ...initialState, status: 'failed', failure }),
     calibrationCleared: () => initialState
   },
+  extraReducers: (builder) => builder.addCase(inputClosed, (state) => {
+    return state.status === 'measuring' ? { ...initialState, status: 'failed', failure: 'interrupted' } : state
+  }),
   selectors: {
     selectCalibrationRun: (state) => state
   }

@@ -27,14 +27,15 @@ function storeCorrection (correctionMs) {
 }
 
 export function calibrateLatency () {
-  return async (dispatch, getState, { audioEngine }) => {
+  return async (dispatch, getState, { audioEngine, createId }) => {
     if (!await dispatch(openMicrophone())) return
-    dispatch(calibrationStarted())
+    const runId = createId()
+    dispatch(calibrationStarted({ runId }))
     const { inputKey, outputKey } = getRouteKeys(selectRoute(getState()))
     const probes = []
     while (probes.length < PROBE_COUNT) {
       const probe = await probeLatency(audioEngine)
-      if (selectCalibrationRun(getState()).status !== 'measuring') return
+      if (selectCalibrationRun(getState()).runId !== runId) return
       const routeKeys = getRouteKeys(selectRoute(getState()))
       if (!probe || routeKeys.inputKey !== inputKey || routeKeys.outputKey !== outputKey) {
         dispatch(calibrationFailed('interrupted'))

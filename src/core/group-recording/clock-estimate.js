@@ -5,10 +5,12 @@
  * server milliseconds that pass in a device millisecond.
  */
 
-const MAX_SKEW = 0.0002
-// Over a shorter time, jitter hides the skew.
-const MIN_SKEW_SPAN_MS = 3 * 60 * 1000
-const SEARCH_STEP_COUNT = 30
+// Phone clocks run within about 50 ppm of true time.
+const TYPICAL_SKEW = 0.00005
+const SKEW_STEP = 0.0000025
+// 20 minutes. A clock's skew changes as the phone warms up.
+const MAX_SAMPLE_COUNT = 600
+const CANDIDATE_SKEWS = Array.from({ length: 121 }, (_, index) => (index - 60) * SKEW_STEP)
 
 // The server read its clock between sending and receiving, so each sample bounds the offset from both sides. The
 // tightest bounds may come from different samples, which is far more exact than the single fastest round trip.
@@ -23,31 +25,37 @@ function getOffsetBounds (samples, { referenceMs, skew }) {
   return { lowerMs, upperMs }
 }
 
-// The true skew leaves the most room between the bounds. That room is concave in the skew, so ternary search finds it.
-function findSkew (samples, referenceMs) {
-  function getMarginMs (skew) {
-    const { lowerMs, upperMs } = getOffsetBounds(samples, { referenceMs, skew })
-    return upperMs - lowerMs
-  }
-  let lowSkew = -MAX_SKEW
-  let highSkew = MAX_SKEW
-  for (let step = 0; step < SEARCH_STEP_COUNT; step++) {
-    const third = (highSkew - lowSkew) / 3
-    if (getMarginMs(lowSkew + third) < getMarginMs(highSkew - third)) lowSkew += third
-    else highSkew -= third
-  }
-  return (lowSkew + highSkew) / 2
+/** Returns the typical gap between a bound and the best possible one, which shrinks as samples accumulate. */
+function getBoundErrorMs (samples) {
+  const roundTripsMs = samples.map(({ sentMs, receivedMs }) => receivedMs - sentMs)
+  const meanMs = roundTripsMs.reduce((total, roundTripMs) => total + roundTripMs) / samples.length
+  // The server reports whole milliseconds.
+  return Math.max(1, (meanMs - Math.min(...roundTripsMs)) / samples.length)
 }
 
 /**
- * @param {ClockSample[]} samples At least one, oldest first.
+ * The true skew tends to leave the most room between the bounds, but over a few minutes jitter decides that as much as
+ * skew does. So this averages all candidates, weighted by that room and by how plausible each is for a phone.
+ *
+ * @param {ClockSample[]} allSamples At least one, oldest first.
  * @returns {ClockEstimate}
  */
-export function estimateClock (samples) {
+export function estimateClock (allSamples) {
+  const samples = allSamples.slice(-MAX_SAMPLE_COUNT)
   const referenceMs = samples.at(-1).sentMs
-  const skew = referenceMs - samples[0].sentMs < MIN_SKEW_SPAN_MS ? 0 : findSkew(samples, referenceMs)
-  const { lowerMs, upperMs } = getOffsetBounds(samples, { referenceMs, skew })
-  return { deviceMs: referenceMs, serverMs: referenceMs + (lowerMs + upperMs) / 2, speed: 1 + skew }
+  const boundErrorMs = getBoundErrorMs(samples)
+  const candidates = CANDIDATE_SKEWS.map((skew) => {
+    const { lowerMs, upperMs } = getOffsetBounds(samples, { referenceMs, skew })
+    return { skew, offsetMs: (lowerMs + upperMs) / 2, logWeight: (upperMs - lowerMs) / boundErrorMs - (skew / TYPICAL_SKEW) ** 2 / 2 }
+  })
+  const maxLogWeight = Math.max(...candidates.map(({ logWeight }) => logWeight))
+  const sumWeighted = (getValue) => candidates.reduce((total, candidate) => total + Math.exp(candidate.logWeight - maxLogWeight) * getValue(candidate), 0)
+  const totalWeight = sumWeighted(() => 1)
+  return {
+    deviceMs: referenceMs,
+    serverMs: referenceMs + sumWeighted(({ offsetMs }) => offsetMs) / totalWeight,
+    speed: 1 + sumWeighted(({ skew }) => skew) / totalWeight
+  }
 }
 
 export function convertToServerMs (estimate, deviceMs) {
@@ -59,11 +67,11 @@ export function getTakeClock (estimate, startServerMs) {
   return { originMs: estimate.deviceMs + (startServerMs - estimate.serverMs) / estimate.speed, speed: estimate.speed }
 }
 
-export const INITIAL_SAMPLE_COUNT = 24
-const SETTLED_SAMPLE_COUNT = 120
+export const INITIAL_SAMPLE_COUNT = 32
+const SETTLED_SAMPLE_COUNT = 100
+const SETTLED_SAMPLE_DELAY_MS = 2000
 
 /** Returns how long to wait before the next round trip. */
 export function getSampleDelayMs (sampleCount) {
-  if (sampleCount < INITIAL_SAMPLE_COUNT) return 0
-  return sampleCount < SETTLED_SAMPLE_COUNT ? 500 : 4000
+  return sampleCount < SETTLED_SAMPLE_COUNT ? 0 : SETTLED_SAMPLE_DELAY_MS
 }

@@ -5,12 +5,13 @@ import { watchQuery } from '#core/connection/subscriptions.js'
 import { runBetween } from '#core/lifecycle/run-between.js'
 import { runWhileProjectOpen } from '#core/lifecycle/scopes.js'
 import { forEachValue, waitUntil } from '#core/lifecycle/watch-state.js'
+import { noticeShown } from '#core/notices/slice.js'
 import { projectClosed } from '#core/project/events.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
+import { releaseMicrophone } from '#core/recording/input-thunks.js'
 import { stopTake } from '#core/recording/run-take.js'
 import { selectIsInputOpen } from '#core/recording/selectors.js'
-import { dialogShown, takeChanged } from '#core/recording/slice.js'
-import { releaseMicrophone } from '#core/recording/start-recording.js'
+import { takeChanged } from '#core/recording/slice.js'
 import { userSignedOut } from '#core/session/slice.js'
 import { selectIsProjectOnServer } from '#core/sync/selectors.js'
 import { talkbackJoined, talkbackLeft, talkbackMuteChanged } from '#core/talkback/slice.js'
@@ -50,6 +51,7 @@ async function waitForStop (scope) {
   await waitUntil(scope, (state) => selectJoinedRecording(state)?.stoppedAt)
   const recording = selectJoinedRecording(scope.getState())
   scope.dispatch(takeChanged({ keptRange: { startMs: 0, endMs: getGroupPositionMs(recording, recording.stoppedAt) } }))
+  scope.dispatch(noticeShown({ messageKey: 'groupRecording.notices.ended' }))
 }
 
 async function participate (scope, { recordingId }) {
@@ -66,11 +68,6 @@ async function participate (scope, { recordingId }) {
   scope.fork(() => followMute(scope))
 
   const take = recordGroupTake(scope)
-    .catch(() => {
-      // Apart from cancellation, only storage can fail. A take that had started is restored at the next launch.
-      if (!scope.signal.aborted) dispatch(dialogShown('noStorage'))
-    })
-    .then(() => dispatch(releaseMicrophone()))
   await scope.pause(Promise.race([take, waitForStop(scope), waitUntil(scope, (state) => !selectIsInputOpen(state))]))
   dispatch(groupLeft())
 }

@@ -8,7 +8,7 @@ import { getPendingClipId, isPendingClip } from '#core/recording/pending-clip.js
 import { selectUserId } from '#core/session/selectors.js'
 import { selectTalkbackPeers } from '#core/talkback/selectors.js'
 
-import { selectClockEstimate, selectJoinedRecordingId, selectParticipants } from './selectors.js'
+import { selectClockEstimate, selectParticipants } from './selectors.js'
 
 // Two and a half heartbeats.
 const CONNECTION_TIMEOUT_MS = 25000
@@ -43,7 +43,6 @@ export const selectPeers = createSelector(
 
 /** Returns the peer who is recording onto a track, or undefined. */
 export function selectTrackPeer (state, trackId) {
-  if (selectJoinedRecordingId(state) === null) return undefined
   return selectPeers(state).find((peer) => peer.clip?.trackId === trackId)
 }
 

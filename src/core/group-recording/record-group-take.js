@@ -6,6 +6,7 @@ import { forEachValue, waitUntil } from '#core/lifecycle/watch-state.js'
 import { startPlayback } from '#core/playback/thunks.js'
 import { selectMembers, selectProject, selectTracks } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
+import { releaseMicrophone } from '#core/recording/input-thunks.js'
 import { runTake, stopTake } from '#core/recording/run-take.js'
 import { selectUser } from '#core/session/selectors.js'
 
@@ -78,4 +79,5 @@ export async function recordGroupTake (scope) {
   const clock = project.type === 'podcast' ? getClock() : undefined
   if (clock) scope.fork(() => forEachValue(scope, selectClockEstimate, () => setCaptureClock(audioEngine, getClock())))
   await dispatch(runTake(take, { clock, onArmed: startTransport }))
+  dispatch(releaseMicrophone())
 }

@@ -3,8 +3,9 @@ import { closeDeviceInput, openDeviceInput, requestRoute } from '@roomtone/nativ
 import { noticeShown } from '#core/notices/slice.js'
 import { preferencesChanged, selectPreferences } from '#core/preferences/slice.js'
 
-import { selectIsMonitoring, selectIsSpeakerOutput, selectRoute } from './selectors.js'
+import { selectIsInputKeptOpen, selectIsMonitoring, selectIsSpeakerOutput, selectRoute } from './selectors.js'
 import { dialogShown, freeBytesMeasured, inputClosed, inputOpened, monitoringChanged, routeChanged } from './slice.js'
+import { selectIsMicrophoneInUse } from './track-selectors.js'
 
 export function refreshRoute () {
   return (dispatch, getState, { audioEngine }) => requestRoute(audioEngine)
@@ -12,7 +13,8 @@ export function refreshRoute () {
 
 export function measureFreeBytes () {
   return async (dispatch, getState, { fileSystem }) => {
-    const freeBytes = await fileSystem.getFreeBytes()
+    // A phone that cannot report its free space must still record.
+    const freeBytes = await fileSystem.getFreeBytes().catch(() => Infinity)
     dispatch(freeBytesMeasured(freeBytes))
     return freeBytes
   }
@@ -52,6 +54,13 @@ export function closeMicrophone () {
   return (dispatch, getState, { audioEngine }) => {
     closeDeviceInput(audioEngine)
     dispatch(inputClosed())
+  }
+}
+
+/** Closes the microphone unless a take, a group or the user still needs it. */
+export function releaseMicrophone () {
+  return (dispatch, getState) => {
+    if (!selectIsMicrophoneInUse(getState()) && !selectIsInputKeptOpen(getState())) dispatch(closeMicrophone())
   }
 }
 

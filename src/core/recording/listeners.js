@@ -1,21 +1,23 @@
+import { isAnyOf } from '@reduxjs/toolkit'
 import { stopCapture } from '@roomtone/native-audio/capture-client.js'
 import { subscribeToRoute } from '@roomtone/native-audio/device-client.js'
 
 import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
+import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { playbackStopped, trackClipsSilenced } from '#core/playback/slice.js'
 import { stopPlayback } from '#core/playback/thunks.js'
 import { projectClosed } from '#core/project/events.js'
-import { userSignedIn } from '#core/session/slice.js'
 import { selectIsEntitled } from '#core/subscription/selectors.js'
+import { selectAreQueuesLoaded } from '#core/sync/selectors.js'
 
 import { applyRoute, closeMicrophone, refreshRoute } from './input-thunks.js'
-import { loadRecoveredTakes } from './recovered-list.js'
+import { loadRecoveredTakes, resumeKeepingTakes } from './recovered-list.js'
 import { registerRefusalListeners } from './refusal-listeners.js'
 import { interruptTake, stopTake } from './run-take.js'
 import { restoreUnfinishedTakes } from './save-take.js'
 import { selectIsInputOpen, selectIsRecording } from './selectors.js'
-import { routeChanged, takeEnded } from './slice.js'
-import { selectMonitoredTrackId, selectSilencedTrackId } from './track-selectors.js'
+import { routeChanged, takeEnded, takeStarted } from './slice.js'
+import { selectIsCaptureNeeded, selectIsMicrophoneInUse, selectMonitoredTrackId, selectSilencedTrackId } from './track-selectors.js'
 
 function handleMicrophoneLoss () {
   return (dispatch, getState) => {
@@ -24,10 +26,13 @@ function handleMicrophoneLoss () {
   }
 }
 
-function followDevice ({ addCleanup, dispatch, extra: { audioEngine } }) {
+function followDevice ({ addCleanup, dispatch, getState, extra: { appState, audioEngine } }) {
   addCleanup(subscribeToRoute(audioEngine, (route) => dispatch(applyRoute(route))))
   addCleanup(audioEngine.subscribe('interruptionBegan', () => dispatch(handleMicrophoneLoss())))
   addCleanup(audioEngine.subscribe('deviceFailed', () => dispatch(handleMicrophoneLoss())))
+  addCleanup(appState.subscribe((isActive) => {
+    if (!isActive && selectIsInputOpen(getState()) && !selectIsMicrophoneInUse(getState())) dispatch(closeMicrophone())
+  }))
   addCleanup(() => {
     stopCapture(audioEngine)
     dispatch(closeMicrophone())
@@ -36,13 +41,25 @@ function followDevice ({ addCleanup, dispatch, extra: { audioEngine } }) {
 }
 
 /** The system lets the app capture in the background only while it shows that it does. */
-async function holdDeviceAwake (action, { condition, extra: { haptics, keepAwake, notifications, translate } }) {
-  const takeEnd = condition((action, state) => !selectIsRecording(state))
-  haptics.playImpact('medium')
+async function keepDeviceAwake (scope) {
+  const { keepAwake, notifications, translate } = scope.extra
   const notification = { title: translate('recording.service.title'), body: translate('recording.service.body') }
-  await Promise.allSettled([keepAwake.activate(), notifications.startRecordingService(notification)])
-  await takeEnd
-  await Promise.allSettled([keepAwake.deactivate(), notifications.stopRecordingService()])
+  while (true) {
+    await waitUntil(scope, selectIsCaptureNeeded)
+    try {
+      await Promise.allSettled([keepAwake.activate(), notifications.startRecordingService(notification)])
+      await waitUntil(scope, (state) => !selectIsCaptureNeeded(state))
+    } finally {
+      await Promise.allSettled([keepAwake.deactivate(), notifications.stopRecordingService()])
+    }
+  }
+}
+
+async function restoreTakes (scope) {
+  await scope.pause(scope.dispatch(loadRecoveredTakes()))
+  await waitUntil(scope, selectAreQueuesLoaded)
+  await scope.pause(scope.dispatch(restoreUnfinishedTakes()))
+  await scope.dispatch(resumeKeepingTakes())
 }
 
 function hasChanged (selectValue, state, previousState) {
@@ -53,20 +70,10 @@ export function registerRecordingListeners (startListening) {
   registerRefusalListeners(startListening)
 
   runWhileSignedIn(startListening, followDevice)
+  runWhileSignedIn(startListening, keepDeviceAwake)
+  runWhileSignedIn(startListening, restoreTakes)
 
-  startListening({
-    actionCreator: userSignedIn,
-    effect: async (action, { dispatch }) => {
-      await dispatch(loadRecoveredTakes())
-      await dispatch(restoreUnfinishedTakes())
-    }
-  })
-
-  startListening({
-    predicate: (action, state, previousState) => selectIsRecording(state) && !selectIsRecording(previousState),
-    effect: holdDeviceAwake
-  })
-
+  startListening({ matcher: isAnyOf(takeStarted, takeEnded), effect: (action, { extra }) => extra.haptics.playImpact('medium') })
   startListening({ actionCreator: playbackStopped, effect: (action, { dispatch }) => dispatch(stopTake()) })
   startListening({ actionCreator: takeEnded, effect: (action, { dispatch }) => dispatch(stopPlayback()) })
 

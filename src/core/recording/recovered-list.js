@@ -1,7 +1,11 @@
+import { getAssetDurationMs } from '@roomtone/domain/assets/layout.js'
+
 import { noticeShown } from '#core/notices/slice.js'
+import { selectUpload, selectUploads } from '#core/uploads/selectors.js'
 import { discardUpload } from '#core/uploads/thunks.js'
 
 import { getRecoveredDirectory, getTakeDirectory } from './directories.js'
+import { selectRecoveredTakes } from './selectors.js'
 import { recoveredTakesRestored } from './slice.js'
 import { recoveredTakeStorage } from './take-storage.js'
 
@@ -50,6 +54,24 @@ export function keepRecoveredTake (take) {
     } finally {
       idsBeingKept.delete(take.id)
     }
+  }
+}
+
+export function keepRefusedUpload (assetId) {
+  return async (dispatch, getState) => {
+    const { projectId, name, frameCount } = selectUpload(getState(), assetId) ?? {}
+    // saveTake handles a take that has not ended yet.
+    if (frameCount) await dispatch(keepRecoveredTake({ id: assetId, projectId, name, durationMs: getAssetDurationMs(frameCount) }))
+  }
+}
+
+/** Finishes moving the takes that the previous launch was killed in the middle of keeping. */
+export function resumeKeepingTakes () {
+  return async (dispatch, getState) => {
+    const audioTakes = selectRecoveredTakes(getState()).filter((take) => !take.noteClip)
+    for (const take of audioTakes) await dispatch(keepRecoveredTake(take))
+    const refusedUploads = Object.values(selectUploads(getState())).filter((upload) => upload.state === 'refused')
+    for (const { assetId } of refusedUploads) await dispatch(keepRefusedUpload(assetId))
   }
 }
 

@@ -1,33 +1,29 @@
-import { getAssetDurationMs } from '@roomtone/domain/assets/layout.js'
 import { listTakes } from '@roomtone/domain/operations/takes.js'
 
 import { operationRejected } from '#core/project/events.js'
-import { selectUpload } from '#core/uploads/selectors.js'
 import { uploadRefused } from '#core/uploads/slice.js'
 
-import { keepRecoveredTake } from './recovered-list.js'
-import { selectTake } from './selectors.js'
+import { keepRecoveredTake, keepRefusedUpload } from './recovered-list.js'
 
-function describeRejectedClip (clip, projectId) {
-  const { name, startMs, offsetMs = 0, lengthMs } = clip
-  if (clip.notes) return { id: clip.id, projectId, name, noteClip: clip }
-  return { id: clip.assetId, projectId, name, startMs: startMs - offsetMs, durationMs: offsetMs + lengthMs }
+function describeTake (clips, projectId) {
+  const [{ id, assetId, name, notes, startMs, offsetMs = 0 }] = clips
+  if (notes) return { id, projectId, name, noteClip: clips[0] }
+  const durationMs = Math.max(...clips.map((clip) => (clip.offsetMs ?? 0) + clip.lengthMs))
+  return { id: assetId, projectId, name, startMs: startMs - offsetMs, durationMs }
 }
 
 async function keepRejectedTakes ({ payload: { projectId, operation, reason } }, { dispatch }) {
   // The clip is there already: the app was killed between queueing it and noting that it had.
   if (reason === 'duplicateId') return
-  for (const clip of listTakes(operation)) await dispatch(keepRecoveredTake(describeRejectedClip(clip, projectId)))
-}
-
-async function keepRefusedUpload ({ payload: { assetId, projectId, name } }, { dispatch, getState }) {
-  const { frameCount } = selectUpload(getState(), assetId) ?? {}
-  // saveTake handles a take that has not ended yet.
-  if (!frameCount || selectTake(getState())?.assetId === assetId) return
-  await dispatch(keepRecoveredTake({ id: assetId, projectId, name, durationMs: getAssetDurationMs(frameCount) }))
+  const clips = listTakes(operation)
+  // The passes of a loop recording share one asset.
+  const getSourceId = (clip) => clip.assetId ?? clip.id
+  for (const sourceId of new Set(clips.map(getSourceId))) {
+    await dispatch(keepRecoveredTake(describeTake(clips.filter((clip) => getSourceId(clip) === sourceId), projectId)))
+  }
 }
 
 export function registerRefusalListeners (startListening) {
   startListening({ actionCreator: operationRejected, effect: keepRejectedTakes })
-  startListening({ actionCreator: uploadRefused, effect: keepRefusedUpload })
+  startListening({ actionCreator: uploadRefused, effect: ({ payload }, { dispatch }) => dispatch(keepRefusedUpload(payload.assetId)) })
 }

@@ -10,8 +10,8 @@ import { measureFreeBytes } from './input-thunks.js'
 import { appendLivePeaks } from './live-peaks.js'
 import { createPendingClip } from './pending-clip.js'
 import { queueTakeUpload, saveTake } from './save-take.js'
-import { selectLivePeaks, selectTake } from './selectors.js'
-import { dialogShown, takeChanged, takeEnded, takeProgressed, takeStarted } from './slice.js'
+import { selectIsInputOpen, selectLivePeaks, selectTake } from './selectors.js'
+import { dialogShown, takeChanged, takeEnded, takeProgressed, takeRequestEnded, takeStarted } from './slice.js'
 import { MIN_FREE_BYTES } from './storage-limits.js'
 import { getMaxFrameCount } from './take-clips.js'
 import { unfinishedTakeStorage } from './take-storage.js'
@@ -58,7 +58,7 @@ function handleSegmentEnd (segmentCount) {
 function captureTake ({ take, directory, clock }) {
   return (dispatch, getState, { audioEngine }) => {
     // Storage fails only on a full disk. The engine's own writes then fail too, which ends the take.
-    const dispatchWrite = (thunk) => dispatch(thunk).catch(() => dispatch(measureFreeBytes()))
+    const dispatchWrite = (thunk) => Promise.allSettled([dispatch(thunk)])
     let queuedSegmentCount = 0
     return runCapture(audioEngine, {
       directory,
@@ -66,10 +66,12 @@ function captureTake ({ take, directory, clock }) {
       startFrame: convertMsToFrames(take.startMs),
       maxFrameCount: getMaxFrameCount(take),
       onStart (timing) {
+        if (!selectTake(getState())) return
         if (!clock) dispatch(shiftByLatency(timing))
         dispatchWrite(handleCaptureStart())
       },
       onProgress ({ peakBytes, segmentCount, ...progress }) {
+        if (!selectTake(getState())) return
         dispatch(takeProgressed({ ...progress, livePeaks: appendLivePeaks(selectLivePeaks(getState()), peakBytes) }))
         if (segmentCount === queuedSegmentCount) return
         queuedSegmentCount = segmentCount
@@ -79,29 +81,51 @@ function captureTake ({ take, directory, clock }) {
   }
 }
 
+/** Resolves with whether the take can be found again after a crash. */
+function prepareStorage (take, directory) {
+  return async (dispatch, getState, { fileSystem }) => {
+    try {
+      await dispatch(unfinishedTakeStorage.write(take.assetId, take))
+      await fileSystem.makeDirectory(directory)
+      return true
+    } catch {
+      dispatch(takeRequestEnded())
+      dispatch(dialogShown('noStorage'))
+      return false
+    }
+  }
+}
+
+function saveCapturedTake (take, { directory, frameCount }) {
+  return async (dispatch, getState, { audioEngine }) => {
+    if (frameCount === null) dispatch(dialogShown('storageFull'))
+    const savedFrameCount = frameCount ?? await recoverCapture(audioEngine, directory)
+    // If storage refuses this too, the next launch restores the take.
+    await dispatch(saveTake(take, savedFrameCount)).catch(() => dispatch(dialogShown('storageFull')))
+  }
+}
+
 /**
  * Records `take` and saves it. `onArmed` runs once the engine is waiting for the first frame.
  * With a `clock` the take follows it; otherwise it starts when playback does, at `take.startMs`.
  */
 export function runTake (take, { clock, onArmed }) {
-  return async (dispatch, getState, { audioEngine, fileSystem }) => {
+  return async (dispatch, getState) => {
     const directory = dispatch(getTakeDirectory(take.assetId))
-    await dispatch(unfinishedTakeStorage.write(take.assetId, take))
-    await fileSystem.makeDirectory(directory)
+    if (!await dispatch(prepareStorage(take, directory))) return
 
     dispatch(takeStarted(take))
     const capture = dispatch(captureTake({ take, directory, clock }))
-    onArmed()
-    const capturedFrameCount = await capture
+    // The Studio can close, or a call can arrive, while storage is being prepared.
+    if (selectIsInputOpen(getState())) onArmed()
+    else dispatch(stopTake())
+
+    const frameCount = await capture
     const endedTake = selectTake(getState())
     // Signing out leaves the take to be restored at the next sign-in.
     if (!endedTake) return
     dispatch(takeEnded())
-
-    if (capturedFrameCount === null) dispatch(dialogShown('storageFull'))
-    if (capturedFrameCount === getMaxFrameCount(take) && !take.isPunch) {
-      dispatch(noticeShown({ messageKey: 'recording.notices.limitReached' }))
-    }
-    await dispatch(saveTake(endedTake, capturedFrameCount ?? await recoverCapture(audioEngine, directory)))
+    if (frameCount === getMaxFrameCount(take) && !take.isPunch) dispatch(noticeShown({ messageKey: 'recording.notices.limitReached' }))
+    await dispatch(saveCapturedTake(endedTake, { directory, frameCount }))
   }
 }

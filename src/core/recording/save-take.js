@@ -4,6 +4,7 @@ import { recoverCapture } from '@roomtone/native-audio/capture-client.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { selectOpenProjectId, selectProjectState } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
+import { selectUserId } from '#core/session/selectors.js'
 import { persistQueue } from '#core/sync/thunks.js'
 import { selectUpload } from '#core/uploads/selectors.js'
 import { discardUpload, queueAssetUpload, restoreUploads } from '#core/uploads/thunks.js'
@@ -68,10 +69,12 @@ export function saveTake (take, frameCount) {
 /** Saves the takes that the previous launch did not finish. */
 export function restoreUnfinishedTakes () {
   return async (dispatch, getState, { audioEngine }) => {
+    const userId = selectUserId(getState())
     const takes = await dispatch(unfinishedTakeStorage.readAll())
     await dispatch(restoreUploads())
     for (const take of takes.filter(({ assetId }) => assetId !== selectTake(getState())?.assetId)) {
       const frameCount = await recoverCapture(audioEngine, dispatch(getTakeDirectory(take.assetId)))
+      if (selectUserId(getState()) !== userId) return
       if (!await dispatch(saveTake(take, frameCount))) continue
       dispatch(noticeShown({ messageKey: 'recording.notices.takeRestored', values: { name: take.name }, tone: 'success' }))
     }

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+import { groupLeft } from '#core/group-recording/slice.js'
 import { projectClosed } from '#core/project/events.js'
 
 const NO_PEAKS = Object.freeze([])
@@ -79,6 +80,9 @@ export const recordingSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(projectClosed, (state) => {
       Object.assign(state, { isMonitoring: false, isPunchEnabled: false, dialog: null })
+    })
+    builder.addCase(groupLeft, (state) => {
+      if (state.dialog === 'stopGroup') state.dialog = null
     })
   }
 })

@@ -1,7 +1,6 @@
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { listTrackClips } from '@roomtone/domain/project-state.js'
 
-import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { selectIsLoopEnabled, selectIsPlaying, selectLoopRegion } from '#core/playback/selectors.js'
 import { getPlayheadMs, startPlayback } from '#core/playback/thunks.js'
@@ -10,11 +9,12 @@ import { selectOpenProjectId, selectProject, selectProjectState } from '#core/pr
 import { selectSelectedTrack } from '#core/studio/selectors.js'
 import { addTrack } from '#core/studio/track-thunks.js'
 
-import { closeMicrophone, measureFreeBytes, openMicrophone } from './input-thunks.js'
+import { measureFreeBytes, openMicrophone, releaseMicrophone } from './input-thunks.js'
 import { runTake } from './run-take.js'
-import { selectIsInputKeptOpen, selectIsPunchEnabled, selectIsRecording, selectIsTakeStarting } from './selectors.js'
+import { selectIsPunchEnabled } from './selectors.js'
 import { dialogShown, takeRequested, takeRequestEnded } from './slice.js'
 import { MIN_FREE_BYTES } from './storage-limits.js'
+import { selectIsMicrophoneInUse } from './track-selectors.js'
 
 const MIN_TAKE_MS = 1000
 
@@ -60,45 +60,37 @@ function selectCountInBars (state) {
   return hasCountIn ? selectPreferences(state).countInBars : 0
 }
 
-function recordTake () {
+/** Resolves with the take to record, or with null once the user has been told why there is none. */
+function createTake () {
   return async (dispatch, getState, { createId, translate }) => {
-    if (!await dispatch(prepareToRecord())) return
+    if (!await dispatch(prepareToRecord())) return null
     const plan = planTake(getState(), dispatch(getPlayheadMs()))
     if (plan.startMs > MAX_PROJECT_LENGTH_MS - MIN_TAKE_MS) {
       dispatch(noticeShown({ messageKey: 'recording.notices.noTimeLeft', tone: 'error' }))
-      return
+      return null
     }
     const trackId = dispatch(ensureAudioTrack())
-    if (trackId === null) return
-
-    const state = getState()
-    const name = translate('recording.takeName', { number: selectTakeNumber(state, trackId) })
-    const take = { ...plan, assetId: createId(), projectId: selectOpenProjectId(state), trackId, name }
-    const playback = { fromMs: plan.startMs, countInBars: selectCountInBars(state), isRecording: true, isLooping: Boolean(plan.loopRegion) }
-    await dispatch(runTake(take, { onArmed: () => dispatch(startPlayback(playback)) }))
+    if (trackId === null) return null
+    const name = translate('recording.takeName', { number: selectTakeNumber(getState(), trackId) })
+    return { ...plan, assetId: createId(), projectId: selectOpenProjectId(getState()), trackId, name }
   }
 }
 
-export function releaseMicrophone () {
+function startTransport ({ startMs, loopRegion }) {
   return (dispatch, getState) => {
-    const state = getState()
-    const isInUse = selectIsRecording(state) || selectIsTakeStarting(state) || selectJoinedRecordingId(state) !== null
-    if (!isInUse && !selectIsInputKeptOpen(state)) dispatch(closeMicrophone())
+    const countInBars = selectCountInBars(getState())
+    dispatch(startPlayback({ fromMs: startMs, countInBars, isRecording: true, isLooping: Boolean(loopRegion) }))
   }
 }
 
 /** Resolves once the take has ended and is saved. */
 export function startRecording () {
   return async (dispatch, getState) => {
-    if (selectIsRecording(getState()) || selectIsTakeStarting(getState())) return
+    if (selectIsMicrophoneInUse(getState())) return
     dispatch(takeRequested())
-    try {
-      await dispatch(recordTake())
-    } catch {
-      // Only storage can fail here. A take that had started is restored at the next launch.
-      dispatch(dialogShown('noStorage'))
-    }
-    dispatch(takeRequestEnded())
+    const take = await dispatch(createTake())
+    if (take) await dispatch(runTake(take, { onArmed: () => dispatch(startTransport(take)) }))
+    else dispatch(takeRequestEnded())
     dispatch(releaseMicrophone())
   }
 }

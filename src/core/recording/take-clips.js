@@ -24,7 +24,7 @@ const PUNCH_OVERRUN_MS = 500
 
 export function getMaxFrameCount ({ startMs, keptRange, isPunch, loopRegion }) {
   if (isPunch) return convertMsToFrames(keptRange.endMs + PUNCH_OVERRUN_MS - startMs)
-  if (!loopRegion) return convertMsToFrames(MAX_PROJECT_LENGTH_MS - Math.max(0, startMs))
+  if (!loopRegion) return Math.max(1, convertMsToFrames(MAX_PROJECT_LENGTH_MS - Math.max(0, startMs)))
   const passesMs = MAX_PASS_COUNT * (loopRegion.endMs - loopRegion.startMs)
   return convertMsToFrames(Math.min(MAX_PROJECT_LENGTH_MS, loopRegion.startMs + passesMs - startMs))
 }

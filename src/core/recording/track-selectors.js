@@ -2,10 +2,20 @@ import { createSelector } from '@reduxjs/toolkit'
 import { listTrackEffects } from '@roomtone/domain/project-state.js'
 import { convertFramesToMs } from '@roomtone/domain/time.js'
 
+import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { selectSelectedTrack } from '#core/studio/selectors.js'
 
-import { selectIsInputOpen, selectIsMonitoring, selectTake, selectTakeProgress } from './selectors.js'
+import { selectIsInputOpen, selectIsMonitoring, selectIsRecording, selectIsTakeStarting, selectTake, selectTakeProgress } from './selectors.js'
+
+/** A group needs capture before its take too, for talkback. */
+export function selectIsCaptureNeeded (state) {
+  return selectIsRecording(state) || selectJoinedRecordingId(state) !== null
+}
+
+export function selectIsMicrophoneInUse (state) {
+  return selectIsCaptureNeeded(state) || selectIsTakeStarting(state)
+}
 
 /** Returns the id of the track that the microphone goes to, or null. */
 export function selectArmedTrackId (state) {

@@ -11,7 +11,7 @@ import { selectIsMonitoring, selectIsRecording, selectRecordingDialog, selectRec
 import { continueRecording, openInput, toggleRecording } from '#core/recording/thunks.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectUploads } from '#core/uploads/selectors.js'
-import { BLUETOOTH_HEADSET, SPEAKER } from '#test/fakes/create-simulated-audio.js'
+import { BLUETOOTH_HEADSET, SPEAKER } from '#test/fakes/audio-ports.js'
 import { flushTasks } from '#test/fakes/start-session.js'
 import { assertNear, getPeakDb } from '#test/support/samples.js'
 

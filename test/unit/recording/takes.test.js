@@ -14,7 +14,8 @@ import { selectIsRecording, selectRecordingDialog, selectRoute } from '#core/rec
 import { punchToggled } from '#core/recording/slice.js'
 import { openInput, toggleRecording } from '#core/recording/thunks.js'
 import { selectUploads } from '#core/uploads/selectors.js'
-import { BLUETOOTH_HEADSET, ROUND_TRIP_MS } from '#test/fakes/create-simulated-audio.js'
+import { BLUETOOTH_HEADSET } from '#test/fakes/audio-ports.js'
+import { ROUND_TRIP_MS } from '#test/fakes/create-simulated-audio.js'
 import { assertNear } from '#test/support/samples.js'
 
 import { openStudio } from './support/phone.js'
@@ -133,6 +134,29 @@ test('a microphone that the user opened stays open after a take', async () => {
   await phone.record(500)
 
   assert.equal(phone.audio.isInputOpen, true)
+})
+
+test('an idle microphone closes when the app goes to the background', async () => {
+  const phone = await openStudio()
+  await phone.act(openInput())
+
+  phone.services.appState.setIsActive(false)
+
+  assert.equal(phone.audio.isInputOpen, false)
+})
+
+test('leaving the Studio as a take is about to start records nothing', async () => {
+  const phone = await openStudio()
+  const { fileSystem } = phone.disk
+  const { makeDirectory } = fileSystem
+  fileSystem.makeDirectory = (path) => {
+    phone.dispatch(closeProject())
+    return makeDirectory(path)
+  }
+
+  await phone.act(toggleRecording())
+
+  assert.equal(phone.select(selectIsRecording), false)
 })
 
 test('a busy microphone is explained and nothing records', async () => {

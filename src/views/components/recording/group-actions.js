@@ -50,6 +50,6 @@ export function GroupActions ({ phase }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   button: { flex: 1, paddingHorizontal: spacing.xs }
 })

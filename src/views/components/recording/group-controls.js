@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsOffline } from '#core/connection/slice.js'
@@ -59,13 +59,15 @@ export function GroupControls () {
           {t('groupRecording.countdown', { seconds: countdownSeconds })}
         </Text>
       )}
-      <RecordingWarning />
-      {isSpeakerOutput && <Banner tone='warning' icon='headphones' message={t('groupRecording.useHeadphones')} style={styles.banner} />}
-      <OwnRow />
-      {peers.map((peer) => <PeerRow key={peer.userId} peer={peer} />)}
-      {phase === 'waiting' && peers.length === 0 && (
-        <Text variant='bodySmall' color='textSecondary' style={styles.banner}>{t('groupRecording.waitingForOthers')}</Text>
-      )}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
+        <RecordingWarning />
+        {isSpeakerOutput && <Banner tone='warning' icon='headphones' message={t('groupRecording.useHeadphones')} style={styles.banner} />}
+        <OwnRow />
+        {peers.map((peer) => <PeerRow key={peer.userId} peer={peer} />)}
+        {phase === 'waiting' && peers.length === 0 && (
+          <Text variant='bodySmall' color='textSecondary' style={styles.banner}>{t('groupRecording.waitingForOthers')}</Text>
+        )}
+      </ScrollView>
       <GroupActions phase={phase} />
     </>
   )
@@ -73,5 +75,6 @@ export function GroupControls () {
 
 const styles = StyleSheet.create({
   countdown: { marginTop: spacing.md, textAlign: 'center' },
+  list: { paddingHorizontal: spacing.lg },
   banner: { marginTop: spacing.sm }
 })

@@ -20,10 +20,12 @@ export function GroupInvitationDialog () {
   const isBusy = useSelector((state) => selectIsRecording(state) || selectRecordingDialog(state) !== null)
   const userId = useSelector(selectUserId)
   const starter = useSelector(selectMembers).find((member) => member.userId === recording?.starterId)
-  if (!recording || isBusy) return null
+  // Its starter hears of a new recording a moment before they have joined it.
+  const isOwnLobby = recording?.starterId === userId && recording.startsAt === null
+  if (!recording || isBusy || isOwnLobby) return null
 
   const dismiss = () => dispatch(invitationDismissed({ recordingId: recording.id }))
-  const isNewInvitation = starter && starter.userId !== userId && recording.startsAt === null
+  const isNewInvitation = starter && recording.startsAt === null
   const actions = [
     { label: t('groupRecording.invitation.join'), isLoading: join.isPending, onPress: () => join.mutate() },
     { label: t('groupRecording.invitation.decline'), onPress: dismiss }

@@ -1,9 +1,8 @@
-import { ScrollView, useWindowDimensions } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { selectIsRecordPanelOpen } from '#core/recording/selectors.js'
-import { spacing } from '#styles/spacing.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
 import { GroupControls } from './group-controls.js'
@@ -18,13 +17,12 @@ export function RecordPanel () {
   const isInGroup = useSelector(selectJoinedRecordingId) !== null
   if (!isOpen) return null
   return (
-    <ScrollView style={[styles.panel, { maxHeight: height * MAX_HEIGHT_RATIO }]} contentContainerStyle={styles.content}>
+    <View style={[styles.panel, { maxHeight: height * MAX_HEIGHT_RATIO }]}>
       {isInGroup ? <GroupControls /> : <SoloControls />}
-    </ScrollView>
+    </View>
   )
 }
 
 const createStyles = ({ colors }) => ({
-  panel: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
+  panel: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised }
 })

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux'
+import { shallowEqual, useSelector } from 'react-redux'
 
 import { selectTrackPeer } from '#core/group-recording/participant-selectors.js'
 import { selectIsGroupRecording } from '#core/group-recording/selectors.js'
@@ -8,7 +8,7 @@ import { selectTake } from '#core/recording/selectors.js'
 import { LiveClip } from '#views/components/timeline/live-clip.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-const NO_PEAKS = []
+import { PEER_PEAKS_PER_SECOND, usePeerPeaks } from './use-peer-peaks.js'
 
 function useTrackColor (trackId) {
   const { trackColors } = useTheme()
@@ -22,15 +22,16 @@ function OwnClip ({ trackId }) {
   return <LiveClip startMs={startMs} title={name} color={color} peaks={peaks} peaksPerSecond={LIVE_PEAKS_PER_SECOND} />
 }
 
-function PeerClip ({ clip }) {
+function PeerClip ({ userId, clip }) {
+  const peaks = usePeerPeaks({ userId, startMs: clip.startMs })
   const color = useTrackColor(clip.trackId)
-  return <LiveClip startMs={clip.startMs} title={clip.name} color={color} peaks={NO_PEAKS} peaksPerSecond={LIVE_PEAKS_PER_SECOND} />
+  return <LiveClip startMs={clip.startMs} title={clip.name} color={color} peaks={peaks} peaksPerSecond={PEER_PEAKS_PER_SECOND} />
 }
 
 /** The take that is being recorded onto a track, by the user or by someone in their group. */
 export function RecordingClip ({ trackId }) {
   const isOwnTrack = useSelector((state) => selectTake(state)?.trackId === trackId)
-  const peerClip = useSelector((state) => selectIsGroupRecording(state) ? selectTrackPeer(state, trackId)?.clip : null)
+  const peer = useSelector((state) => selectIsGroupRecording(state) ? selectTrackPeer(state, trackId) : undefined, shallowEqual)
   if (isOwnTrack) return <OwnClip trackId={trackId} />
-  return peerClip ? <PeerClip clip={peerClip} /> : null
+  return peer ? <PeerClip key={peer.clip.id} userId={peer.userId} clip={peer.clip} /> : null
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCurrentLatency } from '#core/calibration/selectors.js'
@@ -23,7 +23,7 @@ export function SoloControls () {
   const latencyMs = useSelector(selectCurrentLatency)?.latencyMs
   const hasEffects = useSelector(selectArmedEffects).length > 0
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       <InputHeader level={level} />
       <LevelMeter level={level} />
       <RecordingWarning />
@@ -36,10 +36,11 @@ export function SoloControls () {
         style={styles.monitoring}
       />
       <RecordChips />
-    </>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   monitoring: { marginTop: spacing.sm }
 })

@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { COUNTDOWN_MS } from '@roomtone/domain/group-recording.js'
+
+import { addTestMember, createTestProject } from '../helpers.js'
+import { createTestServer } from '../test-server.js'
+
+const HOUR_MS = 60 * 60 * 1000
+
+const server = createTestServer()
+const host = await server.createUser({ displayName: 'Test Host' })
+const guest = await server.createUser({ displayName: 'Test Guest' })
+const stranger = await server.createUser({ displayName: 'Test Stranger' })
+
+async function openRecording () {
+  const projectId = await createTestProject(host, { type: 'podcast' })
+  await addTestMember(host, projectId, guest)
+  const create = (user) => server.call(user, 'createGroupRecording', { projectId, positionMs: 0 })
+  const recording = await create(host)
+  return { recording, create, call: (user, name) => server.call(user, name, { projectId, recordingId: recording.id }) }
+}
+
+test('a second person who starts gets the recording that is already open', async () => {
+  const { recording, create } = await openRecording()
+
+  assert.deepEqual(await create(guest), recording)
+})
+
+test('a recording that nobody stopped expires', async () => {
+  const { recording, create, call } = await openRecording()
+  await call(host, 'startGroupCountdown')
+
+  await server.clock.advance(HOUR_MS + COUNTDOWN_MS)
+
+  assert.notEqual((await create(guest)).id, recording.id)
+})
+
+test('the first countdown sets the start for everyone', async () => {
+  const { call } = await openRecording()
+  const expectedStart = server.clock.getTimeMs() + COUNTDOWN_MS
+  await call(host, 'startGroupCountdown')
+  await server.clock.advance(1000)
+
+  const { startsAt } = await call(guest, 'startGroupCountdown')
+
+  assert.equal(startsAt, expectedStart)
+})
+
+test('any member can stop, and the first stop sets the end', async () => {
+  const { call } = await openRecording()
+  const expectedEnd = server.clock.getTimeMs()
+  await call(guest, 'stopGroupRecording')
+  await server.clock.advance(1000)
+
+  const { stoppedAt } = await call(host, 'stopGroupRecording')
+
+  assert.equal(stoppedAt, expectedEnd)
+})
+
+test('a stopped recording cannot start', async () => {
+  const { call } = await openRecording()
+  await call(host, 'stopGroupRecording')
+
+  await assert.rejects(call(guest, 'startGroupCountdown'), { reason: 'recordingEnded' })
+})
+
+test('a stranger can neither create, start nor stop a recording', async () => {
+  const { create, call } = await openRecording()
+
+  await assert.rejects(create(stranger), { reason: 'notMember' })
+  await assert.rejects(call(stranger, 'startGroupCountdown'), { reason: 'notMember' })
+  await assert.rejects(call(stranger, 'stopGroupRecording'), { reason: 'notMember' })
+})
+
+test('a position past the end of a project is refused', async () => {
+  const projectId = await createTestProject(host)
+
+  await assert.rejects(server.call(host, 'createGroupRecording', { projectId, positionMs: HOUR_MS }), { reason: 'invalidArgument' })
+})

@@ -1,0 +1,107 @@
+import { setAirplaneMode, setMicrophone, setMicrophonePermission } from '#test/e2e/support/device.js'
+import { expect, test } from '#test/e2e/support/fixtures.js'
+import { getButton, openTab } from '#test/e2e/support/navigation.js'
+import { createPodcast, emitEngineEvent, gatherGroup, openInStudio, recordUntil, waitForTimeLeft } from '#test/e2e/support/recording.js'
+import { saveScreenshot } from '#test/e2e/support/screenshots.js'
+import { createStudioProject } from '#test/e2e/support/studio-project.js'
+import { selectClip } from '#test/e2e/support/timeline.js'
+
+async function saveWhenShown (page, text, name) {
+  await expect(page.getByText(text).first()).toBeVisible({ timeout: 60000 })
+  await saveScreenshot(page, name)
+}
+
+async function openSettingsPage (page, name) {
+  await openTab(page, 'Settings')
+  await page.getByRole('button', { name }).click()
+}
+
+test('solo recording', async ({ openDevice }) => {
+  const createOperations = () => ['compressor', 'eq', 'reverb'].map((type) => ({ type: 'addEffect', effect: { id: type, trackId: 'vocals', type } }))
+  const { owner, title } = await createStudioProject({ createOperations })
+  const page = await openInStudio(openDevice, { user: owner, title, microphonePermission: 'denied', hasTouch: true })
+  await getButton(page, 'Record').click()
+  await saveWhenShown(page, 'Roomtone needs your microphone', 'record-permission')
+  await getButton(page, 'Not now').click()
+  await setMicrophonePermission(page, 'granted')
+
+  await getButton(page, 'Mic').click()
+  await page.getByRole('switch', { name: 'Hear myself' }).click()
+  await saveScreenshot(page, 'record-armed')
+  await getButton(page, 'Record').click()
+  await waitForTimeLeft(page, '59:56')
+  await saveScreenshot(page, 'record-take')
+  await setMicrophone(page, { type: 'tone', gain: 1 })
+  await saveWhenShown(page, 'Too loud', 'record-clipping')
+  await emitEngineEvent(page, { name: 'interruptionBegan' })
+  await saveWhenShown(page, 'Recording was interrupted', 'record-interrupted')
+})
+
+test('takes', async ({ openDevice }) => {
+  const createOperations = () => [0, 1, 2].map((index) => ({
+    type: 'addClip',
+    clip: { id: `pass-${index}`, trackId: 'vocals', assetId: 'take', name: `Take 1.${index + 1}`, startMs: 0, offsetMs: 4000 * index, lengthMs: 4000, takeGroupId: 'take' }
+  }))
+  const { owner, title } = await createStudioProject({ assets: [{ id: 'take', durationSeconds: 12 }], createOperations })
+  const page = await openInStudio(openDevice, { user: owner, title, hasTouch: true })
+  await selectClip(page, 'Take 1.3')
+  await getButton(page, 'Takes').click()
+  await expect(page.getByRole('radio').locator('svg')).toHaveCount(3)
+  await saveWhenShown(page, 'Delete the other takes', 'takes')
+})
+
+test('group recording', async ({ openDevice }) => {
+  test.slow()
+  const { users, title } = await createPodcast(['First Guest', 'A guest with a very long display name'])
+  const [hostPage, ...guestPages] = await Promise.all(users.map((user) => openInStudio(openDevice, { user, title })))
+  await getButton(hostPage, 'Together').click()
+  await saveWhenShown(hostPage, 'How it works', 'group-sheet')
+  await getButton(hostPage, 'Close').click()
+  await gatherGroup(hostPage)
+  await saveWhenShown(guestPages[0], 'wants to record together', 'group-invitation')
+  await saveWhenShown(hostPage, 'Talk to check your level', 'group-lobby')
+  for (const page of guestPages) await getButton(page, 'Join').click()
+  for (const page of guestPages) await expect(page.getByText('Talk to check your level')).toBeVisible({ timeout: 60000 })
+  await getButton(hostPage, 'Start').click()
+  await saveWhenShown(hostPage, 'On in', 'group-countdown')
+  await expect(hostPage.getByText('Backed up to 0:30')).toHaveCount(2, { timeout: 90000 })
+  await setAirplaneMode(guestPages[1], true)
+  await saveWhenShown(hostPage, 'Reconnecting, still recording', 'group-recording')
+  await getButton(hostPage, 'Stop recording').click()
+  await saveWhenShown(hostPage, 'Stop recording?', 'group-stop')
+  await getButton(hostPage, 'Stop for everyone').click()
+  await getButton(hostPage, 'Together').click()
+  await saveWhenShown(hostPage, 'Use backup', 'group-absent-guest')
+})
+
+test('calibration and microphone test', async ({ openDevice }) => {
+  const { owner } = await createStudioProject()
+  const page = await openDevice({ user: owner })
+  await openSettingsPage(page, /^Calibrate/)
+  await saveWhenShown(page, 'Your phone\'s estimate', 'calibration')
+  await getButton(page, 'Calibrate').click()
+  await saveWhenShown(page, /try again/i, 'calibration-failed')
+  await getButton(page, 'Back').click()
+
+  await openSettingsPage(page, /^Microphone test/)
+  await saveWhenShown(page, 'Ready when you are', 'microphone-test')
+  await getButton(page, 'Start test').click()
+  await saveWhenShown(page, 'Say something', 'microphone-test-recording')
+  await saveWhenShown(page, 'Test finished', 'microphone-test-finished')
+})
+
+test('recovered recordings', async ({ openDevice }) => {
+  const { owner, projectId, title } = await createStudioProject()
+  const page = await openInStudio(openDevice, { user: owner, title })
+  await setAirplaneMode(page, true)
+  await recordUntil(page, '59:57')
+  await getButton(page, 'Back to projects').click()
+  await openSettingsPage(page, /^Recovered recordings/)
+  await saveWhenShown(page, 'Nothing to recover', 'recovered-empty')
+  await owner.backend.callFunction('deleteProject', { projectId })
+  await setAirplaneMode(page, false)
+  await saveWhenShown(page, 'Save to device', 'recovered')
+  const download = page.waitForEvent('download')
+  await getButton(page, 'Save to device').click()
+  expect((await download).suggestedFilename()).toBe('Take 1.wav')
+})

@@ -1,0 +1,226 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { COUNTDOWN_MS } from '@roomtone/domain/group-recording.js'
+
+import { selectPeers, selectPendingTakes } from '#core/group-recording/participant-selectors.js'
+import { selectCountdownSeconds, selectGroupPhase, selectInvitation } from '#core/group-recording/selectors.js'
+import { muteToggled, participantsReceived, recordingsReceived } from '#core/group-recording/slice.js'
+import { finalizePendingTake, joinGroupRecording, leaveGroupRecording, stopGroupRecording } from '#core/group-recording/thunks.js'
+import { selectNotice } from '#core/notices/slice.js'
+import { selectTracks } from '#core/project/selectors.js'
+import { membersReceived } from '#core/project/slice.js'
+import { openProject, submitOperation } from '#core/project/thunks.js'
+import { createPendingClip, isPendingClip } from '#core/recording/pending-clip.js'
+import { selectTakeProgress } from '#core/recording/selectors.js'
+import { selectRecordingWarning } from '#core/recording/warnings.js'
+import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
+import { TEST_USER } from '#test/fakes/create-fake-auth.js'
+import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
+import { assertNear } from '#test/support/samples.js'
+
+import { openStudio } from './support/phone.js'
+
+const STEP_MS = 100
+const POSITION_MS = 60000
+const HOST = { userId: 'host', displayName: 'Test Host', colorIndex: 1, role: 'owner' }
+
+/** Returns a guest's phone in a project whose host has opened a group recording. */
+async function receiveInvitation ({ type = 'podcast' } = {}) {
+  const server = { isReachable: true }
+  const answer = (getResult) => async () => {
+    if (!server.isReachable) throw Object.assign(new Error('The network is unavailable'), { code: 'unavailable', reason: null })
+    return getResult()
+  }
+  const functions = {
+    getServerTime: answer(() => ({ serverTimeMs: getServerTimeMs() })),
+    stopGroupRecording: answer(() => ({ ...recording, stoppedAt: getServerTimeMs() })),
+    finalizeAsset: answer(() => ({ durationMs: 90000 }))
+  }
+  const phone = await openStudio({ type, backend: createFakeBackend({ functions }) })
+  const getServerTimeMs = phone.services.clock.getTimeMs
+  const recording = { id: 'recording', starterId: HOST.userId, positionMs: POSITION_MS, createdAt: getServerTimeMs(), startsAt: null, stoppedAt: null }
+
+  Object.assign(phone, {
+    server,
+    getServerTimeMs,
+    updateRecording: (changes) => phone.act(recordingsReceived([{ ...Object.assign(recording, changes) }])),
+    updateHost: (changes) => phone.act(participantsReceived([{ id: HOST.userId, recordingId: recording.id, state: 'recording', updatedAt: getServerTimeMs(), ...changes }])),
+    // The app reads the device's clock between steps, so the two clocks stay together.
+    async run (durationMs) {
+      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) await phone.advance(STEP_MS)
+    },
+    async join () {
+      await phone.act(joinGroupRecording())
+      await phone.services.clock.advance(0)
+    }
+  })
+  await phone.act(membersReceived([HOST, { userId: TEST_USER.uid, displayName: TEST_USER.displayName, colorIndex: 2, role: 'editor' }]))
+  await phone.updateRecording({})
+  return phone
+}
+
+async function startGroupTake (durationMs, options) {
+  const phone = await receiveInvitation(options)
+  await phone.join()
+  await phone.updateRecording({ startsAt: phone.getServerTimeMs() + 500 })
+  await phone.run(500 + durationMs)
+  return phone
+}
+
+const getSpan = ({ startMs, lengthMs }) => ({ startMs, lengthMs })
+
+test('an invitation does not open the microphone, even when the recording starts', async () => {
+  const phone = await receiveInvitation()
+
+  await phone.updateRecording({ startsAt: phone.getServerTimeMs() })
+  await phone.run(500)
+
+  assert.equal(phone.select(selectInvitation, phone.getServerTimeMs()).id, 'recording')
+  assert.equal(phone.audio.isInputOpen, false)
+})
+
+test('joining opens the microphone for a check, without recording', async () => {
+  const phone = await receiveInvitation()
+
+  await phone.join()
+
+  assert.equal(phone.audio.isInputOpen, true)
+  assert.equal(phone.select(selectGroupPhase), 'waiting')
+})
+
+test('the countdown shows the seconds until the start', async () => {
+  const phone = await receiveInvitation()
+  await phone.join()
+  await phone.updateRecording({ startsAt: phone.getServerTimeMs() + COUNTDOWN_MS })
+
+  await phone.run(2100)
+
+  assert.equal(phone.select(selectCountdownSeconds), 3)
+})
+
+test('the clip exists from the start of the take, on the user\'s own track', async () => {
+  const phone = await startGroupTake(300)
+
+  const [clip] = phone.listClips()
+  assert.ok(isPendingClip(clip))
+  assert.equal(phone.select(selectTracks).find(({ id }) => id === clip.trackId).participantId, TEST_USER.uid)
+})
+
+test('stopping replaces the pending clip with the whole take', async () => {
+  const phone = await startGroupTake(2000)
+
+  await phone.act(stopGroupRecording())
+
+  assert.equal(phone.listClips().length, 1)
+  assertNear(phone.listClips()[0].lengthMs, 2000, 5)
+  assert.equal(phone.audio.isInputOpen, false)
+})
+
+test('a late joiner lands at the recording\'s current position', async () => {
+  const phone = await receiveInvitation()
+  await phone.updateRecording({ startsAt: phone.getServerTimeMs() - 20000 })
+
+  await phone.join()
+  await phone.run(3500)
+
+  assertNear(phone.listClips()[0].startMs, POSITION_MS + 23000, STEP_MS)
+})
+
+test('a guest who is offline keeps recording, and a late Stop ends their clip with everyone\'s', async () => {
+  const phone = await startGroupTake(1000)
+  phone.server.isReachable = false
+  await phone.run(2000)
+  const stoppedAt = phone.getServerTimeMs()
+  await phone.run(3000)
+
+  await phone.updateRecording({ stoppedAt })
+
+  assert.deepEqual(phone.listClips().map(getSpan), [{ startMs: POSITION_MS, lengthMs: 3000 }])
+})
+
+test('a guest whose app is killed gets their take back in place', async () => {
+  const killedPhone = await startGroupTake(2000)
+
+  const phone = await killedPhone.relaunch()
+  await phone.act(openProject(killedPhone.projectId))
+
+  assert.deepEqual(phone.listClips().map(getSpan), [{ startMs: POSITION_MS, lengthMs: 1920 }])
+})
+
+test('a bandmate\'s take follows the backing track, less the latency', async () => {
+  const phone = await startGroupTake(1000, { type: 'music' })
+
+  await phone.act(stopGroupRecording())
+
+  assertNear(phone.listClips()[0].startMs, POSITION_MS - 20, 2)
+})
+
+test('leaving saves the take and does not stop the others', async () => {
+  const phone = await startGroupTake(1000)
+  await phone.updateHost()
+
+  await phone.act(leaveGroupRecording())
+
+  assertNear(phone.listClips()[0].lengthMs, 1000, 5)
+  assert.ok(phone.services.backend.calls.every(({ name }) => name !== 'stopGroupRecording'))
+})
+
+test('the last person to leave ends the recording', async () => {
+  const phone = await receiveInvitation()
+  await phone.join()
+
+  await phone.act(leaveGroupRecording())
+
+  assert.equal(phone.services.backend.calls.at(-1).name, 'stopGroupRecording')
+})
+
+test('Stop without a connection saves the user\'s take and says that the others go on', async () => {
+  const phone = await startGroupTake(1000)
+  phone.server.isReachable = false
+
+  await phone.act(stopGroupRecording())
+
+  assertNear(phone.listClips()[0].lengthMs, 1000, 5)
+  assert.equal(phone.select(selectNotice).messageKey, 'groupRecording.notices.stopFailed')
+})
+
+test('mute silences the take and talkback, without the warning about silence', async () => {
+  const phone = await startGroupTake(500)
+
+  await phone.act(muteToggled())
+  await phone.advance(6000)
+
+  assert.ok(phone.select(selectTakeProgress).zeroFrameCount > 5 * 48000)
+  assert.equal(phone.select(selectIsTalkbackMuted), true)
+  assert.equal(phone.select(selectRecordingWarning), null)
+})
+
+test('a starter who drops out shows as reconnecting while the take goes on', async () => {
+  const phone = await startGroupTake(500)
+
+  await phone.updateHost({ updatedAt: phone.getServerTimeMs() - 30000 })
+
+  assert.equal(phone.select(selectPeers)[0].status, 'reconnecting')
+  assert.equal(phone.select(selectGroupPhase), 'recording')
+})
+
+test('a seventh person cannot join', async () => {
+  const phone = await receiveInvitation()
+  await phone.act(participantsReceived(Array.from({ length: 6 }, (_, index) => ({ id: `guest-${index}`, recordingId: 'recording', state: 'ready' }))))
+
+  await phone.join()
+
+  assert.equal(phone.select(selectNotice).messageKey, 'groupRecording.notices.full')
+  assert.equal(phone.audio.isInputOpen, false)
+})
+
+test('finalizing an absent guest\'s take gives it the length of their backup', async () => {
+  const phone = await receiveInvitation()
+  const clip = createPendingClip({ assetId: 'asset', trackId: phone.select(selectTracks)[0].id, name: 'Test Guest', startMs: POSITION_MS })
+  await phone.act(submitOperation({ type: 'addClip', clip }))
+
+  await phone.act(finalizePendingTake(phone.select(selectPendingTakes)[0].clip))
+
+  assert.deepEqual(phone.listClips().map(getSpan), [{ startMs: POSITION_MS, lengthMs: 90000 }])
+})
