@@ -4,12 +4,17 @@
  */
 export function createFileMirror ({ fileSystem, postToWorklet }) {
   let queue = Promise.resolve()
-  // Chunks for the append at the end of the queue. Joining them keeps up with capture when IndexedDB is slow.
+  // Chunks for the last append in the queue. IndexedDB rewrites the whole file each time, so only joined appends keep up.
   let pendingAppends = null
 
   function enqueue (task) {
-    pendingAppends = null
     queue = queue.then(task).catch((error) => console.error(error))
+  }
+
+  /** A later append must not move ahead of this operation, as it may move ahead of an event. */
+  function enqueueFileOperation (task) {
+    pendingAppends = null
+    enqueue(task)
   }
 
   async function writeAppends (chunksByPath) {
@@ -34,7 +39,7 @@ export function createFileMirror ({ fileSystem, postToWorklet }) {
   }
 
   function loadFile ({ path }) {
-    enqueue(async () => {
+    enqueueFileOperation(async () => {
       const bytes = await fileSystem.exists(path) ? await fileSystem.readBytes(path) : null
       postToWorklet({ type: 'file', path, bytes })
     })
@@ -45,8 +50,8 @@ export function createFileMirror ({ fileSystem, postToWorklet }) {
     handlers: {
       loadFile,
       appendFile,
-      renameFile: ({ fromPath, toPath }) => enqueue(() => fileSystem.move(fromPath, toPath)),
-      removeFile: ({ path }) => enqueue(() => fileSystem.remove(path))
+      renameFile: ({ fromPath, toPath }) => enqueueFileOperation(() => fileSystem.move(fromPath, toPath)),
+      removeFile: ({ path }) => enqueueFileOperation(() => fileSystem.remove(path))
     }
   }
 }
