@@ -6,10 +6,13 @@ import path from 'node:path'
 import { initializeApp } from 'firebase-admin/app'
 import { getFirestore } from 'firebase-admin/firestore'
 
+import { createEmitter } from '#dev/device/create-emitter.js'
 import { createDiskMediaStore } from '#dev/media-store/disk-media-store.js'
 import { createFunctions } from '#functions/create-functions.js'
+import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { createFakeClock } from '#test/fakes/create-fake-clock.js'
 
+import { createRefetchingListeners } from './create-refetching-listeners.js'
 import { adminAuth, adminFirestore } from './emulator-client.js'
 
 const config = {
@@ -24,6 +27,8 @@ const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'roomtone-test-media-'))
 process.on('exit', () => rmSync(mediaDirectory, { recursive: true, force: true }))
 
 const copyAsJson = (value) => JSON.parse(JSON.stringify(value ?? null))
+
+const isReadOnlyCall = (name, data) => ['getProjectSnapshot', 'checkConnection'].includes(name) || data?.operations?.length === 0
 
 /** Returns an empty database of its own, for a test that reads or deletes across projects. */
 export function createIsolatedFirestore () {
@@ -46,6 +51,7 @@ export function createTestServer (overrides = {}) {
     ...overrides
   }
   const functions = createFunctions(dependencies)
+  const writes = createEmitter()
 
   /** Calls a function as `user`, or signed out for null. It rejects as the backend service does. */
   async function call (user, name, data) {
@@ -54,6 +60,8 @@ export function createTestServer (overrides = {}) {
       return copyAsJson(await functions[name].run({ auth, data: copyAsJson(data) }))
     } catch (error) {
       throw Object.assign(error, { reason: error.details?.reason ?? null })
+    } finally {
+      if (!isReadOnlyCall(name, data)) writes.emit()
     }
   }
 
@@ -62,11 +70,12 @@ export function createTestServer (overrides = {}) {
     return { ...user, backend: { ...user.backend, callFunction: (name, data) => call(user, name, data) } }
   }
 
-  /** Creates an account without a client SDK, which is enough to call functions. */
+  /** Creates an account without a client SDK, whose backend calls this server and listens to what sync uses. */
   async function createUser ({ displayName = 'Test Host', isEmailVerified = true } = {}) {
     const email = `user-${randomUUID()}@example.test`
     const { uid } = await adminAuth.createUser({ email, displayName, emailVerified: isEmailVerified })
-    return connect({ uid, email, displayName })
+    const listeners = createRefetchingListeners({ firestore: dependencies.firestore, writes, userId: uid })
+    return connect({ uid, email, displayName, backend: { ...createFakeBackend(), ...listeners } })
   }
 
   return { ...dependencies, dependencies, functions, sentMails, call, connect, createUser }

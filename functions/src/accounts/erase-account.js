@@ -17,20 +17,15 @@ const USER_DOCUMENT_QUERIES = [
 ]
 
 /** A podcast's voice track is named after its participant. */
-function anonymizeVoiceTracks (dependencies, { projectId, userId }) {
-  return applyServerOperation(dependencies, projectId, ({ tracks }) => {
-    const operations = Object.values(tracks)
-      .filter((track) => track.participantId === userId)
-      .map((track) => ({ type: 'updateTrack', trackId: track.id, fields: { name: DELETED_USER_NAME, participantId: null } }))
-    return operations.length > 0 ? { type: 'batch', operations } : null
-  })
+function anonymizeVoiceTrack (dependencies, { id: trackId, ref }) {
+  const operation = { type: 'updateTrack', trackId, fields: { name: DELETED_USER_NAME, participantId: null } }
+  return applyServerOperation(dependencies, ref.parent.parent.id, ({ tracks }) => (tracks[trackId] ? operation : null))
 }
 
 // The membership goes last, because it is how a retry finds the project.
 async function leaveOrDeleteProject (dependencies, { projectId, userId, role }) {
   const { firestore } = dependencies
   if (role === 'owner') await deleteProject(dependencies, { projectId, userId })
-  else await anonymizeVoiceTracks(dependencies, { projectId, userId })
   await firestore.runTransaction(async (transaction) => {
     const memberships = await readMemberships(transaction, firestore, projectId)
     removeMembership(transaction, firestore, { projectId, userId, memberships })
@@ -55,6 +50,7 @@ export async function eraseAccount (dependencies, { userId, verifiedEmail }) {
     ...USER_DOCUMENT_QUERIES.map((query) => deleteDocuments(findOwn(...query))),
     verifiedEmail && deleteDocuments(firestore.collection('invites').where('email', '==', verifiedEmail)),
     forEachDocument(findOwn('messages', 'senderId'), ({ ref }) => ref.update({ senderId: null, senderName: DELETED_USER_NAME })),
+    forEachDocument(findOwn('tracks', 'participantId'), (track) => anonymizeVoiceTrack(dependencies, track)),
     forEachDocument(findOwn('assets', 'ownerId'), ({ ref }) => ref.update({ uploadState: 'unavailable' })),
     firestore.recursiveDelete(firestore.collection('users').doc(userId))
   ])

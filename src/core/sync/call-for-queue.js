@@ -1,7 +1,7 @@
 import { callFunction, isTransientError } from '#core/connection/call-function.js'
 import { selectIsNetworkConnected } from '#core/connection/slice.js'
 
-import { selectQueue } from './selectors.js'
+import { selectIsQueueCurrent, selectQueue } from './selectors.js'
 import { queueRestarted } from './slice.js'
 import { loseAccess } from './thunks.js'
 
@@ -19,7 +19,7 @@ const ACCESS_LOSS_BY_REFUSAL = {
 export function callForQueue (projectId, name, data) {
   return async (dispatch, getState, { createId }) => {
     const { clientId } = selectQueue(getState(), projectId)
-    const isQueueCurrent = () => selectQueue(getState(), projectId)?.clientId === clientId
+    const isQueueCurrent = () => selectIsQueueCurrent(getState(), projectId, clientId)
     if (!selectIsNetworkConnected(getState())) return null
     try {
       const result = await dispatch(callFunction(name, data))

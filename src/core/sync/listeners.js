@@ -6,7 +6,7 @@ import { userSignedIn } from '#core/session/slice.js'
 
 import { refreshProjectCache, removeProjectCache } from './project-cache.js'
 import { readQueues } from './queue-storage.js'
-import { selectAreQueuesLoaded, selectHasUnsentOperations, selectQueue, selectQueues } from './selectors.js'
+import { selectAreQueuesLoaded, selectHasUnsentOperations, selectIsQueueCurrent, selectQueues } from './selectors.js'
 import { sendQueue } from './send-queue.js'
 import { queuesLoaded } from './slice.js'
 import { persistQueue } from './thunks.js'
@@ -34,15 +34,9 @@ function createSenderEffect () {
   const sendingClientIds = new Set()
 
   async function runSender (projectId, clientId, { dispatch, getState }) {
-    sendingClientIds.add(clientId)
-    const hasWork = () => selectQueue(getState(), projectId)?.clientId === clientId && selectHasUnsentOperations(getState(), projectId)
-    try {
-      while (hasWork()) await dispatch(sendQueue(projectId, clientId))
-    } finally {
-      sendingClientIds.delete(clientId)
-    }
+    await dispatch(sendQueue({ projectId, clientId, sendingClientIds }))
     const isClosed = selectOpenProjectId(getState()) !== projectId
-    if (isClosed && selectQueue(getState(), projectId)?.clientId === clientId) await dispatch(refreshProjectCache(projectId))
+    if (isClosed && selectIsQueueCurrent(getState(), projectId, clientId)) await dispatch(refreshProjectCache(projectId))
   }
 
   return async (action, listenerApi) => {

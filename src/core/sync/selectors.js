@@ -2,6 +2,11 @@ export const selectAreQueuesLoaded = (state) => state.sync.isLoaded
 export const selectQueues = (state) => state.sync.queues
 export const selectQueue = (state, projectId) => state.sync.queues[projectId]
 
+/** False once the queue with `clientId` is gone: after sign-out, lost access or a restart of the queue. */
+export function selectIsQueueCurrent (state, projectId, clientId) {
+  return selectQueue(state, projectId)?.clientId === clientId
+}
+
 /** A project that the server does not have yet counts as one operation. */
 function countUnsentOperations (queue) {
   return queue.lastSequenceNumber - queue.acknowledgedSequenceNumber + (queue.newProject ? 1 : 0)

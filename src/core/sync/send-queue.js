@@ -4,9 +4,12 @@ import { waitForRetry } from '#core/connection/backoff.js'
 import { projectCreated } from '#core/project/events.js'
 
 import { callForQueue } from './call-for-queue.js'
-import { selectHasUnsentOperations, selectQueue } from './selectors.js'
+import { selectHasUnsentOperations, selectIsQueueCurrent, selectQueue } from './selectors.js'
 import { listUnsentEntries, operationsAcknowledged, rejectedOperationsRemoved } from './slice.js'
 import { persistQueue, reportRejection } from './thunks.js'
+
+// A call can fail because its operations together exceed a limit of the server, so repeated failures send them singly.
+const FAILURE_COUNT_BEFORE_SINGLE_SENDS = 3
 
 function sendNewProject (projectId, newProject) {
   return async (dispatch) => {
@@ -35,26 +38,36 @@ function sendEntries (projectId, clientId, entries) {
   }
 }
 
-/** Sends the queue with `clientId`, one call at a time, until it is empty or gone. */
-export function sendQueue (projectId, clientId) {
+function sendNext (projectId, maxOperationCount) {
   return async (dispatch, getState) => {
-    const getQueue = () => selectQueue(getState(), projectId)
-    const hasWork = () => getQueue()?.clientId === clientId && selectHasUnsentOperations(getState(), projectId)
+    const queue = selectQueue(getState(), projectId)
+    // A sequence number must be in storage before it is sent, or a restart could give it to another operation.
+    const [{ status }] = await Promise.allSettled([dispatch(persistQueue(projectId))])
+    if (status === 'rejected' || !selectIsQueueCurrent(getState(), projectId, queue.clientId)) return false
+    if (queue.newProject) return dispatch(sendNewProject(projectId, queue.newProject))
+    return dispatch(sendEntries(projectId, queue.clientId, listUnsentEntries(queue).slice(0, maxOperationCount)))
+  }
+}
+
+/**
+ * Sends the queue with `clientId` until it is empty or gone. One call is in flight at a time, so an edit leaves
+ * at once when idle, and edits made during a call leave together in the next.
+ *
+ * @param {Set<string>} sendingClientIds Holds `clientId` for exactly as long as this loop will notice new work.
+ */
+export function sendQueue ({ projectId, clientId, sendingClientIds }) {
+  return async (dispatch, getState) => {
+    const hasWork = () => selectIsQueueCurrent(getState(), projectId, clientId) && selectHasUnsentOperations(getState(), projectId)
     let failureCount = 0
-
-    async function sendNext () {
-      const queue = getQueue()
-      // A sequence number must be in storage before it is sent, or a restart could give it to another operation.
-      const [{ status }] = await Promise.allSettled([dispatch(persistQueue(projectId))])
-      if (status === 'rejected' || !hasWork()) return false
-      if (queue.newProject) return dispatch(sendNewProject(projectId, queue.newProject))
-      return dispatch(sendEntries(projectId, clientId, listUnsentEntries(queue).slice(0, MAX_OPERATIONS_PER_CALL)))
-    }
-
-    while (hasWork()) {
-      const isSent = await sendNext()
-      failureCount = isSent ? 0 : failureCount + 1
-      if (!isSent && hasWork()) await dispatch(waitForRetry(failureCount))
+    sendingClientIds.add(clientId)
+    try {
+      while (hasWork()) {
+        const isSent = await dispatch(sendNext(projectId, failureCount < FAILURE_COUNT_BEFORE_SINGLE_SENDS ? MAX_OPERATIONS_PER_CALL : 1))
+        failureCount = isSent ? 0 : failureCount + 1
+        if (!isSent && hasWork()) await dispatch(waitForRetry(failureCount))
+      }
+    } finally {
+      sendingClientIds.delete(clientId)
     }
   }
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { getVoiceTrackId } from '@roomtone/domain/templates.js'
+
 import { createTestProject, createTestUser } from '../helpers.js'
 import { createTestServer } from '../test-server.js'
 import { listDocuments, setUp } from './set-up.js'
@@ -48,6 +50,15 @@ test('the user\'s recordings in other projects become unavailable at once', asyn
   assert.equal(await readField(server, `projects/${projectId}/assets/take-1`, 'uploadState'), 'unavailable')
 })
 
+test('a voice track loses the user\'s name, even in a podcast that they have left', async () => {
+  const { server, guest, projectId } = await setUp({ type: 'podcast' })
+  await server.call(guest, 'leaveProject', { projectId })
+
+  await deleteAccount(server, guest)
+
+  assert.equal(await readField(server, `projects/${projectId}/tracks/${getVoiceTrackId(guest.uid)}`, 'name'), 'Deleted user')
+})
+
 test('a token that is still valid can read and write nothing', async () => {
   const server = createTestServer()
   const user = server.connect(await createTestUser())
@@ -64,12 +75,12 @@ test('a token that is still valid can read and write nothing', async () => {
   assert.deepEqual(results.map(({ reason }) => reason?.code), new Array(4).fill('permission-denied'))
 })
 
-// One failure in each stage: the projects, the user's own documents, and the sign-in.
-const failures = [['firestore', 'batch'], ['firestore', 'recursiveDelete'], ['auth', 'deleteUser']]
+// One failure in each stage: the memberships, the user's own documents, and the sign-in.
+const failures = [['firestore', 'collectionGroup'], ['firestore', 'recursiveDelete'], ['auth', 'deleteUser']]
 
 for (const [serviceName, methodName] of failures) {
   test(`a retry completes a deletion that failed in ${serviceName}.${methodName}`, async (context) => {
-    const { server, guest, projectId } = await setUp({ type: 'podcast' })
+    const { server, guest, projectId } = await setUp()
     context.mock.method(server[serviceName], methodName, () => { throw new Error('Service unavailable') })
     await assert.rejects(deleteAccount(server, guest), /Service unavailable/)
     context.mock.restoreAll()

@@ -31,7 +31,7 @@ export async function setUp ({ type } = {}) {
 
   async function addTake (user, assetId) {
     await addAsset(user, assetId)
-    const clip = buildClip({ id: assetId, assetId, trackId: type === 'podcast' ? 'music' : 'vocals' })
+    const clip = buildClip({ id: assetId, assetId, trackId: 'vocals' })
     await submitTestOperations(user, projectId, [{ type: 'addClip', clip }])
   }
 

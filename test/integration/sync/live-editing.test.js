@@ -132,6 +132,17 @@ test('a failed call sets the offline flag until a retry succeeds', async (contex
   assert.equal(device.select(selectIsOffline), false)
 })
 
+test('operations that keep failing together are sent one at a time', async (context) => {
+  const callFunction = (name, data) => (data.operations?.length > 1 ? Promise.reject(new Error('INTERNAL')) : host.backend.callFunction(name, data))
+  const device = await openOnDevice(context, { ...host, backend: { ...host.backend, callFunction } }, await createSharedProject())
+  device.networkStatus.setIsConnected(false)
+  for (const gainDb of [1, 2]) device.dispatch(submitOperation(setGain(gainDb)))
+
+  device.networkStatus.setIsConnected(true)
+
+  await device.advanceClockUntil((state) => selectConfirmed(state).state.clips['clip-1'].gainDb === 2)
+})
+
 test('a queue that is ahead of the server\'s cursor starts again and loses nothing', async (context) => {
   const projectId = await createSharedProject()
   const device = await openOnDevice(context, host, projectId)

@@ -2,13 +2,13 @@ import { selectProjectState } from '#core/project/selectors.js'
 import { selectIsProjectCached } from '#core/projects/selectors.js'
 import { buildClip } from '#test/builders.js'
 
-import { addTestMember, createTestProject, createTestUser, submitTestOperations } from '../helpers.js'
+import { addTestMember, createTestProject, submitTestOperations } from '../helpers.js'
 import { createTestDevice } from '../test-device.js'
 import { createTestServer } from '../test-server.js'
 
 export const server = createTestServer()
-export const host = server.connect(await createTestUser({ displayName: 'Test Host' }))
-export const guest = server.connect(await createTestUser({ displayName: 'Test Guest' }))
+export const host = await server.createUser({ displayName: 'Test Host' })
+export const guest = await server.createUser({ displayName: 'Test Guest' })
 
 export const addClip = (id, fields) => ({ type: 'addClip', clip: buildClip({ id, trackId: 'vocals', ...fields }) })
 export const setGain = (gainDb) => ({ type: 'updateClip', clipId: 'clip-1', fields: { gainDb } })
