@@ -53,6 +53,17 @@ test('shortening silences removes only the pause that both voices share', async 
   await expect(getClip(page, 'Question, Test Host, 0:08.2 to 0:10.5')).toBeVisible()
 })
 
+test('the preview of a cut plays past the pause and stops, without an edit', async ({ openDevice }) => {
+  const page = await openEpisode(openDevice)
+  await getButton(page, 'Silences').click()
+
+  await getButton(page, 'Preview').click()
+
+  await expect(page.getByRole('slider', { name: 'Playhead' })).toHaveAttribute('aria-valuenow', '17750')
+  await expect(getButton(page, 'Next cut')).toBeVisible()
+  await expect(getButton(page, 'Undo')).toBeDisabled()
+})
+
 test('a marker in the list moves the playhead to it', async ({ openDevice }) => {
   const page = await openEpisode(openDevice)
   await getButton(page, 'Markers').click()

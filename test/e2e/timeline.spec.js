@@ -97,6 +97,17 @@ test('holding a clip at the edge scrolls the timeline under it', async ({ openDe
   await expect.poll(async () => Number(await getClip(page, 'Verse').getAttribute('aria-valuenow'))).toBeGreaterThan(12000)
 })
 
+test('Go to start scrolls back to a playhead that is already there', async ({ openDevice }) => {
+  const page = await openSong(openDevice, await createSong())
+  const firstBarLabel = getRuler(page).getByText('1', { exact: true })
+  await dragBy(page, await getPoint(page.getByTestId('lanes')), { x: -2 * BAR_WIDTH })
+  await expect(firstBarLabel).not.toBeInViewport()
+
+  await getButton(page, 'Go to start').click()
+
+  await expect(firstBarLabel).toBeInViewport()
+})
+
 test('pinching zooms in to beats and out to the whole hour', async ({ openDevice }) => {
   const page = await openSong(openDevice, await createSong())
 

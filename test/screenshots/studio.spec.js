@@ -57,7 +57,7 @@ async function openProject (openDevice, { owner, title }) {
 
 async function openSongAtVerse (openDevice, song) {
   const page = await openProject(openDevice, song)
-  await dragBy(page, await getPoint(page.getByTestId('lanes'), 0.9), { x: -200 })
+  await dragBy(page, await getPoint(page.getByTestId('lanes'), 0.95), { x: -264 })
   await tapPoint(page, await getPoint(page.getByRole('slider', { name: 'Playhead' }), 0.45))
   return page
 }
@@ -124,6 +124,7 @@ test('a drum pattern', async ({ openDevice }) => {
 
 test('an episode', async ({ openDevice }) => {
   const page = await openProject(openDevice, await createEpisode())
+  for (const name of ['Host', 'Guest']) await expect(getClip(page, name).locator('svg').first()).toBeVisible()
   await getButton(page, 'Markers').click()
   await saveSheet(page, 'studio-markers-empty')
   await tapPoint(page, await getPoint(page.getByRole('slider', { name: 'Playhead' }), 0.26))

@@ -6,8 +6,9 @@ import { submitOperation } from '#core/project/thunks.js'
 import { selectUpload } from '#core/uploads/selectors.js'
 import { convertFramesToMs, convertMsToTicks, getTicksPerBar } from '@roomtone/domain/time.js'
 
-import { getDraggedPlacement, isSamePlacement } from './block-drag.js'
+import { isSamePlacement } from './block-drag.js'
 import { createClipBlock, createPlaceClipOperation, findClipAt, getClipSpan } from './clip-placement.js'
+import { nudgeBlock } from './nudge.js'
 import { selectClips, selectSelectedClip, selectSelectedTrackId, selectSnapIntervalMs, selectTrackClips } from './selectors.js'
 import { clipSelected } from './slice.js'
 
@@ -45,13 +46,10 @@ export function placeClip ({ clipId, part, placement }) {
   }
 }
 
-/** Moves `part` of the clip by grid steps and by tracks of its kind, for people who cannot drag. */
-export function nudgeClip (clip, { part, stepCount = 0, trackCount = 0 }) {
+export function nudgeClip (clip, nudgeName) {
   return (dispatch, getState) => {
     const block = dispatch(pickUpClip(clip))
-    const deltaMs = stepCount * (selectSnapIntervalMs(getState()) || UNSNAPPED_NUDGE_MS)
-    const rowIndex = block.rowIndexes[block.rowIndexes.indexOf(block.rowIndex) + trackCount] ?? block.rowIndex
-    const placement = getDraggedPlacement({ block, part, deltaMs, deltaRows: rowIndex - block.rowIndex, snapIntervalMs: 0, pixelsPerMs: 1 })
+    const { part, placement } = nudgeBlock(block, nudgeName, selectSnapIntervalMs(getState()) || UNSNAPPED_NUDGE_MS)
     if (!isSamePlacement(placement, block)) dispatch(placeClip({ clipId: clip.id, part, placement }))
   }
 }

@@ -63,6 +63,14 @@ test('Delete removes the selected note', async () => {
   expect(listValues('pitch')).toEqual([64])
 })
 
+test('a screen reader lengthens a note by one grid step', async () => {
+  const { listValues } = await openEditor()
+
+  await runAction(getSlider(/^C4/), 'extendEnd')
+
+  expect(listValues('lengthTicks')).toEqual([1440, 960])
+})
+
 test('Undo reverts a note edit', async () => {
   const { getClip } = await openEditor()
   await pressControl('Raise')

@@ -62,6 +62,16 @@ describe('the header', () => {
   })
 })
 
+describe('the ruler', () => {
+  test('a screen reader moves the playhead by one label', async () => {
+    await renderStudio(buildSong())
+
+    await runAction(getSlider('Playhead'), 'increment')
+
+    expect(getSlider('Playhead')).toHaveAccessibilityValue({ text: '0:02.0' })
+  })
+})
+
 describe('clips', () => {
   test('a clip far outside the view is not mounted', async () => {
     await renderStudio(buildProject({ clips: [buildClip(), buildClip({ id: 'far', startMs: 600000 })] }))
@@ -170,6 +180,15 @@ describe('a podcast', () => {
     await pressControl('End here')
 
     expect(screen.getByText('0:12.0 selected')).toBeOnTheScreen()
+  })
+
+  test('clears the range on Android back, and stays open', async () => {
+    const { services } = await renderStudio(buildEpisode())
+    await pressControl('Range')
+
+    await act(async () => services.backButton.press())
+
+    expect(screen.getByRole('button', { name: 'Range' })).toBeOnTheScreen()
   })
 
   test('restores a cut range with one Undo', async () => {

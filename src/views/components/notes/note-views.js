@@ -3,12 +3,13 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectProject } from '#core/project/selectors.js'
-import { getDraggedPlacement } from '#core/studio/block-drag.js'
 import { getMeter } from '#core/studio/grid.js'
 import { MAX_VELOCITY, createNoteBlock, placeNote } from '#core/studio/note-edits.js'
+import { nudgeBlock } from '#core/studio/nudge.js'
 import { formatBarPosition } from '#core/studio/time-format.js'
 import { getVisibleSpan } from '#core/studio/viewport.js'
 import { withOpacity } from '#styles/opacity.js'
+import { useBlockActions } from '#views/components/timeline/accessibility-actions.js'
 import { RowSpanView, SpanHandles } from '#views/components/timeline/span-view.js'
 import { useFrame, useRenderWindow } from '#views/components/timeline/timeline-context.js'
 import { useSpanBox } from '#views/components/timeline/use-span-box.js'
@@ -19,13 +20,6 @@ import { getPitchName } from './pitch-names.js'
 const MIN_NOTE_WIDTH = 6
 const MIN_OPACITY = 0.35
 const NOTE_INSET = 2
-const NUDGES = {
-  increment: { part: 'body', stepCount: 1 },
-  decrement: { part: 'body', stepCount: -1 },
-  lengthen: { part: 'end', stepCount: 1 },
-  shorten: { part: 'end', stepCount: -1 }
-}
-const ACTION_NAMES = ['activate', ...Object.keys(NUDGES)]
 
 /** The notes within the render window, brighter when louder. Belongs in a RowLayer and a TimeLayer. */
 export function Notes ({ editing, color }) {
@@ -36,13 +30,11 @@ export function Notes ({ editing, color }) {
   const renderWindow = useRenderWindow()
   const { pixelsPerMs, startRowIndex, endRowIndex } = renderWindow
   const { notes, timebase, rowPitches, isKit, gridMs, selectNote, replaceNote } = editing
-  const actions = ACTION_NAMES.map((name) => ({ name, label: t(`notes.actions.${name}`) }))
+  const actions = useBlockActions()
 
   function runAction (note, actionName) {
     if (actionName === 'activate') return selectNote(note)
-    const { part, stepCount } = NUDGES[actionName]
-    const block = createNoteBlock(note, editing)
-    const placement = getDraggedPlacement({ block, part, deltaMs: stepCount * gridMs, deltaRows: 0, snapIntervalMs: 0, pixelsPerMs })
+    const { placement } = nudgeBlock(createNoteBlock(note, editing), actionName, gridMs)
     replaceNote(note, placeNote(note, placement, editing))
   }
 

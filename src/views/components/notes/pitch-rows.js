@@ -40,7 +40,7 @@ export function PitchHeaders ({ editing }) {
       <Touchable
         key={pitch}
         aria-label={name}
-        accessibilityActions={[{ name: 'addNote', label: t('notes.actions.addNote') }]}
+        accessibilityActions={[{ name: 'addNote', label: t('notes.addNoteAction') }]}
         onAccessibilityAction={() => addNote(pitch, dispatch(getPlayheadMs()))}
         onPress={() => dispatch(auditionNote(track.id, { pitch, velocity: DEFAULT_VELOCITY }))}
         style={[styles.row, styles.header, isDark && styles.darkHeader, isWhiteKey && styles.whiteKey, position]}

@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { clamp } from '#core/studio/clamp.js'
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+import { createSliderProps } from '#views/components/timeline/accessibility-actions.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
 const THUMB_LENGTH = 18
@@ -13,7 +14,6 @@ const THUMB_BREADTH = 36
 const ACCESSIBILITY_STEP = 0.05
 const START_OFFSETS = [-3, 3]
 const CROSS_OFFSETS = [-10, 10]
-const ADJUSTABLE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /**
  * A slider whose `value` is its travel, from 0 to 1. `travel` is a shared value that it keeps at the thumb's position.
@@ -55,22 +55,19 @@ export function Fader ({ label, value, defaultValue, valueText, travel, isVertic
     transform: [isVertical ? { translateY: (1 - travel.value) * length } : { translateX: travel.value * length }]
   }))
 
-  function stepValue ({ nativeEvent: { actionName } }) {
-    onCommit(clamp(value + (actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP), 0, 1))
+  function stepValue (direction) {
+    onCommit(clamp(value + direction * ACCESSIBILITY_STEP, 0, 1))
   }
 
   return (
     <GestureDetector gesture={gesture} touchAction={isVertical ? 'pan-x' : 'pan-y'}>
       <View
-        accessible
-        role='slider'
+        {...createSliderProps(stepValue)}
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(value * 100)}
         aria-valuetext={valueText}
-        accessibilityActions={ADJUSTABLE_ACTIONS}
-        onAccessibilityAction={stepValue}
         onLayout={({ nativeEvent: { layout } }) => setLength(Math.max(1, (isVertical ? layout.height : layout.width) - THUMB_LENGTH))}
         style={isVertical ? styles.vertical : styles.horizontal}
       >

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useLayoutEffect, useRef, useState } from 'react'
 
 import { TextField } from '#views/components/common/text-field.js'
 
@@ -14,7 +14,8 @@ export function NameField ({ value, onSave, ...fieldProps }) {
 
   const saveDraftRef = useRef(saveDraft)
   useEffect(() => { saveDraftRef.current = saveDraft })
-  useEffect(() => () => saveDraftRef.current(), [])
+  // A layout effect's cleanup runs before the page's own cleanup closes the project.
+  useLayoutEffect(() => () => saveDraftRef.current(), [])
 
   return <TextField value={draft ?? value} onChangeText={setDraft} onBlur={saveDraft} onSubmitEditing={saveDraft} enterKeyHint='done' {...fieldProps} />
 }

@@ -11,6 +11,7 @@ import { selectIsPodcast, selectSelectedClip, selectSelectedRange, selectSelecte
 import { rangeCleared } from '#core/studio/slice.js'
 import { retryUpload } from '#core/uploads/thunks.js'
 import { Menu } from '#views/components/common/menu.js'
+import { useBackHandler } from '#views/hooks/use-back-handler.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 
 import { ToolBar } from './tool-bar.js'
@@ -44,6 +45,8 @@ function ClipTools ({ clip, isVertical }) {
 }
 
 function RangeTools ({ range, isVertical }) {
+  const dispatch = useDispatch()
+  useBackHandler(() => dispatch(rangeCleared()))
   const { createActionTool } = useToolFactories()
   const tools = [
     createActionTool('startHere', 'ray-start-arrow', moveRangeEdgeToPlayhead('start')),

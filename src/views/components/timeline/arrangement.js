@@ -1,3 +1,4 @@
+import { isTrackAudible } from '@roomtone/domain/render-plan/compile-track.js'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -26,6 +27,7 @@ import { useRenderWindow } from './timeline-context.js'
 import { TimelineSurface } from './timeline-surface.js'
 import { TrackHeader } from './track-header.js'
 import { useArrangementEditing } from './use-arrangement-editing.js'
+import { useSelectionReveal } from './use-selection-reveal.js'
 
 function AddTrackButton ({ top }) {
   const { t } = useTranslation()
@@ -56,9 +58,9 @@ export function Arrangement () {
   const hasMarkers = useSelector((state) => selectMarkers(state).length > 0)
   const { startRowIndex, endRowIndex } = useRenderWindow()
   const { controls, activeDrag, laneGesture, clipBlock, rangeBlock, loopBlock, snapIntervalMs } = useArrangementEditing()
+  useSelectionReveal()
 
   const rows = tracks.map((track, rowIndex) => ({ track, rowIndex })).slice(startRowIndex, endRowIndex)
-  const hasSolo = tracks.some((track) => track.solo)
 
   const ruler = (
     <Ruler controls={controls} spanBlock={rangeBlock ?? loopBlock} snapIntervalMs={snapIntervalMs} hasFlags={hasMarkers}>
@@ -85,7 +87,7 @@ export function Arrangement () {
             <Lane
               key={row.track.id}
               {...row}
-              isAudible={!row.track.muted && (row.track.solo || !hasSolo)}
+              isAudible={isTrackAudible(row.track, tracks)}
               draggedClipId={row.track === selectedTrack ? activeDrag?.block.clipId : undefined}
             />
           ))}

@@ -74,5 +74,5 @@ export function ClipFades ({ clip, startX, endX, pixelsPerMs }) {
 }
 
 const styles = StyleSheet.create({
-  repeat: { position: 'absolute', top: -5, width: 2, height: CLIP_CONTENT_HEIGHT + 5 }
+  repeat: { position: 'absolute', top: 0, width: 2, height: CLIP_CONTENT_HEIGHT }
 })

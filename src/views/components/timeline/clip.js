@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
@@ -20,24 +20,6 @@ const MIN_BOX_WIDTH = 2
 const GAP_WIDTH = 1
 const DIMMED_OPACITY = 0.3
 
-const NUDGES = {
-  increment: { part: 'body', stepCount: 1 },
-  decrement: { part: 'body', stepCount: -1 },
-  extendStart: { part: 'start', stepCount: -1 },
-  shortenStart: { part: 'start', stepCount: 1 },
-  extendEnd: { part: 'end', stepCount: 1 },
-  shortenEnd: { part: 'end', stepCount: -1 },
-  moveUp: { part: 'body', trackCount: -1 },
-  moveDown: { part: 'body', trackCount: 1 }
-}
-const ACTION_NAMES = ['activate', ...Object.keys(NUDGES)]
-
-/** Returns the `actions` prop of a Clip. Hundreds of clips can be visible, so a lane translates them once. */
-export function useClipActions () {
-  const { t } = useTranslation()
-  return useMemo(() => ACTION_NAMES.map((name) => ({ name, label: t(`studio.clip.actions.${name}`) })), [t])
-}
-
 function useClipAccessibility (clip, trackName, status) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -51,7 +33,7 @@ function useClipAccessibility (clip, trackName, status) {
     'aria-valuenow': clip.startMs,
     'aria-valuetext': start,
     onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
-      dispatch(actionName === 'activate' ? markClipSelected(clip) : nudgeClip(clip, NUDGES[actionName]))
+      dispatch(actionName === 'activate' ? markClipSelected(clip) : nudgeClip(clip, actionName))
     }
   }
 }

@@ -9,7 +9,8 @@ import { NoteRecordingClip } from '#views/components/instruments/note-recording-
 import { RecordingClip } from '#views/components/recording/recording-clip.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-import { Clip, useClipActions } from './clip.js'
+import { useBlockActions } from './accessibility-actions.js'
+import { Clip } from './clip.js'
 import { LANE_HEIGHT } from './dimensions.js'
 import { useRenderWindow } from './timeline-context.js'
 
@@ -17,7 +18,7 @@ import { useRenderWindow } from './timeline-context.js'
 export const Lane = memo(function Lane ({ track, rowIndex, isAudible, draggedClipId }) {
   const { trackColors } = useTheme()
   const renderWindow = useRenderWindow()
-  const actions = useClipActions()
+  const actions = useBlockActions()
   const clips = useSelector((state) => selectTrackClips(state, track.id), shallowEqual)
 
   return (

@@ -7,10 +7,9 @@ import { getMaxScrollY } from '#core/studio/viewport.js'
 import { withOpacity } from '#styles/opacity.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
+import { createSliderProps } from './accessibility-actions.js'
 import { useFrame, useRenderWindow, useViewport } from './timeline-context.js'
 import { scrollRowsBy } from './viewport-motion.js'
-
-const ADJUSTABLE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /** Shows the vertical position, and lets a screen reader page through the rows. */
 export function RowScrollBar () {
@@ -24,21 +23,18 @@ export function RowScrollBar () {
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateY: scrollY.value * visibleRatio }] }))
   if (getMaxScrollY(frame) === 0) return null
 
-  function scrollPage ({ nativeEvent: { actionName } }) {
+  function scrollPage (direction) {
     const pageHeight = Math.max(frame.rowHeight, frame.height - frame.rowHeight)
-    scheduleOnUI(scrollRowsBy, viewport, frame, actionName === 'increment' ? pageHeight : -pageHeight)
+    scheduleOnUI(scrollRowsBy, viewport, frame, direction * pageHeight)
   }
 
   return (
     <View
-      accessible
-      role='slider'
+      {...createSliderProps(scrollPage)}
       aria-label={t('studio.timeline.scroll')}
       aria-valuemin={0}
       aria-valuemax={Math.ceil(frame.contentHeight / frame.rowHeight)}
       aria-valuenow={startRowIndex}
-      accessibilityActions={ADJUSTABLE_ACTIONS}
-      onAccessibilityAction={scrollPage}
       style={styles.track}
     >
       <Animated.View style={[styles.thumb, { height: frame.height * visibleRatio }, thumbStyle]} />

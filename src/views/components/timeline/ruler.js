@@ -15,6 +15,7 @@ import { formatTime } from '#core/studio/time-format.js'
 import { Text } from '#views/components/common/text.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
+import { createSliderProps } from './accessibility-actions.js'
 import { MAX_TIMELINE_FONT_SCALE, RULER_HEIGHT } from './dimensions.js'
 import { TimeLayer } from './layers.js'
 import { useFrame, useRenderWindow, useViewport } from './timeline-context.js'
@@ -23,7 +24,6 @@ import { getContentPoint, stopScrolling } from './viewport-motion.js'
 const TAP_DISTANCE = 6
 const MAX_TAP_DURATION_MS = 5000
 const LABEL_WIDTH = 60
-const ADJUSTABLE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 /** A tap seeks. A drag moves or resizes `spanBlock` when it starts on it, and otherwise scrubs. */
 function useRulerGesture ({ controls, spanBlock, snapIntervalMs }) {
@@ -80,24 +80,21 @@ export function Ruler ({ controls, spanBlock = null, snapIntervalMs, hasFlags = 
   const renderWindow = useRenderWindow()
   const gesture = useRulerGesture({ controls, spanBlock, snapIntervalMs })
 
-  function stepPlayhead ({ nativeEvent: { actionName } }) {
+  function stepPlayhead (direction) {
     const intervalMs = getRulerIntervalMs(project, renderWindow.pixelsPerMs)
-    const timeMs = snapTime(dispatch(getPlayheadMs()) + (actionName === 'increment' ? intervalMs : -intervalMs), intervalMs)
+    const timeMs = snapTime(dispatch(getPlayheadMs()) + direction * intervalMs, intervalMs)
     dispatch(seekPlayback(timeMs))
   }
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role='slider'
+        {...createSliderProps(stepPlayhead)}
         aria-label={t('studio.timeline.playhead')}
         aria-valuemin={0}
         aria-valuemax={Math.round(bounds.endMs)}
         aria-valuenow={Math.round(positionMs)}
         aria-valuetext={formatTime(positionMs, 1)}
-        accessibilityActions={ADJUSTABLE_ACTIONS}
-        onAccessibilityAction={stepPlayhead}
         style={styles.ruler}
       >
         <View style={styles.drawing}>

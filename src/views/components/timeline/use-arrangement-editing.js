@@ -1,5 +1,4 @@
-import { useCallback, useEffect, useMemo } from 'react'
-import { scheduleOnUI } from 'react-native-worklets'
+import { useCallback, useMemo } from 'react'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { selectIsLoopEnabled, selectLoopRegion } from '#core/playback/selectors.js'
@@ -14,10 +13,8 @@ import { rangeSelected, trackSelected } from '#core/studio/slice.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useServices } from '#views/hooks/use-services.js'
 
-import { useFrame, useViewport } from './timeline-context.js'
 import { useBlockDrag } from './use-block-drag.js'
 import { useLaneGesture } from './use-lane-gesture.js'
-import { revealRow } from './viewport-motion.js'
 
 // Makes a clip that is one point wide as easy to hit as a 24-point one.
 const HIT_TOLERANCE = 12
@@ -45,15 +42,6 @@ function useSelectedClipBlock () {
   return useMemo(() => clip && createClipBlock({ clip, tracks, assetDurationMs }), [clip, tracks, assetDurationMs])
 }
 
-function useSelectedTrackReveal () {
-  const viewport = useViewport()
-  const { height, uncoveredHeight, rowHeight, contentHeight } = useFrame()
-  const rowIndex = useSelector((state) => selectTracks(state).findIndex((track) => track.id === selectSelectedTrackId(state)))
-  useEffect(() => {
-    if (rowIndex >= 0) scheduleOnUI(revealRow, viewport, { height, uncoveredHeight, rowHeight, contentHeight }, rowIndex)
-  }, [viewport, height, uncoveredHeight, rowHeight, contentHeight, rowIndex])
-}
-
 /** Connects the timeline's gestures to the selection and to operations. */
 export function useArrangementEditing () {
   const { haptics } = useServices()
@@ -65,7 +53,6 @@ export function useArrangementEditing () {
   const rangeBlock = useSpanBlock('range', useSelector(selectSelectedRange))
   const loopBlock = useSpanBlock('loop', useSelector((state) => selectIsLoopEnabled(state) ? selectLoopRegion(state) : null))
   const { controls, activeDrag } = useBlockDrag({ snapIntervalMs, onDrop: (drop) => dispatch(createDropAction(drop)) })
-  useSelectedTrackReveal()
 
   const selectAtPoint = useCallback((point) => {
     const state = store.getState()

@@ -5,6 +5,7 @@ import { clampScrollMs, getMaxScrollY, getZoomedView } from '#core/studio/viewpo
 
 // During a pinch the layout is stretched, and laid out again once it is off by this ratio.
 const MAX_STRETCH_RATIO = 1.25
+const REVEAL_MARGIN_RATIO = 0.1
 
 /** Returns the time and fractional row under the point `{ x, y }` of the lanes. */
 export function getContentPoint (viewport, frame, point) {
@@ -77,4 +78,17 @@ export function revealRow (viewport, frame, rowIndex) {
   const top = rowIndex * frame.rowHeight
   const scrollY = clamp(viewport.scrollY.value, top + frame.rowHeight - frame.uncoveredHeight, top)
   viewport.scrollY.value = clamp(scrollY, 0, getMaxScrollY(frame))
+}
+
+export function isSpanVisible (viewport, frame, span) {
+  'worklet'
+  const startMs = viewport.scrollMs.value
+  return span.endMs >= startMs && span.startMs <= startMs + frame.width / viewport.pixelsPerMs.value
+}
+
+/** Brings the start of `span` into view, unless some of it is in view already. */
+export function revealSpan (viewport, frame, span) {
+  'worklet'
+  if (isSpanVisible(viewport, frame, span)) return
+  scrollTimeTo(viewport, frame, span.startMs - frame.width * REVEAL_MARGIN_RATIO / viewport.pixelsPerMs.value)
 }
