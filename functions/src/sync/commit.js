@@ -10,7 +10,7 @@ import { writeEntities } from './entity-documents.js'
 import { cacheProjectState, readCachedState, readProjectState } from './project-store.js'
 
 const CONFLICT_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED]
-const RETRY_OPTIONS = { retries: 20, minTimeout: 5, maxTimeout: 200, factor: 1.5, randomize: true }
+const RETRY_OPTIONS = { retries: 20, minTimeout: 15, maxTimeout: 1000, factor: 1.6, randomize: true }
 // A larger entry would come near the document limit. It is stored without its changes, and clients load a snapshot.
 const MAX_CHANGES_BYTES = 900000
 // Every member's project list listens to the summary, so an edit that does not show there refreshes it only this often.
@@ -42,12 +42,13 @@ function createLogEntry ({ previousState, nextState, author, nowMs }) {
  * changed since `projectSnapshot`. A transaction would instead lock that document, and starve concurrent editors.
  *
  * @param {{ clientId: string | null, sequenceNumber: number }} commit.author
+ * @returns {Promise<number>} The new version.
  */
-export async function commitVersion (batch, { projectSnapshot, previousState, editedState, author, nowMs }) {
+export async function commitVersion (batch, { projectSnapshot, previousState, editedState, author, nowMs, extraProjectFields }) {
   const projectReference = projectSnapshot.ref
   const version = previousState.project.version + 1
   const nextState = { ...editedState, project: { ...editedState.project, version } }
-  const projectFields = { ...nextState.project, updatedAt: nowMs }
+  const projectFields = { ...nextState.project, ...extraProjectFields, updatedAt: nowMs }
 
   const summary = summarizeProject(nextState)
   const isSummaryOld = nowMs - projectSnapshot.get('summaryUpdatedAt') >= SUMMARY_REFRESH_INTERVAL_MS
@@ -61,4 +62,5 @@ export async function commitVersion (batch, { projectSnapshot, previousState, ed
   writeEntities(batch, projectReference, { previousState, nextState, nowMs })
   await batch.commit()
   cacheProjectState(projectSnapshot, nextState)
+  return version
 }

@@ -10,6 +10,7 @@ import { createRefusal } from '#functions/common/refusal.js'
 
 import { commitVersion, readStateForCommit, retryOnConflict } from './commit.js'
 import { getCursorReference, readCursor } from './cursors.js'
+import { getNextCallDelayMs, updateEditorActivity } from './pacing.js'
 import { loadTombstones } from './tombstones.js'
 
 const MAX_REJECTION_MESSAGE_LENGTH = 300
@@ -82,11 +83,13 @@ export function submitOperations ({ firestore, clock }, { userId, projectId, cli
     // An empty call still loads the state, which warms this instance for the first edit.
     const { previousState, editedState, rejections: newRejections } = await applyEntries(projectSnapshot, newEntries, author)
     const rejections = [...earlierRejections, ...newRejections]
-    if (newEntries.length === 0) return { rejections, version: previousState.project.version }
+    if (newEntries.length === 0) return { rejections, version: previousState.project.version, nextCallDelayMs: 0 }
 
     const { sequenceNumber } = newEntries.at(-1)
+    const editorActivity = updateEditorActivity(projectSnapshot.get('editorActivity'), { userId, nowMs })
     const batch = firestore.batch().set(cursorReference, { userId, sequenceNumber, rejections })
-    await commitVersion(batch, { projectSnapshot, previousState, editedState, author: { clientId, sequenceNumber }, nowMs })
-    return { rejections, version: previousState.project.version + 1 }
+    const commit = { projectSnapshot, previousState, editedState, author: { clientId, sequenceNumber }, nowMs }
+    const version = await commitVersion(batch, { ...commit, extraProjectFields: { editorActivity } })
+    return { rejections, version, nextCallDelayMs: getNextCallDelayMs(editorActivity) }
   })
 }

@@ -20,7 +20,7 @@ function sendNewProject (projectId, newProject) {
 }
 
 function sendEntries (projectId, clientId, entries) {
-  return async (dispatch) => {
+  return async (dispatch, getState, { clock }) => {
     const operations = entries.map(({ sequenceNumber, baseVersion, operation }) => ({ sequenceNumber, baseVersion, operation }))
     const result = await dispatch(callForQueue(projectId, 'submitOperations', { projectId, clientId, operations }))
     if (!result) return false
@@ -33,6 +33,10 @@ function sendEntries (projectId, clientId, entries) {
     dispatch(operationsAcknowledged({ projectId, sequenceNumber: entries.at(-1).sequenceNumber, version: result.version }))
     if (rejections.length > 0) {
       dispatch(rejectedOperationsRemoved({ projectId, sequenceNumbers: rejections.map((rejection) => rejection.sequenceNumber) }))
+    }
+    // The server spaces out the calls of many simultaneous editors. A full call means a backlog, which does not wait.
+    if (result.nextCallDelayMs > 0 && entries.length < MAX_OPERATIONS_PER_CALL) {
+      await new Promise((resolve) => clock.setTimeout(resolve, result.nextCallDelayMs))
     }
     return true
   }

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal'
+
 import { getEffectParamsSchema } from '../effects/definitions.js'
 import * as limits from '../limits.js'
 import { COLLECTION_NAMES, isTickClip, listTrackEffects } from '../project-state.js'
@@ -62,5 +64,6 @@ export function validateState (previousState, state) {
   const effects = changed.effects.map((effect) => validateEffect(effect, state))
   if (clips.some((clip) => clip.notes !== null)) checkProjectNoteCount(state)
 
-  return putEntities(putEntities(state, 'clips', clips), 'effects', effects)
+  const adjustedClips = clips.filter((clip) => !isEqual(clip, state.clips[clip.id]))
+  return putEntities(putEntities(state, 'clips', adjustedClips), 'effects', effects)
 }
