@@ -39,6 +39,15 @@ test('a knob is heard while it turns, and reaches the server only on release', a
   await expect.poll(async () => (await readServerEffects(projectId))[0].params.cutoffHz).toBe(20)
 })
 
+test('a double tap returns a knob to its default', async ({ openDevice }) => {
+  const { page } = await openEffectsSheet(openDevice, [{ type: 'reverb', params: { wetRatio: 0.8 } }])
+  const { x, y } = await getDialPoint(page, 'Reverb Mix')
+
+  await page.mouse.dblclick(x, y)
+
+  await expect(page.getByRole('slider', { name: 'Reverb Mix' })).toHaveAttribute('aria-valuetext', '24%')
+})
+
 test('dragging a card by its handle reorders the chain', async ({ openDevice }) => {
   const { page, projectId } = await openEffectsSheet(openDevice, [{ type: 'chorus' }, { type: 'delay' }, { type: 'reverb' }])
 

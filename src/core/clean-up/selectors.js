@@ -1,6 +1,7 @@
 import { listTrackEffects } from '@roomtone/domain/project-state.js'
 import { PODCAST_MUSIC_TRACK_ID } from '@roomtone/domain/templates.js'
 
+import { selectIsOffline } from '#core/connection/slice.js'
 import { selectProjectState } from '#core/project/selectors.js'
 
 export function isNoiseReduction (effect) {
@@ -10,6 +11,11 @@ export function isNoiseReduction (effect) {
 /** The guess that the Clean up sheet starts from. */
 export function isLikelyVoice (track) {
   return track.kind === 'audio' && track.duckingDb === 0 && track.id !== PODCAST_MUSIC_TRACK_ID
+}
+
+/** Until the project's assets are listed, every recording looks as if it were still on another phone. */
+export function selectIsListingAssets (state) {
+  return !state.media.isLoaded && !selectIsOffline(state)
 }
 
 /** Returns null if `values` differ or there are none. */

@@ -63,7 +63,7 @@ for (const [type, definition] of Object.entries(EFFECT_DEFINITIONS)) {
     })
 
     test('falls silent within its tail at its highest settings', () => {
-      const processor = createProcessor(type, { ...listExtremeParams(definition.params).at(-1), ...(type === 'delay' && { timeMs: 50 }) })
+      const processor = createProcessor(type, listExtremeParams(definition.params).at(-1))
       processSignal(processor, sliceSeconds(sungInput, 0, 0.2))
       processSignal(processor, new Float32Array(processor.latencyFrames + processor.getTailFrames()))
 

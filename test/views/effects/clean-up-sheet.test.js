@@ -49,7 +49,7 @@ test('Level voices names a speaker whose recording has not arrived', async () =>
 
   await userEvent.press(screen.getByRole('button', { name: 'Level voices' }))
 
-  expect(await screen.findByText('Still uploading, not changed')).toBeOnTheScreen()
+  expect(await screen.findByText('Not uploaded yet')).toBeOnTheScreen()
 })
 
 test('Level voices says so when a recording cannot be read', async () => {

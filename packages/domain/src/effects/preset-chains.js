@@ -51,7 +51,7 @@ const voice = {
 const podcast = {
   podcastVoice: [
     createEq(band('highPass', 75), band('peak', 300, -2, 1), band('peak', 3500, 2, 0.8)),
-    createStage('compressor', { thresholdDb: -22, ratio: 2, attackMs: 20, releaseMs: 50, makeupDb: 5, kneeDb: 8 }),
+    createStage('compressor', { thresholdDb: -22, ratio: 2, attackMs: 30, releaseMs: 50, makeupDb: 5, kneeDb: 8 }),
     createStage('deEsser', { reductionDb: 6 })
   ],
   deepNarrator: [

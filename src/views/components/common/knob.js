@@ -5,12 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { convertValueToPosition, moveValue } from '#core/effects/knob-range.js'
 import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 import { useTheme } from '#views/hooks/use-theme.js'
+import { useValueDrag } from '#views/hooks/use-value-drag.js'
 import { KnobDial } from './knob-dial.js'
 import { Text } from './text.js'
 
 const FULL_TRAVEL_POINTS = 180
-// Shorter than a scroll view's own threshold, so that a drag on the dial turns it instead of scrolling.
-const ACTIVATION_POINTS = 2
 const ACTION_DISTANCES = { increment: 0.05, decrement: -0.05 }
 const ADJUSTABLE_ACTIONS = Object.keys(ACTION_DISTANCES).map((name) => ({ name }))
 
@@ -24,33 +23,33 @@ export function Knob ({
 }) {
   const { colors } = useTheme()
   const [draggedValue, setDraggedValue] = useState(null)
-  const drag = useRef(null)
+  const hasTurned = useRef(false)
   const range = { min, max, taper }
   const shownValue = draggedValue ?? value
 
-  const pan = Gesture.Pan()
-    .withTestId(`knob-${accessibilityLabel}`)
-    .runOnJS(true)
-    .enabled(!disabled)
-    .minDistance(ACTIVATION_POINTS)
-    .onStart(() => {
-      drag.current = { startValue: value, value }
-      setDraggedValue(value)
-    })
-    .onUpdate(({ translationX, translationY }) => {
-      drag.current.value = moveValue(drag.current.startValue, (translationX - translationY) / FULL_TRAVEL_POINTS, range)
-      setDraggedValue(drag.current.value)
-      onChange?.(drag.current.value)
-    })
-    .onEnd(() => {
-      onCommit(drag.current.value)
+  const pan = useValueDrag({
+    value,
+    getMovedValue: (startValue, { x, y }) => moveValue(startValue, (x - y) / FULL_TRAVEL_POINTS, range),
+    onChange (movedValue) {
+      hasTurned.current = true
+      setDraggedValue(movedValue)
+      onChange?.(movedValue)
+    },
+    onCommit (movedValue) {
+      onCommit(movedValue)
       setDraggedValue(null)
-    })
+    }
+  }).withTestId(`knob-${accessibilityLabel}`).enabled(!disabled)
+
+  // Two quick nudges also look like a double tap.
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
     .enabled(!disabled && defaultValue !== undefined)
     .numberOfTaps(2)
-    .onStart(() => onCommit(defaultValue))
+    .onBegin(() => { hasTurned.current = false })
+    .onStart(() => {
+      if (!hasTurned.current) onCommit(defaultValue)
+    })
 
   function stepValue ({ nativeEvent: { actionName } }) {
     if (!disabled) onCommit(moveValue(value, ACTION_DISTANCES[actionName], range))
@@ -70,7 +69,7 @@ export function Knob ({
       onAccessibilityAction={stepValue}
       style={[styles.knob, style]}
     >
-      <GestureDetector gesture={Gesture.Race(pan, doubleTap)}>
+      <GestureDetector gesture={Gesture.Simultaneous(pan, doubleTap)}>
         <View collapsable={false} style={styles.target}>
           <KnobDial
             position={convertValueToPosition(shownValue, range)}

@@ -1,28 +1,22 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { spacing } from '#styles/spacing.js'
-import { Chip } from '#views/components/common/chip.js'
+import { RadioChips } from '#views/components/common/radio-chips.js'
 
-const MAX_SINGLE_ROW_COUNT = 4
+const MAX_SINGLE_ROW_COUNT = 5
 
 /** A single choice in one or two even rows. It wraps instead of scrolling, so the selected option is always in view. */
-export function ChoiceChips ({ label, options, value, onChange, disabled }) {
+export function ChoiceChips ({ options, value, onChange, ...props }) {
   const columnStyle = options.length > MAX_SINGLE_ROW_COUNT && { minWidth: `${Math.floor(100 / Math.ceil(options.length / 2))}%` }
   return (
-    <View role='radiogroup' aria-label={label} style={styles.chips}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role='radio'
-          aria-checked={option.value === value}
-          label={option.label}
-          isSelected={option.value === value}
-          disabled={disabled}
-          onPress={() => option.value !== value && onChange(option.value)}
-          style={[styles.chip, columnStyle]}
-        />
-      ))}
-    </View>
+    <RadioChips
+      options={options}
+      value={value}
+      onChange={(nextValue) => nextValue !== value && onChange(nextValue)}
+      style={styles.chips}
+      chipStyle={[styles.chip, columnStyle]}
+      {...props}
+    />
   )
 }
 

@@ -1,33 +1,25 @@
-import { useRef } from 'react'
 import { View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { GestureDetector } from 'react-native-gesture-handler'
 
 import { getHandlePoint, moveBand } from '#core/effects/eq-curve.js'
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 import { Touchable } from '#views/components/common/touchable.js'
 import { useStyles } from '#views/hooks/use-theme.js'
+import { useValueDrag } from '#views/hooks/use-value-drag.js'
 
 const DOT_SIZE = 14
-const ACTIVATION_POINTS = 3
 
 /** A band's point on the curve. A press shows the band's knobs, and a drag changes its frequency and gain. */
 export function EqHandle ({ band, label, graphSize, color, isSelected, onSelect, onPreview, onCommit }) {
   const styles = useStyles(createStyles)
-  const drag = useRef(null)
   const { x, y } = getHandlePoint(band)
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(ACTIVATION_POINTS)
-    .onStart(() => {
-      drag.current = { startBand: band, band }
-      onSelect()
-    })
-    .onUpdate(({ translationX, translationY }) => {
-      drag.current.band = moveBand(drag.current.startBand, { x: translationX / graphSize.width, y: translationY / graphSize.height })
-      onPreview(drag.current.band)
-    })
-    .onEnd(() => onCommit(drag.current.band))
+  const pan = useValueDrag({
+    value: band,
+    getMovedValue: (startBand, translation) => moveBand(startBand, { x: translation.x / graphSize.width, y: translation.y / graphSize.height }),
+    onChange: onPreview,
+    onCommit
+  }).onBegin(onSelect)
 
   return (
     <GestureDetector gesture={pan}>

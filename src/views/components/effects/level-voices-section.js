@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { levelVoices } from '#core/clean-up/level-voices.js'
+import { selectIsListingAssets } from '#core/clean-up/selectors.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
@@ -29,6 +30,7 @@ export function LevelVoicesSection ({ voiceTracks }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isOffline = useSelector(selectIsOffline)
+  const isListingAssets = useSelector(selectIsListingAssets)
   const leveling = useMutation({ mutationFn: () => dispatch(levelVoices(voiceTracks.map(({ id }) => id))), networkMode: 'always' })
 
   function renderResult (track) {
@@ -50,8 +52,8 @@ export function LevelVoicesSection ({ voiceTracks }) {
         variant={leveling.isSuccess ? 'secondary' : 'primary'}
         icon='scale-balance'
         label={t('cleanUp.level.action')}
-        isLoading={leveling.isPending}
-        disabled={voiceTracks.length === 0}
+        isLoading={leveling.isPending || isListingAssets}
+        disabled={voiceTracks.length === 0 || isListingAssets}
         onPress={() => leveling.mutate()}
         style={styles.button}
       />

@@ -5,8 +5,6 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { findDropIndex } from '#core/effects/drop-index.js'
 import { COLOR_TRANSITION_MS } from '#styles/motion.js'
 
-const ACTIVATION_POINTS = 2
-
 /**
  * Lets a card of the chain follow its handle while the other cards make room.
  *
@@ -15,8 +13,9 @@ const ACTIVATION_POINTS = 2
  * @param {number[]} options.heights Of every card.
  */
 export function useCardDrag ({ drag, heights, index, onDrop }) {
+  // Activating on touch keeps the scroll view from taking the drag.
   const gesture = Gesture.Pan()
-    .minDistance(ACTIVATION_POINTS)
+    .minDistance(0)
     .onUpdate(({ translationY }) => {
       'worklet'
       drag.value = { index, translationY }
