@@ -6,7 +6,7 @@ import { connectEmulators } from '#dev/device/connect-emulators.js'
 import { createDevConfig } from '#dev/device/dev-config.js'
 import { createServices } from '#services/create-services.js'
 import { initializeFirebase } from '#services/firebase/initialize-firebase.js'
-import { Root } from '#views/root.js'
+import { createRoot } from '#views/root.js'
 import { installAirplaneMode } from './airplane-mode.js'
 import { createWorkletBinding } from './audio/create-worklet-binding.js'
 import { getSettings, updateSettings } from './device-settings.js'
@@ -50,7 +50,8 @@ async function launchApp () {
   })
   const services = createServices({ config, firebase, device, audioBinding, billing: createFakeBilling({ ...device, askSandbox }) })
 
-  registerRootComponent(() => <><Root services={services} /><SandboxSheet /></>)
+  const Root = createRoot(services)
+  registerRootComponent(() => <><Root /><SandboxSheet /></>)
   window.roomtoneDevice = { services, events, updateSettings, measureOutput: audioBinding.measureOutput, emitEngineEvent: audioBinding.emitEvent }
 }
 

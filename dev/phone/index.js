@@ -8,7 +8,7 @@ import { createAudioBinding } from '#services/audio-binding.js'
 import { createPhoneDevice } from '#services/create-phone-device.js'
 import { createServices } from '#services/create-services.js'
 import { initializePhoneFirebase } from '#services/firebase/initialize-phone-firebase.js'
-import { Root } from '#views/root.js'
+import { createRoot } from '#views/root.js'
 
 // Debug builds load this entry point: the real device and audio engine, against `npm run dev`.
 const config = createDevConfig({ projectId: PROJECT_ID, ports })
@@ -20,4 +20,5 @@ const device = createPhoneDevice()
 const billing = createFakeBilling({ ...device, askSandbox })
 const services = createServices({ config, firebase, device, billing, audioBinding: createAudioBinding() })
 
-registerRootComponent(() => <><Root services={services} /><SandboxSheet /></>)
+const Root = createRoot(services)
+registerRootComponent(() => <><Root /><SandboxSheet /></>)

@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font'
-import { useEffect, useState } from 'react'
 import { NativeRouter } from 'react-router-native'
 
 import { createApp } from '#core/create-app.js'
@@ -10,18 +9,23 @@ import { AppProviders } from '#views/components/app/app-providers.js'
 import { ROUTER_FUTURE_FLAGS } from './router-flags.js'
 import { AppRoutes } from './routes.js'
 
-export function Root ({ services }) {
-  const [app] = useState(() => createApp({ services, translate: i18n.t }))
-  const [areFontsLoaded, fontError] = useFonts(fontAssets)
+/**
+ * Starts the app on `services` and returns its root component. The store lives outside the
+ * component, because Android can remount it while JavaScript, and a running take, go on.
+ */
+export function createRoot (services) {
+  const app = createApp({ services, translate: i18n.t })
+  app.store.dispatch(watchSession())
 
-  useEffect(() => app.store.dispatch(watchSession()), [app])
-
-  if (!areFontsLoaded && !fontError) return null
-  return (
-    <AppProviders services={app.services} store={app.store}>
-      <NativeRouter future={ROUTER_FUTURE_FLAGS}>
-        <AppRoutes />
-      </NativeRouter>
-    </AppProviders>
-  )
+  return function Root () {
+    const [areFontsLoaded, fontError] = useFonts(fontAssets)
+    if (!areFontsLoaded && !fontError) return null
+    return (
+      <AppProviders services={app.services} store={app.store}>
+        <NativeRouter future={ROUTER_FUTURE_FLAGS}>
+          <AppRoutes />
+        </NativeRouter>
+      </AppProviders>
+    )
+  }
 }

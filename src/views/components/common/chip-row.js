@@ -1,30 +1,18 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { spacing } from '#styles/spacing.js'
-import { Chip } from './chip.js'
+import { RadioChips } from './radio-chips.js'
 
-/** A horizontally scrolling single choice. */
-export function ChipRow ({ label, options, value, onChange, style }) {
+/** RadioChips in one horizontally scrolling row. */
+export function ChipRow ({ style, ...props }) {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' style={[styles.scroll, style]}>
-      <View role='radiogroup' aria-label={label} style={styles.row}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role='radio'
-            aria-checked={option.value === value}
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      <RadioChips {...props} style={styles.row} />
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg }
+  row: { flexWrap: 'nowrap', paddingHorizontal: spacing.lg }
 })

@@ -26,7 +26,7 @@ export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, i
   const contentStyle = isPadded && styles.padded
 
   return (
-    <View pointerEvents='box-none' style={styles.overlay}>
+    <View pointerEvents='box-none' accessibilityViewIsModal={isModal} style={styles.overlay}>
       {isModal && (
         <Animated.View style={[styles.scrim, scrimStyle]}>
           <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />

@@ -14,7 +14,7 @@ export function PaywallSheet () {
     [navigate, effectsPath]
   )
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       <Paywall onClose={() => navigate(effectsPath, { replace: true })} onUnlocked={returnToTuner} />
     </View>
   )
