@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.js'
+import { getButton } from './support/navigation.js'
 import { createStudioProject } from './support/studio-project.js'
-import { getButton, openStudio } from './support/timeline.js'
+import { openStudio } from './support/timeline.js'
 
 const AUDIBLE_PEAK = 0.02
 

@@ -2,7 +2,6 @@ import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { getProjectLengthMs, listTrackEffects } from '@roomtone/domain/project-state.js'
 import { compileEffects, compileGains, isTrackAudible } from '@roomtone/domain/render-plan/compile-track.js'
 import { getBarDurationMs } from '@roomtone/domain/time.js'
-import { selectPlaybackInstruments } from '#core/catalog/selectors.js'
 import { prepareAudioAt } from '#core/media/thunks.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import {
@@ -113,12 +112,6 @@ export function previewEffect (effectId, params) {
     const effects = listTrackEffects(projectState, trackId)
       .map((effect) => effect.id === effectId ? { ...effect, params: { ...effect.params, ...params } } : effect)
     audioEngine.previewTrackField(trackId, 'effects', compileEffects(effects, projectState.project))
-  }
-}
-
-export function previewInstrument (trackId, instrumentId) {
-  return (dispatch, getState, { audioEngine }) => {
-    audioEngine.previewTrackField(trackId, 'instrumentPath', selectPlaybackInstruments(getState())[instrumentId]?.path ?? null)
   }
 }
 

@@ -6,7 +6,7 @@ import { buildLoopClip, buildProject } from '#test/builders.js'
 import { assertAbove, assertBelow, assertNear, measureDifferenceDb, measurePeakDb } from '#test/unit/effects/support/measurements.js'
 import { createNoise, createRandom, createSignal, createSine, sliceSeconds } from '#test/unit/effects/support/signals.js'
 import { createMediaLibrary } from './support/media-library.js'
-import { findOnsetFrame, measureLargestStep, renderOffline } from './support/render.js'
+import { createLivePlayer, findOnsetFrame, measureLargestStep, renderOffline } from './support/render.js'
 
 const TICKS_PER_BAR = 3840
 const LOOP_SECONDS = (8 * 60) / 90
@@ -89,6 +89,36 @@ test('a loop at the project tempo plays unprocessed', () => {
   const samples = renderLoop({ loopId: 'noise', loop: { bpm: 120, bars: 1, key: null }, seconds: 3 })
 
   assertBelow(measureDifferenceDb(sliceSeconds(samples, 2), noise), -120)
+})
+
+function createLoopPlayer (mediaLibrary) {
+  const player = createLivePlayer(mediaLibrary)
+  const placeLoop = (fields) => player.setProject(buildProject({ clips: [buildLoopClip({ loopId: '441', loop: TWO_BARS_AT_90, ...fields })] }))
+  placeLoop()
+  return { ...player, placeLoop }
+}
+
+test('a loop that moves to another track is not read and stretched again', (context) => {
+  const read = context.mock.fn(library.files.read)
+  const player = createLoopPlayer({ ...library, files: { ...library.files, read } })
+  player.play(0.1)
+  read.mock.resetCalls()
+
+  player.placeLoop({ trackId: 'loop-track-2' })
+
+  assertAbove(measurePeakDb(sliceSeconds(player.listen(0.2).left, 0.1)), -9)
+  assert.equal(read.mock.callCount(), 0)
+})
+
+test('a loop whose file arrives during playback is heard', () => {
+  const lateLibrary = { ...createMediaLibrary(), media: library.media }
+  const [path] = library.media.loops['441'].segmentPaths
+  const player = createLoopPlayer(lateLibrary)
+  player.play(0.1)
+
+  lateLibrary.contents.set(path, library.contents.get(path))
+
+  assertAbove(measurePeakDb(player.listen(0.2).left), -9)
 })
 
 test('a loop that is not downloaded still counts toward the length of the project', () => {
