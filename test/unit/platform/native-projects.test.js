@@ -38,6 +38,14 @@ test("Kotlin's DeviceEvent has the order of the C++ one", () => {
   assert.deepEqual(kotlinNames, readEnumNames(DEVICE_HEADER_PATH, 'DeviceEvent').slice(0, kotlinNames.length))
 })
 
+test("Info.plist names Expo's scene delegate by its Objective-C name", () => {
+  const expectedName = readText('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift').match(/@objc\((\w+)\)/)[1]
+
+  const className = readText('ios/Roomtone/Info.plist').match(/UISceneDelegateClassName<\/key>\s*<string>(\w+)</)[1]
+
+  assert.equal(className, expectedName)
+})
+
 test('both native projects have the version that Settings shows', () => {
   const { version } = JSON.parse(readText('app.json')).expo
 
