@@ -1,5 +1,6 @@
 import * as nativeFiles from '@dr.pogodin/react-native-fs'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as nativeAudio from 'expo-audio'
 import { setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 import { Platform } from 'react-native'
@@ -42,7 +43,7 @@ export function createPhoneDevice () {
     links,
     microphonePermission,
     storage: AsyncStorage,
-    audioPlayer: createPreviewPlayer(),
+    audioPlayer: createPreviewPlayer({ nativeAudio, platform: Platform.OS }),
     clipboard: { setText: (text) => setStringAsync(text) },
     filePicker: createFilePicker({ localFiles }),
     microphoneTest: createMicrophoneTest(),

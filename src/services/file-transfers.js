@@ -5,20 +5,29 @@ export const STALL_TIMEOUT_MS = 60000
 
 /** The download and upload of the fileSystem service. `nativeFiles` is the react-native-fs module. */
 export function createFileTransfers ({ nativeFiles, localFiles, platform, clock }) {
-  function download ({ url, path, onProgress }) {
-    return localFiles.writeThroughTemporaryFile(path, async (temporaryPath) => {
-      const { statusCode } = await nativeFiles.downloadFile({
+  /** Resolves with the response's status. */
+  function receiveFile ({ url, path, onProgress }) {
+    return new Promise((resolve, reject) => {
+      const job = nativeFiles.downloadFile({
         fromUrl: url,
-        toFile: temporaryPath,
+        toFile: path,
         cacheable: false,
         connectionTimeout: STALL_TIMEOUT_MS,
         readTimeout: STALL_TIMEOUT_MS,
         progressInterval: PROGRESS_INTERVAL_MS,
         progress ({ bytesWritten, contentLength }) {
           if (contentLength > 0) onProgress?.(bytesWritten / contentLength)
-        }
-      }).promise
-      checkTransferStatus('GET', statusCode)
+        },
+        // When iOS could resume a failed download, it calls this and leaves the job's promise pending.
+        resumable: () => reject(new Error('GET was interrupted before the end of the response'))
+      })
+      job.promise.then(({ statusCode }) => resolve(statusCode), reject)
+    })
+  }
+
+  function download ({ url, path, onProgress }) {
+    return localFiles.writeThroughTemporaryFile(path, async (temporaryPath) => {
+      checkTransferStatus('GET', await receiveFile({ url, path: temporaryPath, onProgress }))
     })
   }
 

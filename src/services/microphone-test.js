@@ -15,12 +15,22 @@ function setIsRecordingAllowed (allowsRecording) {
 export function createMicrophoneTest () {
   let recorder = null
 
+  async function releaseRecorder (activeRecorder) {
+    activeRecorder.release()
+    await setIsRecordingAllowed(false)
+  }
+
   async function start () {
     await setIsRecordingAllowed(true)
     const newRecorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS)
-    await newRecorder.prepareToRecordAsync()
-    newRecorder.record()
-    recorder = newRecorder
+    try {
+      await newRecorder.prepareToRecordAsync()
+      newRecorder.record()
+      recorder = newRecorder
+    } catch (error) {
+      await releaseRecorder(newRecorder)
+      throw error
+    }
   }
 
   async function stop () {
@@ -31,8 +41,7 @@ export function createMicrophoneTest () {
       await activeRecorder.stop()
       return { uri: activeRecorder.uri }
     } finally {
-      activeRecorder.release()
-      await setIsRecordingAllowed(false)
+      await releaseRecorder(activeRecorder)
     }
   }
 

@@ -2,6 +2,8 @@ import notifee, { AndroidForegroundServiceType, AndroidImportance, Authorization
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { Platform } from 'react-native'
 import channelNames from '#locales/en/notification-channels.json'
+import { appState } from './app-state.js'
+import { createRecordingService } from './recording-service.js'
 
 const PERMISSION_REQUESTED_KEY = 'device/notification-permission-requested'
 const ANDROID_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
@@ -34,8 +36,8 @@ async function show ({ id, title, body, route }) {
   })
 }
 
-/** Android keeps the microphone open in the background only for a foreground service. iOS needs none. */
-async function startRecordingService ({ title, body }) {
+/** iOS needs no service: the audio background mode keeps its microphone open. */
+async function startForegroundService ({ title, body }) {
   if (Platform.OS !== 'android') return
   const channelId = await notifee.createChannel({ id: 'recording', name: channelNames.recording, importance: AndroidImportance.LOW })
   await notifee.displayNotification({
@@ -55,6 +57,7 @@ async function startRecordingService ({ title, body }) {
 
 /** Call once, while the entry point loads: notifee needs its handlers before the first event. */
 export function createNotifications () {
+  const recordingService = createRecordingService({ appState, startService: startForegroundService, stopService: () => notifee.stopForegroundService() })
   const pressListeners = new Set()
   let undeliveredRoute = null
 
@@ -83,7 +86,7 @@ export function createNotifications () {
     onPressed,
     requestPermission,
     show,
-    startRecordingService,
-    stopRecordingService: () => notifee.stopForegroundService()
+    startRecordingService: recordingService.start,
+    stopRecordingService: recordingService.stop
   }
 }

@@ -35,6 +35,16 @@ test('a refused download leaves no file', async (context) => {
   assert.deepEqual(await files.listDirectory(directory), [])
 })
 
+test('a download that iOS reports as resumable fails', async (context) => {
+  function downloadFile ({ resumable }) {
+    queueMicrotask(resumable)
+    return { promise: new Promise(() => {}) }
+  }
+  const { files, directory } = createPhoneFiles(context, 'ios', { downloadFile })
+
+  await assert.rejects(files.download({ ...TRANSFER, path: `${directory}/0.flac` }), /interrupted/)
+})
+
 test('an upload that iOS resolves without a status fails', async (context) => {
   const { files } = createPhoneFiles(context, 'ios', { uploadFiles: createUploader(async () => ({})) })
 
