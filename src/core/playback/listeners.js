@@ -49,14 +49,18 @@ function runOutputWhileNeeded (scope) {
   return forEachValue(scope, selectTransportRequestCount, followTransport)
 }
 
-/** Pauses for a phone call, a failed device or unplugged headphones. A recording handles these itself. */
+/**
+ * Pauses for a phone call, a failed device, unplugged headphones, and the background, where Android stops the timer
+ * that follows the playhead. A recording handles these itself.
+ */
 function pauseOnDeviceEvents (scope) {
-  const { audioEngine } = scope.extra
+  const { audioEngine, appState } = scope.extra
   function pausePlayback () {
     if (!selectIsPlayingForRecording(scope.getState())) scope.dispatch(stopPlayback())
   }
 
   let wasOnHeadphones = false
+  scope.addCleanup(appState.subscribe((isActive) => isActive || pausePlayback()))
   scope.addCleanup(audioEngine.subscribe('interruptionBegan', pausePlayback))
   scope.addCleanup(audioEngine.subscribe('deviceFailed', pausePlayback))
   scope.addCleanup(subscribeToRoute(audioEngine, ({ output }) => {

@@ -210,10 +210,19 @@ test('unplugging headphones pauses playback', async () => {
   assert.equal(selectIsPlaying(getState()), false)
 })
 
-test('the output stops in the background unless something is playing', async () => {
+test('playback pauses in the background', async () => {
+  const { dispatch, getState, appState } = await openProject()
+  await dispatch(startPlayback())
+
+  appState.setIsActive(false)
+
+  assert.equal(selectIsPlaying(getState()), false)
+})
+
+test('the output stops in the background once a recording ends', async () => {
   const { dispatch, appState, clock, binding } = await openProject()
   const getOutputCommandName = () => binding.commands.findLast(({ name }) => name.endsWith('Output')).name
-  await dispatch(startPlayback())
+  await dispatch(startPlayback({ isRecording: true }))
 
   appState.setIsActive(false)
   const nameWhilePlaying = getOutputCommandName()
