@@ -6,7 +6,7 @@ import { createPhoneDevice } from '#services/create-phone-device.js'
 import { createServices } from '#services/create-services.js'
 import { initializePhoneFirebase } from '#services/firebase/initialize-phone-firebase.js'
 import { parseReleaseConfig } from '#services/release-config.js'
-import { Root } from '#views/root.js'
+import { createRoot } from '#views/root.js'
 
 // The bundler inlines a variable only where it is written out in full.
 const config = parseReleaseConfig({
@@ -28,4 +28,4 @@ const services = createServices({
   billing: createBilling({ nativeModule: requireNativeModule('StoreBilling') })
 })
 
-registerRootComponent(() => <Root services={services} />)
+registerRootComponent(createRoot(services))

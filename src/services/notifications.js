@@ -69,6 +69,12 @@ export function createNotifications () {
     pressListeners.forEach((listener) => listener(route))
   }
 
+  // Android reports the press that launched the app through this call. iOS sends an event.
+  async function handleLaunchPress () {
+    const detail = await notifee.getInitialNotification()
+    if (detail) await handleEvent({ type: EventType.PRESS, detail })
+  }
+
   function onPressed (listener) {
     pressListeners.add(listener)
     if (undeliveredRoute) listener(undeliveredRoute)
@@ -78,6 +84,7 @@ export function createNotifications () {
 
   notifee.onForegroundEvent(handleEvent)
   notifee.onBackgroundEvent(handleEvent)
+  if (Platform.OS === 'android') handleLaunchPress().catch((error) => console.warn(`Reading the launch notification failed: ${error.message}`))
   // Android runs JavaScript timers in the background only while this promise is pending.
   notifee.registerForegroundService(() => new Promise(() => {}))
 
