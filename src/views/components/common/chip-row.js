@@ -14,5 +14,5 @@ export function ChipRow ({ style, ...props }) {
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
-  row: { flexWrap: 'nowrap', paddingHorizontal: spacing.lg }
+  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg }
 })
