@@ -30,14 +30,19 @@ function trackStatus (scope) {
 
 // A purchase that cannot be recorded now stays unfinished, so the store offers it again.
 function reverifyPurchases (scope) {
-  const { billing } = scope.extra
+  const { appState, billing } = scope.extra
   const logFailure = (error) => console.warn('Purchase verification was deferred:', error.message)
   const submitPurchase = (purchase) => scope.dispatch(recordPurchase(purchase)).catch(logFailure)
 
+  function submitCurrentPurchases () {
+    if (selectIsOffline(scope.getState())) return
+    billing.getCurrentPurchases().then((purchases) => purchases.forEach(submitPurchase), logFailure)
+  }
+
   scope.addCleanup(billing.onEntitlementChanged(submitPurchase))
-  return forEachValue(scope, selectIsOffline, (isOffline) => {
-    if (!isOffline) billing.getCurrentPurchases().then((purchases) => purchases.forEach(submitPurchase), logFailure)
-  })
+  // Google Play does not report a pending payment that completes while the app is in the background.
+  scope.addCleanup(appState.subscribe((isActive) => isActive && submitCurrentPurchases()))
+  return forEachValue(scope, selectIsOffline, submitCurrentPurchases)
 }
 
 export function registerSubscriptionListeners (startListening) {
