@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { View } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { EFFECT_TYPES } from '@roomtone/domain/effects/definitions.js'
@@ -16,7 +17,8 @@ const SHEET_PATH = '/projects/project-1/effects'
 
 async function renderSheet (types, { subscriptionStatus, tracks = [buildTrack()], routerState } = {}) {
   const effects = types.map((type, order) => buildEffect({ id: `effect-${order}`, type, order }))
-  const app = await renderWithApp(<EffectsSheet />, {
+  // As in the Studio page, the sheet is not a sibling of its menus: two modal siblings would hide each other.
+  const app = await renderWithApp(<View><EffectsSheet /></View>, {
     actions: [openProjectState(buildProject({ tracks, effects }), { subscriptionStatus })],
     path: { pathname: SHEET_PATH, state: routerState },
     routePath: '/projects/:projectId/effects',
@@ -29,7 +31,7 @@ async function renderSheet (types, { subscriptionStatus, tracks = [buildTrack()]
 const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 
 function adjustSlider (name, actionName) {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', { nativeEvent: { actionName } })
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } })
 }
 
 test.each(EFFECT_TYPES)('%s has a card with no untranslated text', async (type) => {
@@ -55,7 +57,7 @@ test('an effect from the menu opens with its knobs', async () => {
   await pressButton('Add effect')
   await pressButton(/^Reverb/)
 
-  expect(screen.getByRole('slider', { name: 'Reverb Decay' })).toHaveAccessibilityValue({ text: '1.8 s' })
+  expect(screen.getByRole('adjustable', { name: 'Reverb Decay' })).toHaveAccessibilityValue({ text: '1.8 s' })
 })
 
 test('a full chain offers no more effects', async () => {
@@ -138,7 +140,7 @@ test('an instrument track is not offered the tuner', async () => {
 test('after expiry the settings of the tuner are locked', async () => {
   await renderSheet(['vocalTuner'], { subscriptionStatus: 'expired' })
 
-  expect(screen.getByRole('slider', { name: 'Vocal Tuner Retune' })).toBeDisabled()
+  expect(screen.getByRole('adjustable', { name: 'Vocal Tuner Retune' })).toBeDisabled()
   expect(screen.getByRole('radio', { name: 'Major' })).toBeDisabled()
 })
 

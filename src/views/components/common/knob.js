@@ -58,7 +58,7 @@ export function Knob ({
   return (
     <View
       accessible
-      role='slider'
+      accessibilityRole='adjustable'
       aria-label={accessibilityLabel}
       aria-disabled={disabled}
       aria-valuemin={0}

@@ -25,7 +25,7 @@ export function ReorderableRow ({ name, index, heights, drag, onDrop, onLayout, 
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role='slider'
+        accessibilityRole='adjustable'
         aria-label={t('effects.reorder', { name })}
         aria-valuemin={1}
         aria-valuemax={count}
