@@ -56,10 +56,11 @@ test('shortening silences removes only the pause that both voices share', async 
 test('the preview of a cut plays past the pause and stops, without an edit', async ({ openDevice }) => {
   const page = await openEpisode(openDevice)
   await getButton(page, 'Silences').click()
+  const skipToCutEnd = page.waitForFunction(() => document.querySelector('[aria-label="Playhead"][aria-valuenow="17750"]'))
 
   await getButton(page, 'Preview').click()
 
-  await expect(page.getByRole('slider', { name: 'Playhead' })).toHaveAttribute('aria-valuenow', '17750')
+  await skipToCutEnd
   await expect(getButton(page, 'Next cut')).toBeVisible()
   await expect(getButton(page, 'Undo')).toBeDisabled()
 })

@@ -3,7 +3,7 @@ import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { clamp } from './clamp.js'
 
 // One beat at 120 bpm spans a phone's lanes.
-export const MAX_PIXELS_PER_MS = 0.6
+const MAX_PIXELS_PER_MS = 0.6
 // The distance between waveform bars. Tiles hold whole bars, so bars stay in place as tiles change.
 export const BAR_PITCH = 3
 export const TILE_WIDTH = 80 * BAR_PITCH

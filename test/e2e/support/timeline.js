@@ -2,8 +2,6 @@ import { expect } from '@playwright/test'
 
 import { openProjectRow } from './navigation.js'
 
-export { getButton } from './navigation.js'
-
 const DRAG_STEP_COUNT = 6
 
 export async function openStudio (page, title) {

@@ -51,5 +51,5 @@ export async function runAction (element, actionName) {
 }
 
 export function getSlider (name) {
-  return screen.getByRole('slider', { name })
+  return screen.getByRole('adjustable', { name })
 }

@@ -26,7 +26,7 @@ describe('before the project is shown', () => {
 
     await act(async () => services.networkStatus.setIsConnected(false))
 
-    expect(await screen.findByText("This project isn't on this phone yet")).toBeOnTheScreen()
+    expect(await screen.findByText('This project isn’t on this phone yet')).toBeOnTheScreen()
   })
 
   test('a removed member is told why the Studio closed', async () => {

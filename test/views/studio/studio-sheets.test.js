@@ -210,7 +210,7 @@ describe('Shorten silences', () => {
   test('leaves a recording that is on another phone alone, and says so', async () => {
     await openSheet('Silences', buildSong({ type: 'podcast' }))
 
-    expect(await screen.findByText(/1 recording isn't on this phone yet/)).toBeOnTheScreen()
+    expect(await screen.findByText(/1 recording isn’t on this phone yet/)).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Shorten' })).toBeDisabled()
   })
 })

@@ -58,7 +58,7 @@ export function Notes ({ editing, color }) {
         key={index}
         accessible
         testID='note'
-        role='slider'
+        accessibilityRole='adjustable'
         aria-label={t('notes.noteLabel', { name: getPitchName(note.pitch, { isKit, t }), position, velocity: note.velocity })}
         aria-valuenow={note.startTick}
         aria-valuetext={position}

@@ -9,7 +9,8 @@ const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 export function createSliderProps (onStep) {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS does not treat role='slider' as adjustable.
+    accessibilityRole: 'adjustable',
     accessibilityActions: STEP_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
   }

@@ -28,7 +28,7 @@ function useClipAccessibility (clip, trackName, status) {
   const label = t('studio.clip.label', { name: clip.name || t('studio.clip.untitled'), trackName, start, end })
   return {
     accessible: true,
-    role: 'slider',
+    accessibilityRole: 'adjustable',
     'aria-label': status.description ? `${label}, ${status.description}` : label,
     'aria-valuenow': clip.startMs,
     'aria-valuetext': start,
