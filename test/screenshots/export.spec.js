@@ -30,6 +30,7 @@ async function openExportSheet (openDevice, { owner, title }) {
 
 test('export', async ({ openDevice }) => {
   const page = await openExportSheet(openDevice, await createSong('Night Bus', { volume: 1 }))
+  await expect(page.getByTestId('export-skeleton')).toBeHidden()
   await saveScreenshot(page, 'export-options')
   await getButton(page, 'Export MP3').click()
   await expect(getButton(page, 'Share')).toBeVisible()
@@ -38,7 +39,7 @@ test('export', async ({ openDevice }) => {
   await page.getByRole('radio', { name: 'WAV' }).click()
   await page.getByRole('switch', { name: 'Include stems' }).click()
   await getButton(page, 'Export WAV').click()
-  await getButton(page, 'Play preview').click()
+  await expect(getButton(page, 'Play preview')).toBeVisible()
   await setAirplaneMode(page, true)
   await saveScreenshot(page, 'export-stems-offline')
 })

@@ -17,7 +17,7 @@ function mapValues (object, mapValue) {
 }
 
 async function describeAsset (mediaStore, asset, hasDucking) {
-  const activeRanges = hasDucking ? findActiveRanges(parsePeaks(await mediaStore.get(getPeaksKey(asset.storageKey)))) : undefined
+  const activeRanges = hasDucking ? findActiveRanges(parsePeaks(await mediaStore.get(getPeaksKey(asset.storageKey, asset)))) : undefined
   return [asset.id, { segmentPaths: getSegmentKeys(asset), channelCount: asset.channelCount, activeRanges }]
 }
 

@@ -57,11 +57,11 @@ export async function convertAudio ({ mediaStore, engineModule, sourceKey, stora
   })
 }
 
-/** Builds the peaks file of an asset from its confirmed segments. */
+/** Builds the peaks file of a partial asset from its confirmed segments. */
 export async function storeSegmentPeaks ({ mediaStore, engineModule, asset, sizesByKey }) {
   const keys = getSegmentIndexes(asset.confirmedSegmentCount).map(index => getSegmentKey(asset.storageKey, index))
   const peaksBytes = await runWithWorker(startConvertWorker({ mediaStore, engineModule, sizesByKey }), worker => {
     return worker.call('measurePeaks', { keys, channelCount: asset.channelCount })
   })
-  await mediaStore.put(getPeaksKey(asset.storageKey), peaksBytes)
+  await mediaStore.put(getPeaksKey(asset.storageKey, { isPartial: true }), peaksBytes)
 }

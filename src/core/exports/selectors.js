@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { getPendingClips } from '@roomtone/domain/assets/availability.js'
 import { selectAssets, selectMemberIds } from '#core/media/selectors.js'
-import { selectConfirmed, selectMembers, selectOpenProjectId, selectProjectState, selectTracks } from '#core/project/selectors.js'
+import { selectConfirmed, selectIsOwner, selectMembers, selectOpenProjectId, selectProjectState, selectTracks } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { selectHasUnsentOperations } from '#core/sync/selectors.js'
 import { selectUploads } from '#core/uploads/selectors.js'
@@ -18,6 +18,10 @@ export const selectSoloTrackNames = createSelector([selectTracks], tracks => tra
 export function selectExportableVersion (state) {
   if (selectHasUnsentOperations(state, selectOpenProjectId(state))) return null
   return selectConfirmed(state)?.state.project.version ?? null
+}
+
+export function selectCanDeleteExport (state, exportDocument) {
+  return selectIsOwner(state) || selectUserId(state) === exportDocument.ownerId
 }
 
 const selectPendingClips = createSelector(

@@ -13,6 +13,10 @@ function getDistanceMs (segment, positionMs) {
   return Math.max(0, segment.startMs - positionMs)
 }
 
+function isOnServer (asset, segmentIndex) {
+  return asset !== undefined && asset.uploadState !== 'unavailable' && segmentIndex < asset.confirmedSegmentCount
+}
+
 const selectClipSegments = createSelector([state => selectProjectState(state)?.clips], (clips = {}) => {
   return Object.values(clips).filter(clip => clip.assetId !== null).flatMap(listClipSegments)
 })
@@ -27,7 +31,7 @@ export function selectIsAwaitingAssetList (state) {
 export const selectMissingSegments = createSelector(
   [selectClipSegments, selectAssets, selectUploads, state => state.media.segmentStates, state => state.media.downloadPositionMs],
   (segments, assets, uploads, segmentStates, positionMs) => segments
-    .filter(({ assetId, segmentIndex }) => !(assetId in uploads) && segmentIndex < assets[assetId]?.confirmedSegmentCount)
+    .filter(({ assetId, segmentIndex }) => !(assetId in uploads) && isOnServer(assets[assetId], segmentIndex))
     .map(segment => ({ ...segment, state: segmentStates[segment.assetId]?.[segment.segmentIndex] }))
     .filter(segment => segment.state !== 'local')
     .sort((first, second) => getDistanceMs(first, positionMs) - getDistanceMs(second, positionMs))

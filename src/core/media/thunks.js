@@ -1,5 +1,5 @@
 import { getPeaksKey } from '@roomtone/domain/assets/keys.js'
-import { getSegmentIndexes, PEAKS_FILE_NAME } from '@roomtone/domain/assets/layout.js'
+import { getPeaksFileName } from '@roomtone/domain/assets/layout.js'
 import { parsePeaks } from '@roomtone/domain/assets/peaks.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { selectUpload } from '#core/uploads/selectors.js'
@@ -13,7 +13,6 @@ import { downloadPositionChanged, downloadsCleared } from './slice.js'
 import { waitForState } from './wait-for-state.js'
 
 const PRELOAD_DURATION_MS = 3000
-const PARTIAL_PEAKS_FILE_NAME = 'partial-peaks.bin'
 
 /** Moves the download queue to `positionMs`, and resolves once what is heard there has arrived or failed. */
 export function prepareAudioAt (positionMs) {
@@ -26,26 +25,17 @@ export function prepareAudioAt (positionMs) {
   }
 }
 
-export function downloadAsset (assetId) {
-  return async (dispatch, getState) => {
-    const asset = selectAssets(getState())[assetId]
-    if (asset === undefined || selectUpload(getState(), assetId) !== undefined) return
-    await dispatch(downloadSegments(getSegmentIndexes(asset.confirmedSegmentCount).map(segmentIndex => ({ assetId, segmentIndex }))))
-  }
-}
-
 /** Reads an asset's peaks, after downloading them if necessary. Resolves null while the asset has none. */
 export function loadPeaks (assetId) {
   return async (dispatch, getState, { fileSystem, mediaStore }) => {
     if (selectPeaksVersion(getState(), assetId) === null) return null
     const asset = selectAssets(getState())[assetId]
     const directory = getAssetDirectory({ fileSystem, userId: selectUserId(getState()), assetId })
-    // A returning guest replaces a partial asset's peaks, so those are cached under another name.
     const isPartial = asset?.isPartial && selectUpload(getState(), assetId) === undefined
-    const path = `${directory}/${isPartial ? PARTIAL_PEAKS_FILE_NAME : PEAKS_FILE_NAME}`
+    const path = `${directory}/${getPeaksFileName({ isPartial })}`
     if (!await fileSystem.exists(path)) {
       const { projectId } = getState().media
-      const url = await mediaStore.getUrl(getPeaksKey(asset.storageKey))
+      const url = await mediaStore.getUrl(getPeaksKey(asset.storageKey, { isPartial }))
       await dispatch(downloadAssetFile({ url, path, projectId }))
     }
     return parsePeaks(await fileSystem.readBytes(path))

@@ -70,18 +70,18 @@ function getNextStep (upload) {
 
 function getErrorOutcome ({ assetId, projectId, name }, error) {
   if (error.code === 'permission-denied') return uploadRefused({ assetId, projectId, name })
-  if (error.reason === 'segmentMissing') return uploadStepFailed({ assetId, changes: { uploadedSegmentCount: error.details.segmentIndex } })
+  if (error.reason === 'segmentMissing') return uploadStepFailed({ assetId, changes: { isResending: true, uploadedSegmentCount: error.details.segmentIndex } })
   return uploadStepFailed({ assetId })
 }
 
 /** Runs one request or file transfer of an upload, and schedules its retry when it fails. */
 export function runUploadStep (upload) {
   return async (dispatch, getState, { fileSystem, clock }) => {
-    const { assetId, projectId } = upload
+    const { assetId } = upload
     const directory = getAssetDirectory({ fileSystem, userId: selectUserId(getState()), assetId })
     dispatch(uploadStepStarted({ assetId }))
     const outcome = await dispatch(getNextStep(upload)({ upload, directory })).catch(error => getErrorOutcome(upload, error))
-    if (selectUpload(getState(), assetId)?.projectId !== projectId) return
+    if (selectUpload(getState(), assetId) === undefined) return
     dispatch(outcome)
 
     const { isBackingOff, failureCount } = selectUpload(getState(), assetId) ?? {}

@@ -10,6 +10,7 @@ const INITIAL_UPLOAD = {
   segmentCount: 0,
   frameCount: null,
   isRegistered: false,
+  isResending: false,
   uploadedSegmentCount: 0
 }
 
@@ -43,13 +44,12 @@ export const uploadsSlice = createSlice({
       }
     },
     uploadQueued (state, { payload }) {
-      const previous = state.entries[payload.assetId]
-      const upload = previous?.projectId === payload.projectId ? previous : INITIAL_UPLOAD
+      const upload = state.entries[payload.assetId] ?? INITIAL_UPLOAD
       state.entries[payload.assetId] = {
         ...upload,
         ...payload,
-        segmentCount: Math.max(previous?.segmentCount ?? 0, payload.segmentCount),
-        frameCount: payload.frameCount ?? previous?.frameCount ?? null
+        segmentCount: Math.max(upload.segmentCount, payload.segmentCount),
+        frameCount: payload.frameCount ?? upload.frameCount
       }
     },
     uploadStepStarted: updateUpload(upload => {
@@ -60,7 +60,8 @@ export const uploadsSlice = createSlice({
       upload.fileProgress = fileProgress
     }),
     uploadStepSucceeded: updateUpload((upload, { changes }) => {
-      Object.assign(upload, INITIAL_ATTEMPT, changes)
+      // Sending a lost segment again is not progress, so it must not restart the retry schedule.
+      Object.assign(upload, INITIAL_ATTEMPT, changes, { failureCount: upload.isResending ? upload.failureCount : 0 })
     }),
     uploadStepFailed: updateUpload((upload, { changes }) => {
       const failureCount = upload.failureCount + 1

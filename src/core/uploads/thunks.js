@@ -6,6 +6,9 @@ import { selectUpload } from './selectors.js'
 import { uploadDiscarded, uploadQueued, uploadRetried, uploadsRestored } from './slice.js'
 import { deleteUpload, readUploads, writeUpload } from './upload-storage.js'
 
+// The server decodes up to an hour of audio to draw its waveform.
+const FINALIZE_TIMEOUT_MS = 300000
+
 export function restoreUploads () {
   return async (dispatch, getState, { storage }) => {
     if (getState().uploads.isRestored) return
@@ -56,5 +59,5 @@ export function discardUpload (assetId) {
 
 /** Makes the confirmed segments of an absent guest's take exportable. Resolves with `{ durationMs }`. */
 export function finalizeAsset ({ projectId, assetId }) {
-  return callFunction('finalizeAsset', { projectId, assetId })
+  return callFunction('finalizeAsset', { projectId, assetId }, { timeoutMs: FINALIZE_TIMEOUT_MS })
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
-import { test } from 'node:test'
+import { afterEach, test } from 'node:test'
 import { selectImports } from '#core/imports/slice.js'
 import { cancelImport, importAudioFile, retryImport } from '#core/imports/thunks.js'
 import { selectProjectState } from '#core/project/selectors.js'
-import { openProject } from '#core/project/thunks.js'
+import { closeProject, openProject } from '#core/project/thunks.js'
 import { buildTrack } from '#test/builders.js'
 import { startSession } from '#test/fakes/start-session.js'
 import { buildAsset, createProjectBackend, createScriptedMediaStore, PROJECT_ID } from '#test/support/media-session.js'
@@ -11,9 +11,14 @@ import { buildAsset, createProjectBackend, createScriptedMediaStore, PROJECT_ID 
 const FILE_PATH = '/caches/picked'
 const HALF_CONVERTED = { uploadState: 'importing', segmentCount: 2, confirmedSegmentCount: 1 }
 
+const openStores = []
+
+afterEach(() => openStores.splice(0).forEach(store => store.dispatch(closeProject())))
+
 async function startImport ({ name = 'Memo.M4A', sizeBytes = 10, handlePut, ...target } = {}) {
   const backend = createProjectBackend({ tracks: [buildTrack()], functions: { startImport: () => ({}) } })
   const { store, services } = await startSession({ backend, mediaStore: createScriptedMediaStore(handlePut) })
+  openStores.push(store)
   store.dispatch(openProject(PROJECT_ID))
   await services.fileSystem.writeBytes(FILE_PATH, new Uint8Array(sizeBytes))
   services.filePicker.setFile({ path: FILE_PATH, name })

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { test } from 'node:test'
+import { afterEach, test } from 'node:test'
 import { selectAssetStatus, selectPlaybackAssets } from '#core/media/selectors.js'
 import { clearDownloads, getDownloadedBytes, prepareAudioAt } from '#core/media/thunks.js'
 import { projectAccessLost } from '#core/project/events.js'
@@ -23,11 +23,15 @@ import {
 } from '#test/support/media-session.js'
 
 const stallUpload = () => new Promise(() => {})
+const openStores = []
+
+afterEach(() => openStores.splice(0).forEach(store => store.dispatch(closeProject())))
 
 async function openStudio ({ clips = [buildClip()], assets = [buildAsset()], isReachable, device = createFakeServices(), ...overrides } = {}) {
   const urls = scriptDownloads(device.fileSystem, isReachable)
   const backend = createProjectBackend({ clips, assets })
   const { store, services } = await startSession({ ...device, backend, mediaStore: createScriptedMediaStore(stallUpload), ...overrides })
+  openStores.push(store)
   store.dispatch(openProject(PROJECT_ID))
   await services.clock.advance(0)
   return { ...services, device, store, urls, getStatus: () => selectAssetStatus(store.getState(), 'asset-1') }

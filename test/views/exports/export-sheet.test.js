@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { networkStatusChanged } from '#core/connection/slice.js'
 import { selectProjectState } from '#core/project/selectors.js'
-import { openProject } from '#core/project/thunks.js'
+import { closeProject, openProject } from '#core/project/thunks.js'
 import { userSignedIn } from '#core/session/slice.js'
 import { buildClip, buildTrack } from '#test/builders.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
@@ -11,6 +11,9 @@ import { renderWithApp } from '#test/views/render-with-app.js'
 import { ExportSheet } from '#views/components/exports/export-sheet.js'
 
 const getButton = (name) => screen.findByRole('button', { name })
+const openStores = []
+
+afterEach(() => act(async () => openStores.splice(0).forEach((store) => store.dispatch(closeProject()))))
 
 function buildExport (fields) {
   return {
@@ -39,6 +42,7 @@ async function renderSheet (projectFields) {
     services: { backend, mediaStore: createScriptedMediaStore() },
     actions: [(dispatch, getState, { fileSystem }) => scriptDownloads(fileSystem), userSignedIn(TEST_USER), openProject(PROJECT_ID)]
   })
+  openStores.push(app.store)
   await screen.findByRole('heading', { name: 'Export' })
   await act(() => app.services.clock.advance(0))
   return { ...app, getCall: (name) => backend.calls.find((call) => call.name === name)?.data }

@@ -1,4 +1,4 @@
-import { getSegmentFileName, IMPORT_SOURCE_FILE_NAME, PEAKS_FILE_NAME } from './layout.js'
+import { getPeaksFileName, getSegmentFileName, IMPORT_SOURCE_FILE_NAME } from './layout.js'
 
 // No component starts with a dot, so a key cannot climb out of its project.
 const PROJECT_KEY_PATTERN = /^projects\/(\w[\w.-]*)\/(assets|exports)\/(\w[\w.-]*)(?:\/(\w[\w.-]*))?$/
@@ -15,8 +15,8 @@ export function getSegmentKey (storageKey, segmentIndex) {
   return `${storageKey}/${getSegmentFileName(segmentIndex)}`
 }
 
-export function getPeaksKey (storageKey) {
-  return `${storageKey}/${PEAKS_FILE_NAME}`
+export function getPeaksKey (storageKey, { isPartial = false } = {}) {
+  return `${storageKey}/${getPeaksFileName({ isPartial })}`
 }
 
 export function getImportSourceKey (storageKey) {

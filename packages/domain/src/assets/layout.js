@@ -17,6 +17,11 @@ export const MAX_DOWNLOAD_URL_COUNT = 100
 export const PEAKS_FILE_NAME = 'peaks.bin'
 export const IMPORT_SOURCE_FILE_NAME = 'source'
 
+/** A partial asset's peaks have a name of their own, because its owner may still upload the complete ones. */
+export function getPeaksFileName ({ isPartial }) {
+  return isPartial ? 'partial-peaks.bin' : PEAKS_FILE_NAME
+}
+
 export function getSegmentFileName (segmentIndex) {
   return `${segmentIndex}.flac`
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { isExportActive } from '@roomtone/domain/exports/options.js'
 import { getMixFile, getStemsFile } from '#core/exports/export-list.js'
 import { spacing } from '#styles/spacing.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
@@ -26,7 +27,7 @@ export function ExportCard ({ exportDocument, isWaitingForUploads }) {
     <FramedSection title={t(`exports.states.${state}`)} titleColor={TITLE_COLORS[state]}>
       {state === 'ready' && <ReadyExport exportDocument={exportDocument} />}
       {state === 'failed' && <FailedExport exportDocument={exportDocument} />}
-      {(state === 'queued' || state === 'rendering') && <ActiveExport exportDocument={exportDocument} isWaitingForUploads={isWaitingForUploads} />}
+      {isExportActive(exportDocument) && <ActiveExport exportDocument={exportDocument} isWaitingForUploads={isWaitingForUploads} />}
       {stems && <StemsRow file={getStemsFile(exportDocument)} />}
     </FramedSection>
   )
@@ -40,7 +41,7 @@ function ExportHeading ({ exportDocument, description, leading }) {
         <Text variant='strong' numberOfLines={1} ellipsizeMode='middle'>{getMixFile(exportDocument).fileName}</Text>
         <Text variant='caption' color='textSecondary'>{description}</Text>
       </View>
-      <DeleteExportButton exportDocument={exportDocument} />
+      {!isExportActive(exportDocument) && <DeleteExportButton exportDocument={exportDocument} style={styles.deleteButton} />}
     </View>
   )
 }
@@ -110,8 +111,9 @@ function StemsRow ({ file }) {
 
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
-  headingText: { flex: 1, marginRight: -spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headingText: { flex: 1 },
+  deleteButton: { marginHorizontal: -spacing.md },
   playButton: { borderWidth: 1, borderRadius: '50%' },
   actions: { flexDirection: 'row', marginRight: -spacing.md }
 })

@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { isExportActive } from '@roomtone/domain/exports/options.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { getMixFile } from '#core/exports/export-list.js'
-import { selectExportableVersion } from '#core/exports/selectors.js'
-import { requestExport } from '#core/exports/thunks.js'
+import { selectCanDeleteExport, selectExportableVersion } from '#core/exports/selectors.js'
+import { deleteExport, requestExport } from '#core/exports/thunks.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { Button } from '#views/components/common/button.js'
 import { getErrorMessageKey, useServerAction } from '#views/hooks/use-server-action.js'
@@ -25,7 +25,7 @@ export function ExportFooter ({ projectId, options, shownExport, onRequested }) 
   if (shownExport === undefined) {
     return <Button label={t('exports.start', { format: t(`exports.formats.${options.format}.name`) })} {...buttonProps} />
   }
-  if (isExportActive(shownExport)) return <Button disabled variant='secondary' label={t(`exports.states.${shownExport.state}`)} />
+  if (isExportActive(shownExport)) return <CancelButton exportDocument={shownExport} />
   if (shownExport.state === 'failed') return <Button icon='refresh' label={t('common.retry')} {...buttonProps} />
   return (
     <>
@@ -33,4 +33,11 @@ export function ExportFooter ({ projectId, options, shownExport, onRequested }) 
       <FileButtons key={shownExport.id} file={getMixFile(shownExport)} />
     </>
   )
+}
+
+function CancelButton ({ exportDocument }) {
+  const { t } = useTranslation()
+  const canCancel = useSelector((state) => selectCanDeleteExport(state, exportDocument))
+  const { mutate, isPending } = useServerAction(deleteExport)
+  return <Button variant='secondary' label={t('exports.cancel')} disabled={!canCancel} isLoading={isPending} onPress={() => mutate(exportDocument)} />
 }

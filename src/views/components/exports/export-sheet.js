@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { isExportActive } from '@roomtone/domain/exports/options.js'
@@ -79,7 +80,7 @@ function ProjectExportSheet ({ project }) {
       {hasUsableBackup && <PendingTakes />}
       {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
       {shownExport && isExportActive(shownExport) && <NotificationPrompt />}
-      {isPending && !isOffline && <Skeleton height={50} />}
+      {isPending && !isOffline && <View testID='export-skeleton'><Skeleton height={50} /></View>}
       {isError && !isOffline && <Banner tone='error' message={t('exports.loadFailed')} actionLabel={t('common.retry')} onAction={() => refetch()} />}
       {otherExports.length > 0 && (
         <RecentExports exportDocuments={otherExports} onSelect={(exportDocument) => setSelection({ options: getExportOptions(exportDocument), exportId: exportDocument.id })} />
