@@ -1,7 +1,5 @@
 // `channels` is an array of Float32Array of equal length.
 
-export const convertDbToGain = (db) => 10 ** (db / 20)
-
 export function getPeak (channels) {
   let peak = 0
   for (const channel of channels) {

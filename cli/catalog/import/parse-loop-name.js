@@ -1,6 +1,6 @@
 import path from 'node:path'
-import { PITCH_CLASS_NAMES } from '@roomtone/domain/effects/voice-effects.js'
 import { MAX_NAME_LENGTH, MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@roomtone/domain/limits.js'
+import { getPitchClass, PITCH_CLASS_NAMES } from '@roomtone/domain/pitch.js'
 import { findGenre, findLoopInstrument } from './keywords.js'
 
 const UNPITCHED_INSTRUMENTS = ['drums', 'percussion', 'fx']
@@ -38,7 +38,7 @@ function extractTempos (text) {
 
 function formatKey ([, letter, accidental = '', mode = '']) {
   const semitones = ACCIDENTAL_SEMITONES[accidental.trim().toLowerCase()] ?? 0
-  const tonic = PITCH_CLASS_NAMES.at((PITCH_CLASS_NAMES.indexOf(letter.toUpperCase()) + semitones) % 12)
+  const tonic = PITCH_CLASS_NAMES[getPitchClass(PITCH_CLASS_NAMES.indexOf(letter.toUpperCase()) + semitones)]
   return /^m(in|inor)?$/i.test(mode) ? `${tonic}m` : tonic
 }
 

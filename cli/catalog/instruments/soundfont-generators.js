@@ -1,4 +1,5 @@
 import { DEFAULT_CHANNEL_MIDI_PARAMETERS, DEFAULT_MIDI_CONTROLLERS, GeneratorLimits, GeneratorTypes, MIDIControllers } from 'spessasynth_core'
+import { clamp } from '@roomtone/domain/clamp.js'
 
 const ABSOLUTE_VALUE_TRANSFORM = 2
 
@@ -30,6 +31,6 @@ export function resolveGenerators ({ generators, modulators }, { pitch, velocity
     const limits = GeneratorLimits[type]
     // The cutoff is limited only after the envelope and the LFO are added to it.
     if (!limits || name === 'initialFilterFc') return sums[type]
-    return Math.min(limits.max, Math.max(limits.min, sums[type]))
+    return clamp(sums[type], limits.min, limits.max)
   }
 }

@@ -1,4 +1,4 @@
-import { getPitchClass } from './harmony.js'
+import { getPitchClass } from '@roomtone/domain/pitch.js'
 import { STEPS_PER_BAR, createNote, getMetricVelocity, readPattern } from './patterns.js'
 
 const SCALES = {

@@ -1,3 +1,4 @@
+import { getPitchClass } from '@roomtone/domain/pitch.js'
 import { STEPS_PER_BAR } from './patterns.js'
 
 const DEGREE_SEMITONES = { I: 0, II: 2, III: 4, IV: 5, V: 7, VI: 9, VII: 11 }
@@ -27,8 +28,6 @@ const MINOR_CHORDS = {
   '7b5': [0, 3, 6, 10],
   dim7: [0, 3, 6, 9]
 }
-
-export const getPitchClass = (pitch) => ((pitch % 12) + 12) % 12
 
 function parseChord (symbol, tonicPitchClass) {
   const [, accidental, numeral, suffix] = symbol.match(/^([b#]?)([IV]+|[iv]+)(.*)$/) ?? []

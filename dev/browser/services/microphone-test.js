@@ -1,3 +1,4 @@
+import { convertGainToDb } from '@roomtone/domain/decibels.js'
 import { openMicrophone } from './microphone.js'
 
 const SILENCE_DB = -160
@@ -20,7 +21,7 @@ export function createBrowserMicrophoneTest () {
     if (!session) return SILENCE_DB
     const samples = new Float32Array(session.analyser.fftSize)
     session.analyser.getFloatTimeDomainData(samples)
-    return Math.max(SILENCE_DB, 20 * Math.log10(Math.max(...samples.map(Math.abs))))
+    return Math.max(SILENCE_DB, convertGainToDb(Math.max(...samples.map(Math.abs))))
   }
 
   async function stop () {

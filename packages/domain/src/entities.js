@@ -1,8 +1,8 @@
 import { z } from 'zod'
 
 import { getDefaultEffectParams } from './effects/definitions.js'
-import { PITCH_CLASS_NAMES } from './effects/voice-effects.js'
 import * as limits from './limits.js'
+import { PITCH_CLASS_NAMES } from './pitch.js'
 import { TIME_SIGNATURES, convertTicksToMs } from './time.js'
 
 const MAX_TICK = 100000000

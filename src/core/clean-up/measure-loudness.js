@@ -1,4 +1,4 @@
-import { convertDbToGain } from '@roomtone/domain/render-plan/clip-frames.js'
+import { convertDbToGain } from '@roomtone/domain/decibels.js'
 
 // The gating of ITU-R BS.1770, on the K-weighted power that a peaks file holds for every 10 ms.
 // Measuring the audio itself would mean downloading and decoding every speaker's whole recording.

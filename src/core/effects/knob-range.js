@@ -1,4 +1,4 @@
-import { clamp } from '#core/studio/clamp.js'
+import { clamp } from '@roomtone/domain/clamp.js'
 
 /** @typedef {{ min: number, max: number, taper?: 'linear' | 'logarithmic' }} KnobRange */
 

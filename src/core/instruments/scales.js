@@ -1,4 +1,4 @@
-import { PITCH_CLASS_NAMES } from '@roomtone/domain/effects/voice-effects.js'
+import { getPitchClass, PITCH_CLASS_NAMES } from '@roomtone/domain/pitch.js'
 
 export const NO_SCALE_ID = 'none'
 
@@ -14,5 +14,5 @@ export function splitKey (key) {
 export function listScalePitchClasses (key) {
   const { tonic, mode } = splitKey(key)
   const semitones = mode === 'minor' ? MINOR_SEMITONES : MAJOR_SEMITONES
-  return semitones.map((semitone) => (PITCH_CLASS_NAMES.indexOf(tonic) + semitone) % 12)
+  return semitones.map((semitone) => getPitchClass(PITCH_CLASS_NAMES.indexOf(tonic) + semitone))
 }

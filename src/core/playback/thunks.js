@@ -1,3 +1,4 @@
+import { clamp } from '@roomtone/domain/clamp.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { getProjectLengthMs, listTrackEffects } from '@roomtone/domain/project-state.js'
 import { compileEffects, compileGains, isTrackAudible } from '@roomtone/domain/render-plan/compile-track.js'
@@ -14,7 +15,7 @@ import { playbackSought, playbackStarted, playbackStopped } from './slice.js'
 const DOWNLOAD_TIMEOUT_MS = 2000
 
 function clampPosition (positionMs) {
-  return Math.min(MAX_PROJECT_LENGTH_MS, Math.max(0, Math.round(positionMs)))
+  return clamp(Math.round(positionMs), 0, MAX_PROJECT_LENGTH_MS)
 }
 
 export function getPlayheadMs () {
@@ -23,7 +24,7 @@ export function getPlayheadMs () {
   }
 }
 
-/** Play starts again from the top when there is nothing after the playhead to hear. */
+/** Playback restarts at 0 when no clip ends after the playhead. */
 function chooseStartMs (state, playheadMs) {
   const loopRegion = selectActiveLoopRegion(state)
   if (loopRegion !== null) return playheadMs < loopRegion.endMs ? playheadMs : loopRegion.startMs
@@ -92,7 +93,7 @@ export function seekPlayback (timeMs) {
   }
 }
 
-// A preview is heard at once and changes no state. It lasts until the project changes the same thing, or endPreview.
+// A preview overrides one track field in the engine and changes no state. It lasts until that field is edited, or endPreview.
 
 /** @param {{ volume?: number, pan?: number }} fields */
 export function previewTrack (trackId, fields) {

@@ -1,3 +1,4 @@
+import { clamp } from '@roomtone/domain/clamp.js'
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@roomtone/domain/limits.js'
 
 const MINUTE_MS = 60000
@@ -5,7 +6,7 @@ const MAX_TAP_INTERVAL_MS = 2000
 const MAX_TAP_COUNT = 8
 
 export function clampTempo (tempoBpm) {
-  return Math.min(MAX_TEMPO_BPM, Math.max(MIN_TEMPO_BPM, Math.round(tempoBpm)))
+  return clamp(Math.round(tempoBpm), MIN_TEMPO_BPM, MAX_TEMPO_BPM)
 }
 
 /** Returns the recent tap times including `timeMs`. A pause starts a new series. */

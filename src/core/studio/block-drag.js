@@ -1,6 +1,6 @@
+import { clamp } from '@roomtone/domain/clamp.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 
-import { clamp } from './clamp.js'
 import { snapTime } from './grid.js'
 
 /**

@@ -1,5 +1,5 @@
+import { convertMsToClipUnit } from '@roomtone/domain/operations/clip-range.js'
 import { getClipKind, isTickClip } from '@roomtone/domain/project-state.js'
-import { convertMsToTicks } from '@roomtone/domain/time.js'
 
 import { PROJECT_BOUNDS } from './block-drag.js'
 
@@ -53,8 +53,8 @@ function applyDrag ({ start, offset, length }, part, { targetStart, targetEnd, s
 /** Returns the operation that gives `clip` the `placement` that dragging its `part` produced. */
 export function createPlaceClipOperation ({ clip, part, placement, trackId, tempoBpm }) {
   const base = { type: 'placeClip', clipId: clip.id, trackId }
-  const convert = (timeMs) => Math.round(isTickClip(clip) ? convertMsToTicks(timeMs, tempoBpm) : timeMs)
-  const target = { targetStart: convert(placement.startMs), targetEnd: convert(placement.endMs), speedRatio: clip.speedRatio }
+  const convertToClipUnit = (timeMs) => convertMsToClipUnit(clip, timeMs, tempoBpm)
+  const target = { targetStart: convertToClipUnit(placement.startMs), targetEnd: convertToClipUnit(placement.endMs), speedRatio: clip.speedRatio }
 
   if (!isTickClip(clip)) {
     const { start, offset, length } = applyDrag({ start: clip.startMs, offset: clip.offsetMs, length: clip.lengthMs }, part, target)

@@ -1,3 +1,4 @@
+import { convertGainToDb } from '@roomtone/domain/decibels.js'
 import { MAX_VOLUME } from '@roomtone/domain/limits.js'
 
 // Volume is the square of the fader's travel, which puts 0 dB at 82% and -20 dB at 26%.
@@ -24,5 +25,5 @@ export function formatDecibels (decibels) {
 
 export function formatVolume (volume) {
   'worklet'
-  return formatDecibels(20 * Math.log10(volume))
+  return formatDecibels(convertGainToDb(volume))
 }

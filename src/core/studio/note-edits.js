@@ -1,7 +1,6 @@
 import { DRUM_ROWS, isDrumKit } from '@roomtone/domain/catalog/drum-map.js'
+import { clamp } from '@roomtone/domain/clamp.js'
 import { convertMsToTicks, convertTicksToMs } from '@roomtone/domain/time.js'
-
-import { clamp } from './clamp.js'
 
 export const MIN_VELOCITY = 1
 export const MAX_VELOCITY = 127

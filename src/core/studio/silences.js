@@ -1,8 +1,9 @@
+import { convertDbToGain } from '@roomtone/domain/decibels.js'
 import { MAX_RIPPLE_RANGE_COUNT } from '@roomtone/domain/limits.js'
 
 import { getClipSpan } from './clip-placement.js'
 
-const MIN_THRESHOLD = 10 ** (-54 / 20)
+const MIN_THRESHOLD = convertDbToGain(-54)
 const NOISE_FLOOR_QUANTILE = 0.05
 const SPEECH_QUANTILE = 0.99
 const NOISE_MARGIN_RATIO = 3

@@ -1,6 +1,5 @@
+import { clamp } from '@roomtone/domain/clamp.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
-
-import { clamp } from './clamp.js'
 
 // One beat at 120 bpm spans a phone's lanes.
 const MAX_PIXELS_PER_MS = 0.6

@@ -1,3 +1,5 @@
+import { convertDbToGain } from '@roomtone/domain/decibels.js'
+
 // A bar of a zoomed-out hour covers thousands of peaks. Probing this many looks the same.
 const MAX_PROBE_COUNT = 48
 // Lifts quiet passages, so that speech at -24 dBFS is still readable.
@@ -23,7 +25,7 @@ function findPeak ({ peaks, peakDurationMs, isRepeating }, startMs, endMs) {
 
 /** Returns `barCount` bar heights between 0 and 1, from `startMs` of the source. */
 export function getBarAmplitudes (source, { startMs, barDurationMs, barCount, gainDb = 0 }) {
-  const gain = 10 ** (gainDb / 20)
+  const gain = convertDbToGain(gainDb)
   return Array.from({ length: barCount }, (_, barIndex) => {
     const barStartMs = startMs + barIndex * barDurationMs
     return Math.min(1, gain * findPeak(source, barStartMs, barStartMs + barDurationMs)) ** DISPLAY_EXPONENT

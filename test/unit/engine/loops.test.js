@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { convertDbToGain } from '@roomtone/domain/decibels.js'
 import { compileRenderPlan } from '@roomtone/domain/render-plan/compile-render-plan.js'
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
 import { buildLoopClip, buildProject } from '#test/builders.js'
@@ -64,7 +65,7 @@ for (const tempoBpm of [60, 120, 180]) {
 
     for (let step = 1; step <= 16; step++) {
       const window = sliceSeconds(samples, step * stepSeconds - 0.06, step * stepSeconds + 0.06)
-      const threshold = 10 ** ((measurePeakDb(window) - 12) / 20)
+      const threshold = convertDbToGain(measurePeakDb(window) - 12)
       assertNear(findOnsetFrame(window, threshold) / SAMPLE_RATE, 0.06, 0.01)
     }
   })

@@ -1,6 +1,5 @@
+import { PITCH_CLASS_NAMES } from '../pitch.js'
 import { defineChoiceParam, defineLinearParam, definePercentParam } from './param-descriptors.js'
-
-export const PITCH_CLASS_NAMES = ['C', 'C#', 'D', 'D#', 'E', 'F', 'F#', 'G', 'G#', 'A', 'A#', 'B']
 
 const SCALE_INTERVALS = {
   chromatic: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11],

@@ -16,7 +16,3 @@ export function getClipFrames (clip, tempoBpm) {
     offsetFrames: (convertTicksToMs(clip.offsetTicks ?? 0, tempoBpm) * SAMPLE_RATE) / 1000
   }
 }
-
-export function convertDbToGain (gainDb) {
-  return 10 ** (gainDb / 20)
-}

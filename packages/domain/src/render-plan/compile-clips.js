@@ -1,5 +1,5 @@
+import { convertDbToGain } from '../decibels.js'
 import { convertMsToFrames, SAMPLE_RATE } from '../time.js'
-import { convertDbToGain } from './clip-frames.js'
 import { getTranspositionSemitones } from './transposition.js'
 
 const LOOP_BEATS_PER_BAR = 4

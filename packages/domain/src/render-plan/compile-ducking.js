@@ -1,5 +1,5 @@
+import { convertDbToGain } from '../decibels.js'
 import { convertMsToFrames } from '../time.js'
-import { convertDbToGain } from './clip-frames.js'
 import { mergeFrameRanges } from './frame-ranges.js'
 
 // Music stays low through a pause of this length, so that it does not pump between sentences.

@@ -1,5 +1,6 @@
+import { clamp } from '../clamp.js'
+import { convertDbToGain } from '../decibels.js'
 import { convertMsToFrames, convertTicksToFrames } from '../time.js'
-import { convertDbToGain } from './clip-frames.js'
 
 const MAX_VELOCITY = 127
 
@@ -13,7 +14,7 @@ function scaleVelocity ({ clip, clipFrames }, { velocity, startFrame, durationFr
   const gain = convertDbToGain(clip.gainDb) *
     getFadeGain(middleFrame - clipFrames.startFrame, clip.fadeInMs) *
     getFadeGain(clipFrames.endFrame - middleFrame, clip.fadeOutMs)
-  return Math.min(MAX_VELOCITY, Math.max(1, Math.round(velocity * Math.sqrt(gain))))
+  return clamp(Math.round(velocity * Math.sqrt(gain)), 1, MAX_VELOCITY)
 }
 
 function compilePartNotes (part, tempoBpm) {

@@ -1,5 +1,6 @@
+import { SEMITONES_PER_OCTAVE } from '../pitch.js'
+
 const NATURAL_PITCH_CLASSES = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 }
-const SEMITONES_PER_OCTAVE = 12
 const MINOR_THIRD_SEMITONES = 3
 const MAX_UPWARD_SEMITONES = 5
 

@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { clamp } from '@roomtone/domain/clamp.js'
+import { convertGainToDb } from '@roomtone/domain/decibels.js'
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated'
 import Svg, { Path } from 'react-native-svg'
 
-import { clamp } from '#core/studio/clamp.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 const FLOOR_DB = -60
@@ -48,7 +49,7 @@ export function LevelMeter ({ level, orientation = 'horizontal', thickness = 22,
   const pitch = length / segmentCount
 
   // The lit layer slides out of a clipping view while its content slides back, so a frame changes two transforms only.
-  const unlitLength = useDerivedValue(() => length - countSegments(20 * Math.log10(level.value), segmentCount) * pitch)
+  const unlitLength = useDerivedValue(() => length - countSegments(convertGainToDb(level.value), segmentCount) * pitch)
   const clipStyle = useAnimatedStyle(() => ({
     transform: [isVertical ? { translateY: unlitLength.value } : { translateX: -unlitLength.value }]
   }))

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
-import { getScaleMask, PITCH_CLASS_NAMES } from '@roomtone/domain/effects/voice-effects.js'
+import { getScaleMask } from '@roomtone/domain/effects/voice-effects.js'
+import { getNoteName, getPitchClass } from '@roomtone/domain/pitch.js'
 
 import { spacing } from '#styles/spacing.js'
 import { Text } from '#views/components/common/text.js'
@@ -17,7 +18,7 @@ function formatPitch (t, pitch) {
   if (pitch === undefined) return t('effects.tuner.noPitch')
   const note = Math.round(pitch)
   const cents = Math.round(100 * (pitch - note))
-  const name = `${PITCH_CLASS_NAMES[note % 12]}${Math.floor(note / 12) - 1}`
+  const name = getNoteName(note)
   return cents === 0 ? name : t(cents > 0 ? 'effects.tuner.sharp' : 'effects.tuner.flat', { name, cents: Math.abs(cents) })
 }
 
@@ -40,7 +41,7 @@ function PitchTraces ({ history, scaleMask, width, color }) {
   const span = Math.ceil(Math.max(...pitches) + margin) - lowestNote
   const getY = (pitch) => (HEIGHT * (1 - (pitch - lowestNote) / span)).toFixed(1)
 
-  const scaleNotes = Array.from({ length: span }, (_, index) => lowestNote + index).filter((note) => scaleMask[note % 12])
+  const scaleNotes = Array.from({ length: span }, (_, index) => lowestNote + index).filter((note) => scaleMask[getPitchClass(note)])
   const formatTrace = (pitchName) => history.map((reading, index) => (
     reading ? `${history[index - 1] ? 'L' : 'M'}${(width * index / (HISTORY_LENGTH - 1)).toFixed(1)} ${getY(reading[pitchName])}` : ''
   )).join('')

@@ -1,7 +1,6 @@
 import { useRef } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
-
-import { clamp } from '#core/studio/clamp.js'
+import { clamp } from '@roomtone/domain/clamp.js'
 
 /** Scrolls just far enough to show a child once it has its new size. Spread `scrollProps` on the scroll view. */
 export function useRevealingScroll () {

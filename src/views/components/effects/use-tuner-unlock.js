@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react'
 import { useSelector } from 'react-redux'
-import { useLocation, useNavigate, useParams } from 'react-router-native'
+import { useLocation, useNavigate } from 'react-router-native'
 
 import { selectIsEntitled } from '#core/subscription/selectors.js'
+import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 
 export function useOpenPaywall () {
-  const navigate = useNavigate()
-  const { projectId } = useParams()
-  return () => navigate(`/projects/${projectId}/paywall`, { replace: true })
+  const openSheet = useOpenSheet()
+  return () => openSheet('paywall')
 }
 
 /** Calls `onUnlocked` once, when the paywall returns here after a purchase and the subscription has arrived. */

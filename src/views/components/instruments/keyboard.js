@@ -2,7 +2,7 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { PITCH_CLASS_NAMES } from '@roomtone/domain/effects/voice-effects.js'
+import { getNoteName, getPitchClass } from '@roomtone/domain/pitch.js'
 
 import { layOutKeyboard } from '#core/instruments/key-layout.js'
 import { listScalePitchClasses } from '#core/instruments/scales.js'
@@ -27,8 +27,8 @@ export function Keyboard ({ trackId, category, isEnabled }) {
   const layOutKeys = useCallback((size) => layOutKeyboard({ ...size, octave }), [octave])
 
   function describeKey ({ pitch, isBlack }) {
-    const pitchClass = pitch % 12
-    const name = `${PITCH_CLASS_NAMES[pitchClass]}${Math.floor(pitch / 12) - 1}`
+    const pitchClass = getPitchClass(pitch)
+    const name = getNoteName(pitch)
     const isInScale = scale.includes(pitchClass)
     return {
       label: isInScale ? t('instruments.keyInScale', { name }) : name,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
+import { isBlackKey } from '@roomtone/domain/pitch.js'
 
 import { getPlayheadMs } from '#core/playback/thunks.js'
 import { auditionNote } from '#core/studio/note-thunks.js'
@@ -11,7 +12,7 @@ import { MAX_TIMELINE_FONT_SCALE } from '#views/components/timeline/dimensions.j
 import { useFrame, useRenderWindow } from '#views/components/timeline/timeline-context.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
-import { getPitchName, isBlackKey } from './pitch-names.js'
+import { getPitchName } from './pitch-names.js'
 import { DEFAULT_VELOCITY } from './use-note-editing.js'
 
 function useVisibleRows ({ rowPitches, isKit }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
+import { clamp } from '@roomtone/domain/clamp.js'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
-import { clamp } from '#core/studio/clamp.js'
 import { usePlayheadMs } from '#views/hooks/use-engine-status.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react'
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
+import { clamp } from '@roomtone/domain/clamp.js'
 
-import { clamp } from '#core/studio/clamp.js'
 import { getMaxScrollY, getRenderWindow, getZoomedView } from '#core/studio/viewport.js'
 
 import { FrameContext, RenderWindowContext, ViewportContext } from './timeline-context.js'

@@ -1,6 +1,5 @@
 import { useDerivedValue } from 'react-native-reanimated'
-
-import { clamp } from '#core/studio/clamp.js'
+import { clamp } from '@roomtone/domain/clamp.js'
 
 import { useFrame, useViewport } from './timeline-context.js'
 

@@ -1,6 +1,6 @@
 import { cancelAnimation, withDecay } from 'react-native-reanimated'
+import { clamp } from '@roomtone/domain/clamp.js'
 
-import { clamp } from '#core/studio/clamp.js'
 import { clampScrollMs, getMaxScrollY, getZoomedView } from '#core/studio/viewport.js'
 
 // During a pinch the layout is stretched, and laid out again once it is off by this ratio.

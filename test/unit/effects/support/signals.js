@@ -1,8 +1,5 @@
+import { convertDbToGain } from '@roomtone/domain/decibels.js'
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
-
-export function convertDbToGain (levelDb) {
-  return 10 ** (levelDb / 20)
-}
 
 export function convertSecondsToFrames (seconds) {
   return Math.round(seconds * SAMPLE_RATE)
