@@ -1,11 +1,14 @@
+import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { compileRenderPlan } from '@roomtone/domain/render-plan/compile-render-plan.js'
 import { subscribeToRoute } from '@roomtone/native-audio/device-client.js'
 import { runWhileProjectOpen } from '#core/lifecycle/scopes.js'
 import { forEachValue } from '#core/lifecycle/watch-state.js'
 import { operationRejected } from '#core/project/events.js'
+import { selectProject } from '#core/project/selectors.js'
 import { selectMetronome, selectPlanInputs } from './engine-selectors.js'
 import { followPlayhead } from './follow-playhead.js'
-import { selectActiveLoopRegion, selectIsPlaying, selectIsPlayingForRecording, selectTransportRequestCount } from './selectors.js'
+import { selectActiveLoopRegion, selectIsPlaying, selectIsPlayingForRecording, selectLoopRegion, selectTransportRequestCount } from './selectors.js'
+import { loopRegionChanged } from './slice.js'
 import { endPreview, stopPlayback } from './thunks.js'
 
 const EMPTY_PLAN = { tracks: [], endFrame: 0 }
@@ -70,9 +73,24 @@ function pauseOnDeviceEvents (scope) {
   }))
 }
 
+function hasTempoChanged (action, state, previousState) {
+  const [project, previousProject] = [selectProject(state), selectProject(previousState)]
+  return project !== null && previousProject !== null && project.tempoBpm !== previousProject.tempoBpm
+}
+
+/** Keeps the loop region on its bars, like the loops and notes in it. */
+function retimeLoopRegion (action, { dispatch, getOriginalState, getState }) {
+  const region = selectLoopRegion(getState())
+  if (region === null) return
+  const durationRatio = selectProject(getOriginalState()).tempoBpm / selectProject(getState()).tempoBpm
+  const retimedRegion = { startMs: region.startMs * durationRatio, endMs: region.endMs * durationRatio }
+  if (retimedRegion.endMs <= MAX_PROJECT_LENGTH_MS) dispatch(loopRegionChanged(retimedRegion))
+}
+
 export function registerPlaybackListeners (startListening) {
   runWhileProjectOpen(startListening, sendProjectToEngine)
   runWhileProjectOpen(startListening, runOutputWhileNeeded)
   runWhileProjectOpen(startListening, pauseOnDeviceEvents)
+  startListening({ predicate: hasTempoChanged, effect: retimeLoopRegion })
   startListening({ actionCreator: operationRejected, effect: (action, { dispatch }) => dispatch(endPreview()) })
 }

@@ -36,8 +36,9 @@ export const playbackSlice = createSlice({
     playbackSought (state, { payload: { positionMs } }) {
       recordRequest(state, positionMs)
     },
+    // A recording places its passes by the region that it started with.
     loopRegionChanged (state, { payload }) {
-      state.loopRegion = payload
+      if (!state.isRecording) state.loopRegion = payload
     },
     loopToggled (state) {
       state.isLoopEnabled = !state.isLoopEnabled

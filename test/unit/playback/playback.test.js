@@ -4,7 +4,7 @@ import { createAudioEngine } from '@roomtone/native-audio/audio-engine.js'
 import { STATUS_INDEX } from '@roomtone/native-audio/status.js'
 import { createApp } from '#core/create-app.js'
 import { assetListOpened, assetsReceived } from '#core/media/slice.js'
-import { selectIsPlaying, selectPositionMs } from '#core/playback/selectors.js'
+import { selectIsPlaying, selectLoopRegion, selectPositionMs } from '#core/playback/selectors.js'
 import { loopRegionChanged, loopToggled, metronomeToggled } from '#core/playback/slice.js'
 import { getPlayheadMs, previewEffect, previewTrack, seekPlayback, startPlayback, stopPlayback } from '#core/playback/thunks.js'
 import { projectClosed, projectOpened } from '#core/project/events.js'
@@ -240,4 +240,33 @@ test('closing the project stops the transport and empties the engine', async () 
 
   assert.equal(getTransport().isPlaying, false)
   assert.equal(audioEngine.getSlotTrackId(0), null)
+})
+
+test('the loop region keeps its bars through a tempo change', async () => {
+  const { dispatch, getState } = await openProject(buildProject({ tempoBpm: 120 }))
+  dispatch(loopRegionChanged({ startMs: 2000, endMs: 6000 }))
+
+  dispatch(visibleStateChanged(buildProject({ tempoBpm: 60 })))
+
+  assert.deepEqual(selectLoopRegion(getState()), { startMs: 4000, endMs: 12000 })
+})
+
+test('a loop region that a tempo change moves past 60 minutes stays where it was', async () => {
+  const { dispatch, getState } = await openProject(buildProject({ tempoBpm: 120 }))
+  const region = { startMs: 3_000_000, endMs: 3_004_000 }
+  dispatch(loopRegionChanged(region))
+
+  dispatch(visibleStateChanged(buildProject({ tempoBpm: 60 })))
+
+  assert.deepEqual(selectLoopRegion(getState()), region)
+})
+
+test('the loop region cannot change during a recording', async () => {
+  const { dispatch, getState } = await openProject()
+  dispatch(loopRegionChanged({ startMs: 0, endMs: 2000 }))
+  await dispatch(startPlayback({ isRecording: true, isLooping: true }))
+
+  dispatch(loopRegionChanged({ startMs: 0, endMs: 4000 }))
+
+  assert.deepEqual(selectLoopRegion(getState()), { startMs: 0, endMs: 2000 })
 })
