@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures.js'
 import { getButton, getField, openProjectRow, openTab, submitNewProject, submitSignIn, submitSignUp } from './support/navigation.js'
 import { createSharedProject } from './support/shared-project.js'
 
-test('acceptance check 1: a new user creates a project from the empty state', async ({ openDevice }) => {
+test('a new user creates a project from the empty state', async ({ openDevice }) => {
   const page = await openDevice()
   await expect(getButton(page, 'Sign in')).toBeVisible()
   await expectNoAccessibilityViolations(page)
@@ -20,7 +20,7 @@ test('acceptance check 1: a new user creates a project from the empty state', as
   await expectNoAccessibilityViolations(page)
 })
 
-test('acceptance check 11: deleting the account ends its sign-in and its projects', async ({ openDevice }) => {
+test('deleting the account ends its sign-in and its projects', async ({ openDevice }) => {
   const { owner, guest } = await createSharedProject()
   const guestPage = await openDevice({ user: guest })
   await expect(getButton(guestPage, 'Demo')).toBeVisible()

@@ -32,7 +32,7 @@ function findBeatPeriodMs (envelope) {
   return lags[scores.indexOf(Math.max(...scores))] * ENVELOPE_WINDOW_MS
 }
 
-test('acceptance check 4: a 90 bpm loop is added at the playhead and stretched to 120 bpm', async ({ openDevice }) => {
+test('a 90 bpm loop is added at the playhead and stretched to 120 bpm', async ({ openDevice }) => {
   const page = await openEmptyStudio(openDevice)
   await tapPoint(page, await getPoint(page.getByRole('slider', { name: 'Playhead' }).getByText('3', { exact: true }), 0))
   const sheet = await openSheet(page, 'Loops')

@@ -14,7 +14,7 @@ async function openInviteSheet (page) {
   await getButton(page, 'Invite').click()
 }
 
-test('acceptance check 6: a second account joins through a link as an editor', async ({ openDevice }) => {
+test('a second account joins through a link as an editor', async ({ openDevice }) => {
   const { owner, guest } = await createProjectAndGuest()
   const ownerPage = await openDevice({ user: owner })
   await openInviteSheet(ownerPage)
@@ -31,7 +31,7 @@ test('acceptance check 6: a second account joins through a link as an editor', a
   await expect(ownerPage.getByRole('dialog')).toContainText('Test GuestEditor')
 })
 
-test('acceptance check 7: an invite that is 8 days old has expired', async ({ openDevice }) => {
+test('an invite that is 8 days old has expired', async ({ openDevice }) => {
   const { owner, guest, projectId } = await createProjectAndGuest()
   const { inviteId, token } = await owner.backend.callFunction('createInvite', { projectId })
   const createdAt = Date.now() - 8 * DAY_MS

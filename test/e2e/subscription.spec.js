@@ -20,7 +20,7 @@ async function answerPurchase (page, sandboxChoice) {
 
 const getTunerSwitch = (page) => page.getByRole('switch', { name: /Vocal Tuner/ })
 
-test('acceptance check 5: a sandbox purchase unlocks the Vocal Tuner', async ({ openDevice }) => {
+test('a sandbox purchase unlocks the Vocal Tuner', async ({ openDevice }) => {
   const page = await openPaywall(openDevice)
   await expect(page.getByRole('heading', { name: 'Every note in tune' })).toBeVisible()
   await expectNoAccessibilityViolations(page)

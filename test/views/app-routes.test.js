@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { userSignedOut } from '#core/session/slice.js'
 import { AppRoutes } from '#views/routes.js'
+import { pressButton } from './press-button.js'
 import { renderWithApp } from './render-with-app.js'
 
 const renderRoutes = (path) => renderWithApp(<AppRoutes />, { path, routePath: '/*' })
@@ -16,7 +17,7 @@ test('the back button leads from a settings page to Settings', async () => {
 
 test('the back button closes a sheet and stays on its page', async () => {
   const { services } = await renderRoutes('/projects')
-  await userEvent.press(screen.getByRole('button', { name: 'New' }))
+  await pressButton('New')
 
   await act(async () => services.backButton.press())
 

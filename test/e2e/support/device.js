@@ -19,10 +19,6 @@ export function setFreeBytes (page, freeBytes) {
   return updateSettings(page, { freeBytes })
 }
 
-export function setAppActive (page, isAppActive) {
-  return updateSettings(page, { isAppActive })
-}
-
 /** Delivers a link to the running app. */
 export function openLink (page, url) {
   return page.evaluate((value) => window.roomtoneDevice.services.links.receiveUrl(value), url)

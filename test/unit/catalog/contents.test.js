@@ -66,7 +66,9 @@ test('every loop names a sample set, an effect chain and a browser instrument th
 })
 
 test('every effect chain has valid parameters', () => {
-  for (const { type, params } of Object.values(EFFECT_CHAINS).flat()) getEffectParamsSchema(type).parse(params)
+  for (const { type, params } of Object.values(EFFECT_CHAINS).flat()) {
+    assert.ifError(getEffectParamsSchema(type).safeParse(params).error)
+  }
 })
 
 test('the demo song lasts 60 seconds', () => {

@@ -4,7 +4,7 @@ import { buildProject } from '#test/builders.js'
 import { createFakeAudioBinding } from '#test/fakes/create-fake-audio-binding.js'
 import { createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
 import { flushTasks, startSession } from '#test/fakes/start-session.js'
-import { openProjectState } from '#test/unit/effects/support/open-project-state.js'
+import { openProjectState } from '#test/support/open-project-state.js'
 
 /** Starts the app on a fake catalog with the project of `projectFields` open. */
 export async function openProject (projectFields, catalog = createFakeCatalog()) {

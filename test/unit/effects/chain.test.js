@@ -7,8 +7,7 @@ import { addEffect, applyPreset, updateEffect } from '#core/effects/thunks.js'
 import { undoEdit } from '#core/project/thunks.js'
 import { buildEffect, buildProject, buildTrack } from '#test/builders.js'
 import { startSession } from '#test/fakes/start-session.js'
-
-import { openProjectState } from './support/open-project-state.js'
+import { openProjectState } from '#test/support/open-project-state.js'
 
 const trackId = 'track-1'
 

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 
 import { selectUser } from '#core/session/selectors.js'
 import { createFakeAuth } from '#test/fakes/create-fake-auth.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { ResetPasswordPage } from '#views/pages/reset-password-page.js'
 import { SignInPage } from '#views/pages/sign-in-page.js'
@@ -12,7 +13,7 @@ const rejectWith = (code) => () => Promise.reject(Object.assign(new Error(code),
 async function submitForm (page, { auth, values, button }) {
   const app = await renderWithApp(page, { services: { auth: createFakeAuth(auth) }, preloadedState: { session: { isRestored: true, user: null } } })
   for (const [label, value] of Object.entries(values)) await userEvent.paste(screen.getByLabelText(label), value)
-  await userEvent.press(screen.getByRole('button', { name: button }))
+  await pressButton(button)
   return app
 }
 

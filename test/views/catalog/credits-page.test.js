@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { CreditsPage } from '#views/pages/credits-page.js'
 
@@ -7,7 +8,7 @@ test('pressing a sound bank shows its copyright notice', async () => {
   await renderWithApp(<CreditsPage />)
   expect(screen.queryByText(/Frank Wen/)).toBeNull()
 
-  await userEvent.press(screen.getByRole('button', { name: /^FluidR3 Mono/ }))
+  await pressButton(/^FluidR3 Mono/)
 
   expect(screen.getByText(/Frank Wen/)).toBeOnTheScreen()
 })

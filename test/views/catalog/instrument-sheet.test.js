@@ -7,6 +7,7 @@ import { buildTrack } from '#test/builders.js'
 import { createFakeAudioBinding } from '#test/fakes/create-fake-audio-binding.js'
 import { buildCatalogInstrument } from '#test/fakes/create-fake-catalog.js'
 import { flushTasks } from '#test/fakes/start-session.js'
+import { pressButton } from '#test/views/press-button.js'
 import { InstrumentSheet } from '#views/components/instruments/instrument-sheet.js'
 import { renderSheet } from './render-sheet.js'
 
@@ -35,8 +36,6 @@ function sendTouch (handlerName, touch) {
   const { handlers } = getByGestureTestId('playing-surface')
   act(() => handlers[handlerName]({ changedTouches: [{ id: 0, y: 190, ...touch }], numberOfTouches: 1 }, { activate: () => {} }))
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 
 test('opening the sheet on an audio track adds an instrument track', async () => {
   const { listEntities } = await renderInstrument({ project: { tracks: [buildTrack()] } })

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { networkStatusChanged } from '#core/connection/slice.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { buildCatalogLoop } from '#test/fakes/create-fake-catalog.js'
+import { pressButton } from '#test/views/press-button.js'
 import { LoopsSheet } from '#views/components/loops/loops-sheet.js'
 import { renderSheet } from './render-sheet.js'
 
@@ -17,8 +18,6 @@ async function renderLoops (options) {
   await screen.findByText('3 found')
   return app
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 
 test('typing narrows the list', async () => {
   await renderLoops()

@@ -3,7 +3,7 @@ import { projectOpened } from '#core/project/events.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { buildProject } from '#test/builders.js'
 import { createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
-import { openProjectState } from '#test/unit/effects/support/open-project-state.js'
+import { openProjectState } from '#test/support/open-project-state.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 
 export async function renderSheet (element, { project, isOffline = false, services, ...catalog } = {}) {

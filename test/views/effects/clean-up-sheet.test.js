@@ -3,7 +3,8 @@ import { screen, userEvent, within } from '@testing-library/react-native'
 import { assetsReceived } from '#core/media/slice.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { buildClip, buildProject, buildTrack } from '#test/builders.js'
-import { openProjectState } from '#test/unit/effects/support/open-project-state.js'
+import { openProjectState } from '#test/support/open-project-state.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { CleanUpSheet } from '#views/components/effects/clean-up-sheet.js'
 
@@ -47,7 +48,7 @@ test('music that stops ducking is still not a voice', async () => {
 test('Level voices names a speaker whose recording has not arrived', async () => {
   await renderSheet({ clips: [buildClip()] })
 
-  await userEvent.press(screen.getByRole('button', { name: 'Level voices' }))
+  await pressButton('Level voices')
 
   expect(await screen.findByText('Not uploaded yet')).toBeOnTheScreen()
 })
@@ -59,7 +60,7 @@ test('Level voices says so when a recording cannot be read', async () => {
     services: { mediaStore: { getUrl: () => Promise.reject(new Error('The media store is unreachable')) } }
   })
 
-  await userEvent.press(screen.getByRole('button', { name: 'Level voices' }))
+  await pressButton('Level voices')
 
   expect(await screen.findByText(/couldn’t be measured/)).toBeOnTheScreen()
 })

@@ -9,7 +9,8 @@ import { MAX_EFFECTS_PER_TRACK } from '@roomtone/domain/limits.js'
 import { selectTrackEffects } from '#core/effects/selectors.js'
 import { i18n } from '#locales/i18n.js'
 import { buildEffect, buildProject, buildTrack } from '#test/builders.js'
-import { openProjectState } from '#test/unit/effects/support/open-project-state.js'
+import { openProjectState } from '#test/support/open-project-state.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { EffectsSheet } from '#views/components/effects/effects-sheet.js'
 
@@ -27,8 +28,6 @@ async function renderSheet (types, { subscriptionStatus, tracks = [buildTrack()]
   const getEffects = () => selectTrackEffects(app.store.getState(), 'track-1')
   return { ...app, getEffects, getTypes: () => getEffects().map(({ type }) => type) }
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 
 function adjustSlider (name, actionName) {
   fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', { nativeEvent: { actionName } })

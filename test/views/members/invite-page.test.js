@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { InvitePage } from '#views/pages/invite-page.js'
 
@@ -33,7 +34,7 @@ test('a failed call offers Retry', async () => {
 test('Open project leads to the joined project', async () => {
   const { getPath } = await renderInvite(() => ({ outcome: 'joined', projectId: 'project-1', title: 'Demo' }))
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open project' }))
+  await pressButton('Open project')
 
   expect(getPath()).toBe('/projects/project-1')
 })

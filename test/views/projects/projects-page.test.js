@@ -4,11 +4,11 @@ import { selectProjects } from '#core/projects/selectors.js'
 import { createProject } from '#core/projects/thunks.js'
 import { userSignedIn } from '#core/session/slice.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { NewProjectSheet } from '#views/components/projects/new-project-sheet.js'
 import { ProjectsPage } from '#views/pages/projects-page.js'
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 const renderSignedIn = (element) => renderWithApp(element, { actions: [userSignedIn(TEST_USER)] })
 
 async function renderProjectList () {

@@ -5,13 +5,13 @@ import { blockedUsersReceived } from '#core/moderation/slice.js'
 import { selectPreferences } from '#core/preferences/slice.js'
 import { subscriptionReceived, subscriptionStatusChanged } from '#core/subscription/slice.js'
 import { createFakeAuth, TEST_USER } from '#test/fakes/create-fake-auth.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { BlockedPeoplePage } from '#views/pages/blocked-people-page.js'
 import { DeleteAccountPage } from '#views/pages/delete-account-page.js'
 import { RecentlyDeletedPage } from '#views/pages/recently-deleted-page.js'
 import { SettingsPage } from '#views/pages/settings-page.js'
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 const renderSettings = (actions) => renderWithApp(<SettingsPage />, { services: { auth: createFakeAuth({ user: TEST_USER }) }, actions })
 
 test('Sign out signs out at once without unsent work', async () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { createFakeBilling } from '#dev/billing/create-fake-billing.js'
 import { userSignedIn } from '#core/session/slice.js'
@@ -6,6 +6,7 @@ import { selectIsEntitled } from '#core/subscription/selectors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { createFakeServices } from '#test/fakes/create-fake-services.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { SubscribePage } from '#views/pages/subscribe-page.js'
 
@@ -20,8 +21,6 @@ function renderPaywall ({ sandboxChoice, isConnected = true } = {}) {
   const billing = createFakeBilling({ ...services, askSandbox: async () => sandboxChoice })
   return renderWithApp(<SubscribePage />, { services: { ...services, billing }, actions: [userSignedIn(TEST_USER)], path: '/settings/subscribe' })
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 
 test('the yearly plan shows the store’s price and its saving', async () => {
   await renderPaywall()
