@@ -24,6 +24,7 @@ export function createSimulatedAudio ({ module, engineFiles }) {
   const input = new Float32Array(BLOCK_FRAMES)
   const route = { input: PHONE_MICROPHONE, output: HEADPHONES, inputs: [PHONE_MICROPHONE, BLUETOOTH_HEADSET], roundTripMs: ROUND_TRIP_MS }
   let engineFrame = 0
+  let stalledMs = 0
   let eventListener = null
 
   function deliverEvents (buffer) {
@@ -81,7 +82,10 @@ export function createSimulatedAudio ({ module, engineFiles }) {
     fillInput: (samples) => samples.fill(0),
     onOutput: () => {},
     emitEvent,
-    getTimeMs: () => convertFramesToMs(engineFrame),
+    getTimeMs: () => stalledMs + convertFramesToMs(engineFrame),
+    stall (durationMs) {
+      stalledMs += durationMs
+    },
     getMemoryBytes: () => memoryBytes,
     changeRoute (changes) {
       Object.assign(route, changes)

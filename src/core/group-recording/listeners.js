@@ -6,6 +6,7 @@ import { runBetween } from '#core/lifecycle/run-between.js'
 import { runWhileProjectOpen } from '#core/lifecycle/scopes.js'
 import { forEachValue, waitUntil } from '#core/lifecycle/watch-state.js'
 import { noticeShown } from '#core/notices/slice.js'
+import { seekPlayback } from '#core/playback/thunks.js'
 import { projectClosed } from '#core/project/events.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
 import { releaseMicrophone } from '#core/recording/input-thunks.js'
@@ -49,9 +50,14 @@ function followMute (scope) {
 /** However late the stop arrives, the clip ends where everyone else's does. */
 async function waitForStop (scope) {
   await waitUntil(scope, (state) => selectJoinedRecording(state)?.stoppedAt)
-  const recording = selectJoinedRecording(scope.getState())
-  scope.dispatch(takeChanged({ keptRange: { startMs: 0, endMs: getGroupPositionMs(recording, recording.stoppedAt) } }))
-  scope.dispatch(noticeShown({ messageKey: 'groupRecording.notices.ended' }))
+  const { dispatch, getState } = scope
+  dispatch(noticeShown({ messageKey: 'groupRecording.notices.ended' }))
+  if (!selectIsGroupRecording(getState())) return
+  const recording = selectJoinedRecording(getState())
+  const endMs = getGroupPositionMs(recording, recording.stoppedAt)
+  dispatch(takeChanged({ keptRange: { startMs: 0, endMs } }))
+  dispatch(stopTake())
+  dispatch(seekPlayback(endMs))
 }
 
 async function participate (scope, { recordingId }) {

@@ -3,11 +3,13 @@ import { setCaptureClock } from '@roomtone/native-audio/capture-client.js'
 import { readDeviceTimeMs } from '@roomtone/native-audio/device-client.js'
 
 import { forEachValue, waitUntil } from '#core/lifecycle/watch-state.js'
-import { startPlayback } from '#core/playback/thunks.js'
+import { selectIsPlayingForRecording } from '#core/playback/selectors.js'
+import { getPlayheadMs, startPlayback } from '#core/playback/thunks.js'
 import { selectMembers, selectProject, selectTracks } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { releaseMicrophone } from '#core/recording/input-thunks.js'
 import { runTake, stopTake } from '#core/recording/run-take.js'
+import { selectTakePositionMs } from '#core/recording/selectors.js'
 import { selectUser } from '#core/session/selectors.js'
 
 import { convertToServerMs, getTakeClock } from './clock-estimate.js'
@@ -16,6 +18,7 @@ import { sleep } from './sleep.js'
 import { countdownChanged } from './slice.js'
 
 const SECOND_MS = 1000
+const MAX_PLAYHEAD_LAG_MS = 300
 const LATE_COUNTDOWN_MS = 3000
 
 async function readServerTimeMs (scope) {
@@ -49,6 +52,18 @@ function ensureOwnTrack () {
   }
 }
 
+function playFrom (positionMs) {
+  return startPlayback({ fromMs: positionMs, isRecording: true, isLooping: false })
+}
+
+/** A stall holds the transport back but not the take, and markers are placed at the playhead. */
+function catchUpPlayhead (takePositionMs) {
+  return (dispatch, getState) => {
+    if (!selectIsPlayingForRecording(getState())) return
+    if (takePositionMs - dispatch(getPlayheadMs()) > MAX_PLAYHEAD_LAG_MS) dispatch(playFrom(takePositionMs))
+  }
+}
+
 /** Counts down, records, and resolves when the take has ended. */
 export async function recordGroupTake (scope) {
   const { dispatch, getState, extra: { audioEngine, createId } } = scope
@@ -72,12 +87,15 @@ export async function recordGroupTake (scope) {
     // The group can end while the take's record is being stored.
     if (scope.signal.aborted) return dispatch(stopTake())
     dispatch(countdownChanged(null))
-    dispatch(startPlayback({ fromMs: take.startMs, isRecording: true, isLooping: false }))
+    dispatch(playFrom(take.startMs))
   }
 
   // Speakers answer each other, so they share the server's clock. Musicians follow the backing track that they hear.
   const clock = project.type === 'podcast' ? getClock() : undefined
-  if (clock) scope.fork(() => forEachValue(scope, selectClockEstimate, () => setCaptureClock(audioEngine, getClock())))
+  if (clock) {
+    scope.fork(() => forEachValue(scope, selectClockEstimate, () => setCaptureClock(audioEngine, getClock())))
+    scope.fork(() => forEachValue(scope, selectTakePositionMs, (positionMs) => dispatch(catchUpPlayhead(positionMs))))
+  }
   await dispatch(runTake(take, { clock, onArmed: startTransport }))
   dispatch(releaseMicrophone())
 }

@@ -5,22 +5,17 @@ import { selectTake } from '#core/recording/selectors.js'
 
 const PRESENT_STATES = ['ready', 'recording']
 
-export const selectAreGroupRecordingsLoaded = (state) => state.groupRecording.recordings !== null
 export const selectJoinedRecordingId = (state) => state.groupRecording.joinedRecordingId
 export const selectClockEstimate = (state) => state.groupRecording.clockEstimate
 export const selectCountdownSeconds = (state) => state.groupRecording.countdownSeconds
 export const selectIsMuted = (state) => state.groupRecording.isMuted
 export const selectIsGroupRecording = (state) => Boolean(selectTake(state)?.groupRecordingId)
 
-const selectLatestRecording = (state) => state.groupRecording.recordings?.[0] ?? null
+const selectLatestRecording = (state) => state.groupRecording.recordings[0] ?? null
 const selectAllParticipants = (state) => state.groupRecording.participants
 
-export function selectRecording (state, recordingId) {
-  return state.groupRecording.recordings?.find(({ id }) => id === recordingId) ?? null
-}
-
 export function selectJoinedRecording (state) {
-  return selectRecording(state, selectJoinedRecordingId(state))
+  return state.groupRecording.recordings.find(({ id }) => id === selectJoinedRecordingId(state)) ?? null
 }
 
 /** The phone's own time will do for `timeMs`, since a recording expires only after many minutes. */

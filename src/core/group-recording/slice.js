@@ -4,8 +4,8 @@ import { projectClosed } from '#core/project/events.js'
 
 const NOT_JOINED = { joinedRecordingId: null, clockEstimate: null, countdownSeconds: null, isMuted: false }
 
-// `recordings` is newest first, and null until it has loaded.
-const initialState = { ...NOT_JOINED, recordings: null, participants: [], dismissedRecordingId: null }
+// `recordings` is newest first.
+const initialState = { ...NOT_JOINED, recordings: [], participants: [], dismissedRecordingId: null }
 
 export const groupRecordingSlice = createSlice({
   name: 'groupRecording',
@@ -16,9 +16,8 @@ export const groupRecordingSlice = createSlice({
     },
     // A function's answer can arrive before the listener's.
     recordingReceived (state, { payload: recording }) {
-      const recordings = state.recordings ?? []
-      const known = recordings.find(({ id }) => id === recording.id)
-      if (!known) state.recordings = [recording, ...recordings]
+      const known = state.recordings.find(({ id }) => id === recording.id)
+      if (!known) state.recordings.unshift(recording)
       else Object.assign(known, { startsAt: known.startsAt ?? recording.startsAt, stoppedAt: known.stoppedAt ?? recording.stoppedAt })
     },
     participantsReceived (state, { payload: participants }) {

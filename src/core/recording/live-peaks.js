@@ -4,28 +4,42 @@ import { decodePeakByte, PEAK_RECORD_BYTE_COUNT } from '@roomtone/domain/assets/
 import { selectLivePeaks, selectTake } from './selectors.js'
 import { getPassName } from './take-clips.js'
 
-export const LIVE_PEAKS_PER_SECOND = 25
-const LIVE_PEAK_MS = 1000 / LIVE_PEAKS_PER_SECOND
-// The engine reports 100 peaks a second.
-const BYTES_PER_LIVE_PEAK = PEAK_RECORD_BYTE_COUNT * 100 / LIVE_PEAKS_PER_SECOND
+const ENGINE_PEAK_MS = 10
+// At this count the resolution halves, so an hour takes no more memory than four minutes.
+const MAX_PEAK_COUNT = 6000
 
-/** The result is frozen, which stops Immer from walking an hour of peaks on every update. */
-export function appendLivePeaks (livePeaks, peakBytes) {
-  const newPeaks = []
-  for (let offset = 0; offset < peakBytes.length; offset += PEAK_RECORD_BYTE_COUNT) {
-    const index = Math.floor(offset / BYTES_PER_LIVE_PEAK)
-    newPeaks[index] = Math.max(newPeaks[index] ?? 0, decodePeakByte(peakBytes[offset]))
-  }
-  return Object.freeze(livePeaks.concat(newPeaks))
+function halveResolution ({ peaks, peakDurationMs, durationMs }) {
+  const pairCount = Math.ceil(peaks.length / 2)
+  const mergedPeaks = Array.from({ length: pairCount }, (_, index) => Math.max(peaks[2 * index], peaks[2 * index + 1] ?? 0))
+  return { peaks: mergedPeaks, peakDurationMs: 2 * peakDurationMs, durationMs }
 }
 
-/** Returns `{ name, startMs, peaks }` of the part of the take that is drawn: in a loop recording, the current pass. */
-export const selectLivePass = createSelector([selectTake, selectLivePeaks], (take, peaks) => {
-  const { name = '', startMs = 0, loopRegion, keptRange } = take ?? {}
-  const positionMs = startMs + peaks.length * LIVE_PEAK_MS
-  const loopLengthMs = loopRegion ? loopRegion.endMs - loopRegion.startMs : 0
-  const passIndex = loopRegion ? Math.max(0, Math.floor((positionMs - loopRegion.startMs) / loopLengthMs)) : 0
-  const passStartMs = passIndex > 0 ? loopRegion.startMs : Math.max(startMs, keptRange?.startMs ?? 0)
-  const firstPeakIndex = Math.round((passStartMs + passIndex * loopLengthMs - startMs) / LIVE_PEAK_MS)
-  return { name: passIndex > 0 ? getPassName(name, passIndex) : name, startMs: passStartMs, peaks: peaks.slice(firstPeakIndex) }
+/** The result is frozen, which stops Immer from walking every peak on each update. */
+export function appendLivePeaks (livePeaks, peakBytes) {
+  const peaks = [...livePeaks.peaks]
+  let { durationMs } = livePeaks
+  for (let offset = 0; offset < peakBytes.length; offset += PEAK_RECORD_BYTE_COUNT) {
+    const index = Math.floor(durationMs / livePeaks.peakDurationMs)
+    peaks[index] = Math.max(peaks[index] ?? 0, decodePeakByte(peakBytes[offset]))
+    durationMs += ENGINE_PEAK_MS
+  }
+  const appended = { ...livePeaks, peaks, durationMs }
+  return Object.freeze(peaks.length > MAX_PEAK_COUNT ? halveResolution(appended) : appended)
+}
+
+function getCurrentPass ({ name, startMs, loopRegion, keptRange }, durationMs) {
+  const loopLengthMs = loopRegion && loopRegion.endMs - loopRegion.startMs
+  const passIndex = loopRegion ? Math.floor((startMs + durationMs - loopRegion.startMs) / loopLengthMs) : 0
+  if (passIndex > 0) {
+    return { name: getPassName(name, passIndex), startMs: loopRegion.startMs, offsetMs: loopRegion.startMs + passIndex * loopLengthMs - startMs }
+  }
+  const clipStartMs = Math.max(startMs, keptRange?.startMs ?? 0)
+  return { name, startMs: clipStartMs, offsetMs: clipStartMs - startMs }
+}
+
+/** Returns the part of the take that is drawn, which in a loop recording is the current pass; null without a take. */
+export const selectLivePass = createSelector([selectTake, selectLivePeaks], (take, { peaks, peakDurationMs, durationMs }) => {
+  if (!take) return null
+  const { name, startMs, offsetMs } = getCurrentPass(take, durationMs)
+  return { name, startMs, peaks: peaks.slice(Math.round(offsetMs / peakDurationMs)), peaksPerSecond: 1000 / peakDurationMs }
 })

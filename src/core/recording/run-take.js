@@ -3,6 +3,7 @@ import { recoverCapture, runCapture, stopCapture } from '@roomtone/native-audio/
 
 import { selectLatencyCorrectionMs } from '#core/calibration/selectors.js'
 import { noticeShown } from '#core/notices/slice.js'
+import { stopPlayback } from '#core/playback/thunks.js'
 import { submitOperation } from '#core/project/thunks.js'
 
 import { getTakeDirectory } from './directories.js'
@@ -18,7 +19,9 @@ import { unfinishedTakeStorage } from './take-storage.js'
 
 export function stopTake () {
   return (dispatch, getState, { audioEngine }) => {
-    if (selectTake(getState())) stopCapture(audioEngine)
+    if (!selectTake(getState())) return
+    stopCapture(audioEngine)
+    dispatch(stopPlayback())
   }
 }
 

@@ -22,6 +22,11 @@ export const selectIsRecording = (state) => selectTake(state) !== null
 export const selectIsRecordPanelOpen = selectIsInputOpen
 export const selectIsSpeakerOutput = (state) => selectRoute(state)?.output.kind === 'speaker'
 
+/** Returns the timeline position of the take's newest frame, not counting loop passes; 0 without a take. */
+export function selectTakePositionMs (state) {
+  return (selectTake(state)?.startMs ?? 0) + convertFramesToMs(selectTakeProgress(state).frameCount)
+}
+
 /** Returns the whole seconds until the take stops by itself, or null without a take. */
 export function selectSecondsLeft (state) {
   const take = selectTake(state)

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit'
 import { groupLeft } from '#core/group-recording/slice.js'
 import { projectClosed } from '#core/project/events.js'
 
-const NO_PEAKS = Object.freeze([])
+const NO_PEAKS = { peaks: [], peakDurationMs: 40, durationMs: 0 }
 const INITIAL_PROGRESS = { frameCount: 0, zeroFrameCount: 0, lastClippedFrame: null }
 
 export const recordingSlice = createSlice({

@@ -1,12 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { listTrackEffects } from '@roomtone/domain/project-state.js'
-import { convertFramesToMs } from '@roomtone/domain/time.js'
 
 import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { selectSelectedTrack } from '#core/studio/selectors.js'
 
-import { selectIsInputOpen, selectIsMonitoring, selectIsRecording, selectIsTakeStarting, selectTake, selectTakeProgress } from './selectors.js'
+import { selectIsInputOpen, selectIsMonitoring, selectIsRecording, selectIsTakeStarting, selectTake, selectTakePositionMs } from './selectors.js'
 
 /** A group needs capture before its take too, for talkback. */
 export function selectIsCaptureNeeded (state) {
@@ -36,6 +35,5 @@ export function selectMonitoredTrackId (state) {
 export function selectSilencedTrackId (state) {
   const take = selectTake(state)
   if (!take) return null
-  const positionMs = take.startMs + convertFramesToMs(selectTakeProgress(state).frameCount)
-  return take.isPunch && positionMs < take.keptRange.startMs ? null : take.trackId
+  return take.isPunch && selectTakePositionMs(state) < take.keptRange.startMs ? null : take.trackId
 }

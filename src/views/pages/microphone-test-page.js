@@ -23,7 +23,7 @@ export function MicrophoneTestPage () {
   const footer = (
     <>
       {phase === 'finished' && <Button variant='secondary' icon='play' label={t('recording.microphoneTest.replay')} onPress={replay} />}
-      <Button label={t(phase === 'idle' ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')} disabled={isRunning} onPress={start} />
+      <Button label={t(phase === 'idle' || isRunning ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')} disabled={isRunning} onPress={start} />
     </>
   )
 

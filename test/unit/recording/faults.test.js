@@ -7,7 +7,9 @@ import { selectNotice } from '#core/notices/slice.js'
 import { seekPlayback } from '#core/playback/thunks.js'
 import { openProject } from '#core/project/thunks.js'
 import { requestMonitoring } from '#core/recording/input-thunks.js'
+import { appendLivePeaks } from '#core/recording/live-peaks.js'
 import { selectIsMonitoring, selectIsRecording, selectRecordingDialog, selectRecoveredTakes } from '#core/recording/selectors.js'
+import { recordingSlice } from '#core/recording/slice.js'
 import { continueRecording, openInput, toggleRecording } from '#core/recording/thunks.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectUploads } from '#core/uploads/selectors.js'
@@ -215,6 +217,17 @@ test('a take stops at 60 minutes and is kept', async () => {
 
   assert.equal(phone.listClips()[0].lengthMs, 2000)
   assert.equal(phone.select(selectNotice).messageKey, 'recording.notices.limitReached')
+})
+
+test('the live waveform of an hour stays small and keeps its last peak in place', () => {
+  const minuteOfPeaks = new Uint8Array(2 * 6000)
+  let livePeaks = recordingSlice.getInitialState().livePeaks
+
+  for (let minute = 0; minute < 60; minute++) livePeaks = appendLivePeaks(livePeaks, minuteOfPeaks)
+  const { peaks, peakDurationMs } = appendLivePeaks(livePeaks, Uint8Array.of(255, 0))
+
+  assert.ok(peaks.length <= 6000)
+  assertNear(peaks.indexOf(1) * peakDurationMs, MAX_PROJECT_LENGTH_MS, peakDurationMs)
 })
 
 test('the audio core\'s memory does not grow with the take', async () => {

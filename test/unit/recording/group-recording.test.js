@@ -8,6 +8,7 @@ import { selectCountdownSeconds, selectGroupPhase, selectInvitation } from '#cor
 import { muteToggled, participantsReceived, recordingsReceived } from '#core/group-recording/slice.js'
 import { finalizePendingTake, joinGroupRecording, leaveGroupRecording, stopGroupRecording } from '#core/group-recording/thunks.js'
 import { selectNotice } from '#core/notices/slice.js'
+import { getPlayheadMs } from '#core/playback/thunks.js'
 import { selectTracks } from '#core/project/selectors.js'
 import { membersReceived } from '#core/project/slice.js'
 import { openProject, submitOperation } from '#core/project/thunks.js'
@@ -137,6 +138,17 @@ test('a guest who is offline keeps recording, and a late Stop ends their clip wi
   await phone.updateRecording({ stoppedAt })
 
   assert.deepEqual(phone.listClips().map(getSpan), [{ startMs: POSITION_MS, lengthMs: 3000 }])
+})
+
+test('after a stall the playhead catches up with the group', async () => {
+  const phone = await startGroupTake(1000)
+
+  phone.server.isReachable = false
+  phone.audio.stall(18000)
+  await phone.services.clock.advance(18000)
+  await phone.run(500)
+
+  assertNear(phone.dispatch(getPlayheadMs()), POSITION_MS + 19500, 400)
 })
 
 test('a guest whose app is killed gets their take back in place', async () => {

@@ -3,7 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux'
 import { selectTrackPeer } from '#core/group-recording/participant-selectors.js'
 import { selectIsGroupRecording } from '#core/group-recording/selectors.js'
 import { selectProjectState } from '#core/project/selectors.js'
-import { LIVE_PEAKS_PER_SECOND, selectLivePass } from '#core/recording/live-peaks.js'
+import { selectLivePass } from '#core/recording/live-peaks.js'
 import { selectTake } from '#core/recording/selectors.js'
 import { LiveClip } from '#views/components/timeline/live-clip.js'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -16,10 +16,10 @@ function useTrackColor (trackId) {
 }
 
 function OwnClip ({ trackId }) {
-  const { name, startMs, peaks } = useSelector(selectLivePass)
+  const pass = useSelector(selectLivePass)
   const trackColor = useTrackColor(trackId)
   const color = useSelector(selectIsGroupRecording) ? trackColor : undefined
-  return <LiveClip startMs={startMs} title={name} color={color} peaks={peaks} peaksPerSecond={LIVE_PEAKS_PER_SECOND} />
+  return pass && <LiveClip startMs={pass.startMs} title={pass.name} color={color} peaks={pass.peaks} peaksPerSecond={pass.peaksPerSecond} />
 }
 
 function PeerClip ({ userId, clip }) {

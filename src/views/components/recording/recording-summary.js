@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsGroupRecording, selectParticipants } from '#core/group-recording/selectors.js'
@@ -6,8 +7,11 @@ import { selectSecondsLeft, selectTake } from '#core/recording/selectors.js'
 import { Text } from '#views/components/common/text.js'
 import { formatDuration } from '#views/format/duration.js'
 
+const MIN_WIDTH_FOR_SUBJECT = 360
+
 export function RecordingSummary () {
   const { t } = useTranslation()
+  const { width } = useWindowDimensions()
   const take = useSelector(selectTake)
   const secondsLeft = useSelector(selectSecondsLeft)
   const isGroupRecording = useSelector(selectIsGroupRecording)
@@ -16,7 +20,7 @@ export function RecordingSummary () {
   const subject = isGroupRecording ? t('groupRecording.voiceCount', { count: Math.max(1, voiceCount) }) : take.name
   return (
     <Text variant='caption' color='textSecondary' numberOfLines={1}>
-      {t('recording.summary', { subject, timeLeft: formatDuration(secondsLeft * 1000) })}
+      {t(width < MIN_WIDTH_FOR_SUBJECT ? 'recording.timeLeft' : 'recording.summary', { subject, timeLeft: formatDuration(secondsLeft * 1000) })}
     </Text>
   )
 }

@@ -16,12 +16,10 @@ import { Menu } from '#views/components/common/menu.js'
 import { formatAge } from '#views/format/age.js'
 import { formatDuration } from '#views/format/duration.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
-import { useServices } from '#views/hooks/use-services.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
 export function RecoveredTakeCard ({ take }) {
   const { t } = useTranslation()
-  const { clock } = useServices()
   const styles = useStyles(createStyles)
   const [overlay, setOverlay] = useState(null)
   const projects = useSelector(selectProjects)
@@ -31,7 +29,7 @@ export function RecoveredTakeCard ({ take }) {
   const isBusy = place.isPending || save.isPending
 
   const closeOverlay = () => setOverlay(null)
-  const facts = [take.durationMs && formatDuration(take.durationMs), formatAge(clock.getTimeMs() - take.recoveredAt, t)]
+  const facts = [take.durationMs && formatDuration(take.durationMs), formatAge(take.recoveredAt, t)]
   const projectItems = projects.map((project) => ({ key: project.id, label: project.title, onPress: () => place.mutate(project) }))
   const noProjectItem = { label: t('recording.recovered.noProjects'), disabled: true }
 
