@@ -1,10 +1,11 @@
 import * as nativeFiles from '@dr.pogodin/react-native-fs'
+import * as nativeNotifications from '@notifee/react-native'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as nativeAudio from 'expo-audio'
 import { setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 import { Platform } from 'react-native'
-import { RTCPeerConnection } from 'react-native-webrtc'
+import channelNames from '#locales/en/notification-channels.json'
 import { appState } from './app-state.js'
 import { createPreviewPlayer } from './audio-player.js'
 import { backButton } from './back-button.js'
@@ -19,6 +20,7 @@ import { microphonePermission } from './microphone-permission.js'
 import { createMicrophoneTest } from './microphone-test.js'
 import { createNetworkStatus } from './network-status.js'
 import { createNotifications } from './notifications.js'
+import { createPeerConnection } from './peer-connection.js'
 import { createShare, saveToDevice } from './share.js'
 import { createSplashScreen } from './splash-screen.js'
 
@@ -37,6 +39,7 @@ export function createPhoneDevice () {
     backButton,
     clock,
     createId,
+    createPeerConnection,
     fileSystem,
     haptics,
     keepAwake,
@@ -46,11 +49,10 @@ export function createPhoneDevice () {
     audioPlayer: createPreviewPlayer({ nativeAudio, platform: Platform.OS }),
     clipboard: { setText: (text) => setStringAsync(text) },
     filePicker: createFilePicker({ localFiles }),
-    microphoneTest: createMicrophoneTest(),
+    microphoneTest: createMicrophoneTest({ nativeAudio, platform: Platform.OS }),
     networkStatus: createNetworkStatus(),
-    notifications: createNotifications(),
+    notifications: createNotifications({ nativeNotifications, appState, channelNames, storage: AsyncStorage, platform: Platform.OS }),
     share: createShare({ localFiles }),
-    splashScreen: createSplashScreen(),
-    createPeerConnection: (configuration) => new RTCPeerConnection(configuration)
+    splashScreen: createSplashScreen()
   }
 }

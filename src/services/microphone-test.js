@@ -1,19 +1,22 @@
-import { AudioModule, RecordingPresets, setAudioModeAsync } from 'expo-audio'
-import { Platform } from 'react-native'
-
 const SILENCE_DB = -160
 
-const { ios, android, web, ...commonOptions } = RecordingPresets.HIGH_QUALITY
 // The recorder's constructor takes the options flattened for one platform, as useAudioRecorder passes them.
-const RECORDER_OPTIONS = { ...commonOptions, ...Platform.select({ ios, android }), numberOfChannels: 1, isMeteringEnabled: true }
-
-function setIsRecordingAllowed (allowsRecording) {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
+function getRecorderOptions (preset, platform) {
+  const { ios, android, web, ...commonOptions } = preset
+  return { ...commonOptions, ...preset[platform], numberOfChannels: 1, isMeteringEnabled: true }
 }
 
-/** Records a few seconds with expo-audio. It changes the iOS session, so the engine's input must be closed. */
-export function createMicrophoneTest () {
+/**
+ * Records a few seconds. It changes the iOS session, so the engine's input must be closed.
+ * `nativeAudio` is the expo-audio module, and `platform` is 'ios' or 'android'.
+ */
+export function createMicrophoneTest ({ nativeAudio, platform }) {
+  const recorderOptions = getRecorderOptions(nativeAudio.RecordingPresets.HIGH_QUALITY, platform)
   let recorder = null
+
+  function setIsRecordingAllowed (allowsRecording) {
+    return nativeAudio.setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
+  }
 
   async function releaseRecorder (activeRecorder) {
     activeRecorder.release()
@@ -22,7 +25,7 @@ export function createMicrophoneTest () {
 
   async function start () {
     await setIsRecordingAllowed(true)
-    const newRecorder = new AudioModule.AudioRecorder(RECORDER_OPTIONS)
+    const newRecorder = new nativeAudio.AudioModule.AudioRecorder(recorderOptions)
     try {
       await newRecorder.prepareToRecordAsync()
       newRecorder.record()

@@ -1,63 +1,33 @@
-import notifee, { AndroidForegroundServiceType, AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native'
-import AsyncStorage from '@react-native-async-storage/async-storage'
-import { Platform } from 'react-native'
-import channelNames from '#locales/en/notification-channels.json'
-import { appState } from './app-state.js'
 import { createRecordingService } from './recording-service.js'
 
 const PERMISSION_REQUESTED_KEY = 'device/notification-permission-requested'
 const ANDROID_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
 
-async function getPermissionStatus () {
-  const { authorizationStatus } = await notifee.getNotificationSettings()
-  if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) return 'granted'
-  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined'
+function createPermission ({ nativeNotifications, storage, platform }) {
+  const { default: notifee, AuthorizationStatus } = nativeNotifications
 
-  // Android reports DENIED also before the first request.
-  const isBeforeFirstRequest = Platform.OS === 'android' && await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY) === null
-  return isBeforeFirstRequest ? 'undetermined' : 'denied'
+  async function getPermissionStatus () {
+    const { authorizationStatus } = await notifee.getNotificationSettings()
+    if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) return 'granted'
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined'
+
+    // Android reports DENIED also before the first request.
+    const isBeforeFirstRequest = platform === 'android' && await storage.getItem(PERMISSION_REQUESTED_KEY) === null
+    return isBeforeFirstRequest ? 'undetermined' : 'denied'
+  }
+
+  async function requestPermission () {
+    await notifee.requestPermission()
+    await storage.setItem(PERMISSION_REQUESTED_KEY, 'true')
+    return getPermissionStatus()
+  }
+
+  return { getPermissionStatus, requestPermission }
 }
 
-async function requestPermission () {
-  await notifee.requestPermission()
-  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true')
-  return getPermissionStatus()
-}
-
-async function show ({ id, title, body, route }) {
-  const channelId = await notifee.createChannel({ id: 'transfers', name: channelNames.transfers })
-  // notifee validates every key that is present, undefined ones included.
-  await notifee.displayNotification({
-    ...(id && { id }),
-    title,
-    body,
-    data: route ? { route } : {},
-    android: { ...ANDROID_DEFAULTS, channelId }
-  })
-}
-
-/** iOS needs no service: the audio background mode keeps its microphone open. */
-async function startForegroundService ({ title, body }) {
-  if (Platform.OS !== 'android') return
-  const channelId = await notifee.createChannel({ id: 'recording', name: channelNames.recording, importance: AndroidImportance.LOW })
-  await notifee.displayNotification({
-    id: 'recording',
-    title,
-    body,
-    android: {
-      ...ANDROID_DEFAULTS,
-      channelId,
-      ongoing: true,
-      autoCancel: false,
-      asForegroundService: true,
-      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE]
-    }
-  })
-}
-
-/** Call once, while the entry point loads: notifee needs its handlers before the first event. */
-export function createNotifications () {
-  const recordingService = createRecordingService({ appState, startService: startForegroundService, stopService: () => notifee.stopForegroundService() })
+/** Returns `onPressed`, whose listener receives the route of each pressed notification. */
+function registerPressHandlers ({ nativeNotifications, platform }) {
+  const { default: notifee, EventType } = nativeNotifications
   const pressListeners = new Set()
   let undeliveredRoute = null
 
@@ -84,14 +54,55 @@ export function createNotifications () {
 
   notifee.onForegroundEvent(handleEvent)
   notifee.onBackgroundEvent(handleEvent)
-  if (Platform.OS === 'android') handleLaunchPress().catch((error) => console.warn(`Reading the launch notification failed: ${error.message}`))
+  if (platform === 'android') handleLaunchPress().catch((error) => console.warn(`Reading the launch notification failed: ${error.message}`))
+  return onPressed
+}
+
+/**
+ * Call once, while the entry point loads: notifee needs its handlers before the first event.
+ * `nativeNotifications` is the notifee module, and `platform` is 'ios' or 'android'.
+ */
+export function createNotifications ({ nativeNotifications, appState, channelNames, storage, platform }) {
+  const { default: notifee, AndroidForegroundServiceType, AndroidImportance } = nativeNotifications
+
+  async function show ({ id, title, body, route }) {
+    const channelId = await notifee.createChannel({ id: 'transfers', name: channelNames.transfers })
+    // notifee validates every key that is present, undefined ones included.
+    await notifee.displayNotification({
+      ...(id && { id }),
+      title,
+      body,
+      data: route ? { route } : {},
+      android: { ...ANDROID_DEFAULTS, channelId }
+    })
+  }
+
+  /** iOS needs no service: the audio background mode keeps its microphone open. */
+  async function startService ({ title, body }) {
+    if (platform !== 'android') return
+    const channelId = await notifee.createChannel({ id: 'recording', name: channelNames.recording, importance: AndroidImportance.LOW })
+    await notifee.displayNotification({
+      id: 'recording',
+      title,
+      body,
+      android: {
+        ...ANDROID_DEFAULTS,
+        channelId,
+        ongoing: true,
+        autoCancel: false,
+        asForegroundService: true,
+        foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE]
+      }
+    })
+  }
+
+  const recordingService = createRecordingService({ appState, startService, stopService: () => notifee.stopForegroundService() })
   // Android runs JavaScript timers in the background only while this promise is pending.
   notifee.registerForegroundService(() => new Promise(() => {}))
 
   return {
-    getPermissionStatus,
-    onPressed,
-    requestPermission,
+    ...createPermission({ nativeNotifications, storage, platform }),
+    onPressed: registerPressHandlers({ nativeNotifications, platform }),
     show,
     startRecordingService: recordingService.start,
     stopRecordingService: recordingService.stop

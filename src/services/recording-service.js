@@ -8,6 +8,7 @@ function reportFailure (error) {
  */
 export function createRecordingService ({ appState, startService, stopService }) {
   let unsubscribe = null
+  let latestStart = null
 
   function cancelDeferredStart () {
     unsubscribe?.()
@@ -16,13 +17,19 @@ export function createRecordingService ({ appState, startService, stopService })
 
   async function start (notification) {
     cancelDeferredStart()
-    if (appState.getIsActive()) return startService(notification)
+    if (appState.getIsActive()) {
+      latestStart = startService(notification)
+      return latestStart
+    }
     unsubscribe = appState.subscribe(() => start(notification).catch(reportFailure))
   }
 
-  function stop () {
+  // A stop that reached Android before a pending start would leave the service running.
+  async function stop () {
     cancelDeferredStart()
-    return stopService()
+    const precedingStart = latestStart
+    await Promise.allSettled([precedingStart])
+    if (latestStart === precedingStart) await stopService()
   }
 
   return { start, stop }

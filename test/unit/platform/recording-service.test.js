@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { mock, test } from 'node:test'
+import { setImmediate } from 'node:timers/promises'
 import { createRecordingService } from '#services/recording-service.js'
 import { createFakeDevice } from '#test/fakes/create-fake-device.js'
 
@@ -10,6 +11,16 @@ function createService ({ isActive }) {
   appState.setIsActive(isActive)
   const startService = mock.fn(async () => {})
   return { appState, startService, service: createRecordingService({ appState, startService, stopService: async () => {} }) }
+}
+
+function createSlowStartingService () {
+  const events = []
+  async function startService () {
+    await setImmediate()
+    events.push('started')
+  }
+  const { appState } = createFakeDevice()
+  return { events, service: createRecordingService({ appState, startService, stopService: async () => events.push('stopped') }) }
 }
 
 test('the service starts at once in the foreground', async () => {
@@ -45,4 +56,20 @@ test('stopping cancels a deferred start', async () => {
   appState.setIsActive(true)
 
   assert.equal(startService.mock.callCount(), 0)
+})
+
+test('a stop waits for a pending start', async () => {
+  const { events, service } = createSlowStartingService()
+
+  await Promise.all([service.start(NOTIFICATION), service.stop()])
+
+  assert.deepEqual(events, ['started', 'stopped'])
+})
+
+test('a waiting stop does not end the service of the next take', async () => {
+  const { events, service } = createSlowStartingService()
+
+  await Promise.all([service.start(NOTIFICATION), service.stop(), service.start(NOTIFICATION)])
+
+  assert.deepEqual(events, ['started', 'started'])
 })
