@@ -6,6 +6,9 @@ const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
 const APP_DIRECTORIES = ['src', 'packages/domain/src', 'modules/native-audio/js']
 const NATIVE_LIBRARY_DIRECTORY = 'audio-cpp-libraries/common/cpp/audioapi/libs'
 
+// notifee's license file still ends with the terms of its paid core, which has been under Apache-2.0 since version 3.0.0.
+const OBSOLETE_NOTIFEE_TERMS = /Notifee CORE License.*/s
+
 const readRootFile = (...segments) => readFileSync(path.join(ROOT_DIRECTORY, ...segments), 'utf8')
 const readPackageFile = (...segments) => readRootFile('node_modules', ...segments)
 
@@ -31,7 +34,8 @@ function describePackage (name) {
   const { license, author } = JSON.parse(readPackageFile(name, 'package.json'))
   const fileName = readdirSync(path.join(ROOT_DIRECTORY, 'node_modules', name)).find((file) => /^licen[cs]e/i.test(file))
   const authorName = (author?.name ?? author)?.replace(/ *[<(].*/, '') ?? `the ${name} authors`
-  return createEntry(name, license, fileName ? readPackageFile(name, fileName) : `Copyright ${authorName}. Used under the ${license} license.`)
+  const text = fileName ? readPackageFile(name, fileName) : `Copyright ${authorName}. Used under the ${license} license.`
+  return createEntry(name, license, text.replace(OBSOLETE_NOTIFEE_TERMS, ''))
 }
 
 function listNativeLibraries () {
