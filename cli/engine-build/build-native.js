@@ -15,7 +15,7 @@ const COMMON_FLAGS = [
   ...LIBRARY_DIRECTORIES.flatMap((directory) => ['-isystem', directory])
 ]
 
-export const BUILD_VARIANTS = {
+const BUILD_VARIANTS = {
   address: ['-O1', '-g1', '-fsanitize=address,undefined,float-cast-overflow', '-fno-sanitize-recover=all'],
   thread: ['-O1', '-g1', '-fsanitize=thread'],
   release: ['-O3', '-DNDEBUG']

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url'
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
 export const MODULE_DIRECTORY = path.join(ROOT_DIRECTORY, 'modules/native-audio')
-export const LIBRARY_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/audio-cpp-libraries/common/cpp')
+const LIBRARY_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/audio-cpp-libraries/common/cpp')
 export const INCLUDE_DIRECTORIES = [
   path.join(MODULE_DIRECTORY, 'cpp'),
   path.join(LIBRARY_DIRECTORY, 'audioapi/libs'),

@@ -14,9 +14,9 @@ const PRODUCTS = [
 
 /**
  * The Billing interface over one simulated store account.
- * `askSandbox({ title, choices })` stands in for the store's sheet and resolves with one of `choices`.
+ * `requestSandboxChoice({ title, choices })` stands in for the store's sheet and resolves with one of `choices`.
  */
-export function createFakeBilling ({ storage, networkStatus, clock, createId, askSandbox }) {
+export function createFakeBilling ({ storage, networkStatus, clock, createId, requestSandboxChoice }) {
   const entitlementEmitter = createEmitter()
 
   async function requireConnection () {
@@ -27,7 +27,7 @@ export function createFakeBilling ({ storage, networkStatus, clock, createId, as
     return JSON.parse(await storage.getItem(STORAGE_KEY))
   }
 
-  function toPurchase (subscription) {
+  function createPurchase (subscription) {
     return { store: subscription.store, productId: subscription.productId, transactionId: subscription.storeId, receipt: encodeSandboxReceipt(subscription) }
   }
 
@@ -36,12 +36,12 @@ export function createFakeBilling ({ storage, networkStatus, clock, createId, as
     const remainingMs = { active: PERIODS_MS[subscription.productId], grace: GRACE_PERIOD_MS }[status] ?? 0
     const updated = { ...subscription, status, expiresAt: nowMs + remainingMs, willRenew: status !== 'expired', verifiedAt: nowMs }
     await storage.setItem(STORAGE_KEY, JSON.stringify(updated))
-    return toPurchase(updated)
+    return createPurchase(updated)
   }
 
   async function getCurrentPurchases () {
     const subscription = await readSubscription()
-    return subscription?.expiresAt > clock.getTimeMs() ? [toPurchase(subscription)] : []
+    return subscription?.expiresAt > clock.getTimeMs() ? [createPurchase(subscription)] : []
   }
 
   return {
@@ -62,10 +62,10 @@ export function createFakeBilling ({ storage, networkStatus, clock, createId, as
     async purchase (productId, { accountToken }) {
       await requireConnection()
       const subscription = { store: 'apple', storeId: createId(), productId, accountToken, periodStartedAt: 0, isRenewalStateKnown: true }
-      const choice = await askSandbox({ title: `Buy ${productId}`, choices: ['Approve', 'Leave pending', 'Refuse', 'Cancel'] })
+      const choice = await requestSandboxChoice({ title: `Buy ${productId}`, choices: ['Approve', 'Leave pending', 'Refuse', 'Cancel'] })
       if (choice === 'Approve') return { status: 'purchased', purchase: await saveStatus(subscription, 'active') }
       if (choice === 'Leave pending') {
-        askSandbox({ title: 'Pending purchase', choices: ['Approve now', 'Keep waiting'] }).then(async (pendingChoice) => {
+        requestSandboxChoice({ title: 'Pending purchase', choices: ['Approve now', 'Keep waiting'] }).then(async (pendingChoice) => {
           if (pendingChoice === 'Approve now') entitlementEmitter.emit(await saveStatus(subscription, 'active'))
         })
         return { status: 'pending' }
@@ -76,8 +76,8 @@ export function createFakeBilling ({ storage, networkStatus, clock, createId, as
     async openManagement () {
       const statuses = { Renew: 'active', 'Lapse into grace': 'grace', Expire: 'expired' }
       const subscription = await readSubscription()
-      if (!subscription) return askSandbox({ title: 'No subscription on this device', choices: ['Close'] })
-      const choice = await askSandbox({ title: 'Manage subscription', choices: [...Object.keys(statuses), 'Close'] })
+      if (!subscription) return requestSandboxChoice({ title: 'No subscription on this device', choices: ['Close'] })
+      const choice = await requestSandboxChoice({ title: 'Manage subscription', choices: [...Object.keys(statuses), 'Close'] })
       if (choice in statuses) entitlementEmitter.emit(await saveStatus(subscription, statuses[choice]))
     }
   }

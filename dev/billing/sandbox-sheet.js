@@ -10,7 +10,7 @@ import { Text } from '#views/components/common/text.js'
 const requestEmitter = createEmitter()
 
 /** Shows the sandbox sheet and resolves with the pressed choice. The last choice dismisses it. */
-export function askSandbox ({ title, choices }) {
+export function requestSandboxChoice ({ title, choices }) {
   return new Promise((resolve) => requestEmitter.emit({ title, choices, resolve }))
 }
 

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo'
 import { browserLocalPersistence, signInWithEmailAndPassword } from 'firebase/auth'
 import { createFakeBilling } from '#dev/billing/create-fake-billing.js'
-import { askSandbox, SandboxSheet } from '#dev/billing/sandbox-sheet.js'
+import { requestSandboxChoice, SandboxSheet } from '#dev/billing/sandbox-sheet.js'
 import { connectEmulators } from '#dev/device/connect-emulators.js'
 import { createDevConfig } from '#dev/device/dev-config.js'
 import { createServices } from '#services/create-services.js'
@@ -48,7 +48,7 @@ async function launchApp () {
     fileSystem: device.fileSystem,
     openMicrophone
   })
-  const services = createServices({ config, firebase, device, audioBinding, billing: createFakeBilling({ ...device, askSandbox }) })
+  const services = createServices({ config, firebase, device, audioBinding, billing: createFakeBilling({ ...device, requestSandboxChoice }) })
 
   const Root = createRoot(services)
   registerRootComponent(() => <><Root /><SandboxSheet /></>)

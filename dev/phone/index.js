@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo'
 import { createFakeBilling } from '#dev/billing/create-fake-billing.js'
-import { askSandbox, SandboxSheet } from '#dev/billing/sandbox-sheet.js'
+import { requestSandboxChoice, SandboxSheet } from '#dev/billing/sandbox-sheet.js'
 import { connectEmulators } from '#dev/device/connect-emulators.js'
 import { createDevConfig } from '#dev/device/dev-config.js'
 import { HOST, PROJECT_ID, ports } from '#dev/stack/addresses.js'
@@ -17,7 +17,7 @@ const firebase = initializePhoneFirebase(config.firebase)
 connectEmulators(firebase, { host: HOST, ports })
 
 const device = createPhoneDevice()
-const billing = createFakeBilling({ ...device, askSandbox })
+const billing = createFakeBilling({ ...device, requestSandboxChoice })
 const services = createServices({ config, firebase, device, billing, audioBinding: createAudioBinding() })
 
 const Root = createRoot(services)

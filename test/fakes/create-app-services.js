@@ -12,7 +12,7 @@ export function createAppServices (overrides = {}) {
   const services = createFakeServices({ backend: createFakeBackend(), auth: createFakeAuth(), ...overrides })
   return {
     audioEngine: createAudioEngine({ binding: createFakeAudioBinding() }),
-    billing: createFakeBilling({ ...services, askSandbox: async () => 'Approve' }),
+    billing: createFakeBilling({ ...services, requestSandboxChoice: async () => 'Approve' }),
     mediaStore: createMediaStore(services),
     translate: (key) => key,
     ...services

@@ -6,7 +6,7 @@ const HEADER_BYTES = 16
 const INT16_MAX = 32767
 
 export const LOOP_MODES = { none: 0, continuous: 1, untilRelease: 2 }
-export const OPEN_CUTOFF_CENTS = 13500
+const OPEN_CUTOFF_CENTS = 13500
 
 const FLAT_ENVELOPE = { delaySeconds: 0, attackSeconds: 0, holdSeconds: 0, decaySeconds: 0, sustainLevel: 1, releaseSeconds: 0 }
 const IDLE_LFO = { delaySeconds: 0, frequencyHz: 0, pitchCents: 0, cutoffCents: 0, gainDb: 0 }

@@ -23,7 +23,7 @@ const appState = {
 }
 
 /** The page's path is the link that launched the app. It is cleared, so that a reload is a plain launch. */
-function takeLaunchUrl ({ linkBaseUrl }) {
+function consumeLaunchUrl ({ linkBaseUrl }) {
   const { pathname, search } = location
   history.replaceState(null, '', `/${search}`)
   return pathname === '/' ? null : linkBaseUrl + pathname
@@ -33,7 +33,7 @@ function takeLaunchUrl ({ linkBaseUrl }) {
 export function createBrowserDevice ({ config, logEvent }) {
   const loggedServices = createLoggedServices(logEvent)
   const fileSystem = createBrowserFileSystem()
-  const launchUrl = takeLaunchUrl(config)
+  const launchUrl = consumeLaunchUrl(config)
 
   window.addEventListener('keydown', ({ key }) => {
     const isSystemDialogOpen = document.querySelector('dialog[open]') !== null

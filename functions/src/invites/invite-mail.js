@@ -1,12 +1,12 @@
 import { renderCard } from './render-card.js'
 
 // Control characters would let a title start a line of its own in the text part.
-function toSingleLine (text) {
+function replaceControlCharacters (text) {
   return text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ')
 }
 
 export function createInviteMail ({ from, invite, inviterName, title }) {
-  const subject = toSingleLine(`${inviterName} invited you to “${title}” on Roomtone`)
+  const subject = replaceControlCharacters(`${inviterName} invited you to “${title}” on Roomtone`)
   const codeHint = 'If the link doesn’t open the app, choose “Join a project” in Roomtone and paste this code:'
   const footer = `This invite works for 7 days, and only for an account with the address ${invite.email}.`
   return {

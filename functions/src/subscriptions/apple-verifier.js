@@ -9,7 +9,7 @@ function getAccess (transaction, renewal) {
   return { status: 'active', expiresAt: transaction.expiresDate }
 }
 
-function toVerifiedPurchase (transaction, renewal) {
+function createVerifiedPurchase (transaction, renewal) {
   return {
     store: 'apple',
     storeId: `${transaction.environment}/${transaction.originalTransactionId}`,
@@ -36,7 +36,7 @@ export function createAppleVerifier ({ bundleId, environments, rootCertificate }
 
   return {
     async verifyReceipt (receipt) {
-      return toVerifiedPurchase(await readTransaction(receipt), null)
+      return createVerifiedPurchase(await readTransaction(receipt), null)
     },
 
     /** Resolves with null for a notification that concerns no transaction. */
@@ -44,7 +44,7 @@ export function createAppleVerifier ({ bundleId, environments, rootCertificate }
       const { data } = await verifyAppleSignature(signedPayload, rootCertificate)
       if (!data?.signedTransactionInfo) return null
       const renewal = data.signedRenewalInfo ? await verifyAppleSignature(data.signedRenewalInfo, rootCertificate) : null
-      return toVerifiedPurchase(await readTransaction(data.signedTransactionInfo), renewal)
+      return createVerifiedPurchase(await readTransaction(data.signedTransactionInfo), renewal)
     }
   }
 }

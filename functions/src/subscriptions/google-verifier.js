@@ -12,7 +12,7 @@ const STATUSES = {
   SUBSCRIPTION_STATE_IN_GRACE_PERIOD: 'grace'
 }
 
-function toVerifiedPurchase ({ purchaseToken, subscription, nowMs }) {
+function createVerifiedPurchase ({ purchaseToken, subscription, nowMs }) {
   const lineItem = subscription.lineItems?.find((item) => PRODUCT_IDS.includes(item.productId))
   if (!lineItem) throw new InvalidReceiptError(`lineItems must include ${PRODUCT_IDS.join(' or ')}`)
   const status = STATUSES[subscription.subscriptionState] ?? 'expired'
@@ -40,7 +40,7 @@ export function createGoogleVerifier ({ packageName, apiOrigin, getAccessToken, 
     const response = await fetch(url, { headers: { authorization: `Bearer ${await getAccessToken()}` }, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) })
     if (UNKNOWN_TOKEN_STATUS_CODES.includes(response.status)) throw new InvalidReceiptError(`Google Play refused purchaseToken with status ${response.status}`)
     if (!response.ok) throw new Error(`Google Play answered with status ${response.status}`)
-    return toVerifiedPurchase({ purchaseToken, subscription: await response.json(), nowMs })
+    return createVerifiedPurchase({ purchaseToken, subscription: await response.json(), nowMs })
   }
 
   return {

@@ -13,7 +13,7 @@ function isNewer (purchase, storedPurchase) {
   return !storedPurchase.isRenewalStateKnown || purchase.verifiedAt >= storedPurchase.verifiedAt
 }
 
-function toSubscription (purchases) {
+function deriveSubscription (purchases) {
   const [{ productId, status, expiresAt, store, willRenew }] = purchases.toSorted((first, second) => second.expiresAt - first.expiresAt)
   return { productId, status, expiresAt, store, willRenew }
 }
@@ -37,7 +37,7 @@ export async function recordPurchase (firestore, { purchase, callerId }) {
 
     const userPurchases = await transaction.get(firestore.collection('purchases').where('userId', '==', userId))
     const otherPurchases = userPurchases.docs.filter((document) => document.id !== purchaseRef.id).map((document) => document.data())
-    const subscription = toSubscription([latestPurchase, ...otherPurchases])
+    const subscription = deriveSubscription([latestPurchase, ...otherPurchases])
     transaction.set(purchaseRef, { ...latestPurchase, userId })
     transaction.set(firestore.doc(`subscriptions/${userId}`), subscription)
     return subscription

@@ -4,7 +4,7 @@ import { selectUserId } from '#core/session/selectors.js'
 
 export const DELETE_CONFIRMATION = 'DELETE'
 
-async function wipeUserData ({ storage, fileSystem }, userId) {
+async function deleteLocalUserData ({ storage, fileSystem }, userId) {
   const keys = await storage.getAllKeys()
   await storage.multiRemove(keys.filter((key) => key.startsWith(`users/${userId}/`)))
   await fileSystem.remove(`${fileSystem.documentsDirectory}/users/${userId}`)
@@ -16,6 +16,6 @@ export const deleteAccount = () => async (dispatch, getState, services) => {
   const userId = selectUserId(getState())
   await dispatch(callFunction('deleteAccount', { confirmation: DELETE_CONFIRMATION }))
   await services.auth.signOut()
-  await wipeUserData(services, userId)
+  await deleteLocalUserData(services, userId)
   dispatch(noticeShown({ messageKey: 'settings.deletion.done', tone: 'success' }))
 }

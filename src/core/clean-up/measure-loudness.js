@@ -40,7 +40,7 @@ function listStepPowers (parts, peaksByAssetId) {
   return stepPowers
 }
 
-function keepLouderThan (blockPowers, gateLufs) {
+function filterByGate (blockPowers, gateLufs) {
   return blockPowers.filter((power) => convertPowerToLufs(power) > gateLufs)
 }
 
@@ -51,8 +51,8 @@ function keepLouderThan (blockPowers, gateLufs) {
 export function measureLoudnessLufs (parts, peaksByAssetId) {
   const stepPowers = listStepPowers(parts, peaksByAssetId)
   const blockPowers = stepPowers.slice(STEPS_PER_BLOCK - 1).map((_, index) => getMean(stepPowers.slice(index, index + STEPS_PER_BLOCK)))
-  const audiblePowers = keepLouderThan(blockPowers, ABSOLUTE_GATE_LUFS)
+  const audiblePowers = filterByGate(blockPowers, ABSOLUTE_GATE_LUFS)
   if (audiblePowers.length === 0) return null
   const relativeGateLufs = convertPowerToLufs(getMean(audiblePowers)) + RELATIVE_GATE_LU
-  return convertPowerToLufs(getMean(keepLouderThan(audiblePowers, relativeGateLufs)))
+  return convertPowerToLufs(getMean(filterByGate(audiblePowers, relativeGateLufs)))
 }

@@ -11,7 +11,7 @@ export function isTuner (effect) {
   return effect.type === 'vocalTuner'
 }
 
-export function getInsertionIndex (effects, type) {
+function getInsertionIndex (effects, type) {
   const rank = LEADING_EFFECT_TYPES.indexOf(type)
   const index = effects.findIndex((effect) => !LEADING_EFFECT_TYPES.slice(0, rank + 1).includes(effect.type))
   return rank === -1 || index === -1 ? effects.length : index

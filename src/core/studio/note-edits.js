@@ -23,11 +23,11 @@ export function isSameNote (first, second) {
 /** Converts between the ticks of a clip's notes and timeline time. */
 export function createNoteTimebase (clip, tempoBpm) {
   const originTick = clip.startTick - clip.offsetTicks
-  const toMs = (noteTick) => convertTicksToMs(originTick + noteTick, tempoBpm)
+  const convertNoteTickToMs = (noteTick) => convertTicksToMs(originTick + noteTick, tempoBpm)
   return {
-    bounds: { startMs: toMs(clip.offsetTicks), endMs: toMs(clip.offsetTicks + clip.lengthTicks) },
-    toTick: (timeMs) => Math.max(0, Math.round(convertMsToTicks(timeMs, tempoBpm)) - originTick),
-    getSpan: (note) => ({ startMs: toMs(note.startTick), endMs: toMs(note.startTick + note.lengthTicks) }),
+    bounds: { startMs: convertNoteTickToMs(clip.offsetTicks), endMs: convertNoteTickToMs(clip.offsetTicks + clip.lengthTicks) },
+    convertMsToNoteTick: (timeMs) => Math.max(0, Math.round(convertMsToTicks(timeMs, tempoBpm)) - originTick),
+    getSpan: (note) => ({ startMs: convertNoteTickToMs(note.startTick), endMs: convertNoteTickToMs(note.startTick + note.lengthTicks) }),
     minLengthMs: convertTicksToMs(MIN_NOTE_LENGTH_TICKS, tempoBpm)
   }
 }
@@ -50,8 +50,8 @@ export function createNoteBlock (note, { timebase, rowPitches }) {
 }
 
 export function placeNote (note, placement, { timebase, rowPitches }) {
-  const startTick = timebase.toTick(placement.startMs)
-  const lengthTicks = Math.max(1, timebase.toTick(placement.endMs) - startTick)
+  const startTick = timebase.convertMsToNoteTick(placement.startMs)
+  const lengthTicks = Math.max(1, timebase.convertMsToNoteTick(placement.endMs) - startTick)
   return { ...note, pitch: rowPitches[placement.rowIndex], startTick, lengthTicks }
 }
 

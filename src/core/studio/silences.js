@@ -37,12 +37,12 @@ export function findSoundRanges ({ peaks, peakDurationMs }) {
 function listClipSounds (clip, assetSoundRanges) {
   const span = getClipSpan(clip)
   if (!assetSoundRanges) return [span]
-  const toTimelineMs = (sourceMs) => clip.startMs + (sourceMs - clip.offsetMs) / clip.speedRatio
+  const convertToTimelineMs = (sourceMs) => clip.startMs + (sourceMs - clip.offsetMs) / clip.speedRatio
   return assetSoundRanges
-    .filter((range) => toTimelineMs(range.endMs) > span.startMs && toTimelineMs(range.startMs) < span.endMs)
+    .filter((range) => convertToTimelineMs(range.endMs) > span.startMs && convertToTimelineMs(range.startMs) < span.endMs)
     .map((range) => ({
-      startMs: Math.max(span.startMs, toTimelineMs(range.startMs)),
-      endMs: Math.min(span.endMs, toTimelineMs(range.endMs))
+      startMs: Math.max(span.startMs, convertToTimelineMs(range.startMs)),
+      endMs: Math.min(span.endMs, convertToTimelineMs(range.endMs))
     }))
 }
 

@@ -7,7 +7,7 @@ import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 import { addTestMember, createTestProject } from '../helpers.js'
 import { createTestServer } from '../test-server.js'
 
-async function setUp ({ type, ...overrides } = {}) {
+async function createInviteFixture ({ type, ...overrides } = {}) {
   const server = createTestServer(overrides)
   const [owner, guest] = await Promise.all([server.createUser(), server.createUser({ displayName: 'Test Guest' })])
   const projectId = await createTestProject(owner, { type })
@@ -23,7 +23,7 @@ async function setUp ({ type, ...overrides } = {}) {
 }
 
 test('a link makes its user an editor up to the end of its seventh day', async () => {
-  const { server, guest, invite, accept, readRole } = await setUp()
+  const { server, guest, invite, accept, readRole } = await createInviteFixture()
   const link = await invite()
   await server.clock.advance(INVITE_LIFETIME_MS)
 
@@ -33,7 +33,7 @@ test('a link makes its user an editor up to the end of its seventh day', async (
 })
 
 test('a link that is 8 days old is expired and creates no membership', async () => {
-  const { server, guest, invite, accept, readRole } = await setUp()
+  const { server, guest, invite, accept, readRole } = await createInviteFixture()
   const link = await invite()
   await server.clock.advance(8 * DAY_MS)
 
@@ -41,7 +41,7 @@ test('a link that is 8 days old is expired and creates no membership', async () 
 })
 
 test('a link works for a second person', async () => {
-  const { server, invite, accept } = await setUp()
+  const { server, invite, accept } = await createInviteFixture()
   const link = await invite()
   await accept(link)
 
@@ -49,7 +49,7 @@ test('a link works for a second person', async () => {
 })
 
 test('a pasted link or code is accepted, whatever its case and spacing', async () => {
-  const { server, invite, accept } = await setUp()
+  const { server, invite, accept } = await createInviteFixture()
   const { url, token } = await invite()
 
   assert.equal(await accept({ token: ` ${url}?source=mail\n` }), 'joined')
@@ -57,19 +57,19 @@ test('a pasted link or code is accepted, whatever its case and spacing', async (
 })
 
 test('the owner who opens a link stays the owner', async () => {
-  const { owner, invite, accept, readRole } = await setUp()
+  const { owner, invite, accept, readRole } = await createInviteFixture()
 
   assert.deepEqual([await accept(await invite(), owner), await readRole(owner)], ['alreadyMember', 'owner'])
 })
 
 test('an unknown token is not found', async () => {
-  const { accept } = await setUp()
+  const { accept } = await createInviteFixture()
 
   assert.equal(await accept({ token: '0'.repeat(32) }), 'notFound')
 })
 
 test('a link to a deleted project is not found', async () => {
-  const { server, owner, projectId, invite, accept } = await setUp()
+  const { server, owner, projectId, invite, accept } = await createInviteFixture()
   const link = await invite()
   await server.call(owner, 'deleteProject', { projectId })
 
@@ -77,7 +77,7 @@ test('a link to a deleted project is not found', async () => {
 })
 
 test('a revoked link tells nothing about its project', async () => {
-  const { server, owner, guest, invite } = await setUp()
+  const { server, owner, guest, invite } = await createInviteFixture()
   const { inviteId, token } = await invite()
   await server.call(owner, 'revokeInvite', { inviteId })
 
@@ -85,7 +85,7 @@ test('a revoked link tells nothing about its project', async () => {
 })
 
 test('removing a member revokes the open links', async () => {
-  const { server, owner, guest, projectId, invite, accept } = await setUp()
+  const { server, owner, guest, projectId, invite, accept } = await createInviteFixture()
   const link = await invite()
   await accept(link)
 
@@ -95,26 +95,26 @@ test('removing a member revokes the open links', async () => {
 })
 
 test('an e-mail invite matches the address whatever its case or surrounding spaces', async () => {
-  const { guest, invite, accept } = await setUp()
+  const { guest, invite, accept } = await createInviteFixture()
 
   assert.equal(await accept(await invite(`  ${guest.email.toUpperCase()} `)), 'joined')
 })
 
 test('an e-mail invite refuses another address', async () => {
-  const { invite, accept } = await setUp()
+  const { invite, accept } = await createInviteFixture()
 
   assert.equal(await accept(await invite('other@example.test')), 'wrongAddress')
 })
 
 test('an e-mail invite refuses an unverified address', async () => {
-  const { server, invite, accept } = await setUp()
+  const { server, invite, accept } = await createInviteFixture()
   const user = await server.createUser({ isEmailVerified: false })
 
   assert.equal(await accept(await invite(user.email), user), 'unverifiedAddress')
 })
 
 test('an e-mail invite works once', async () => {
-  const { server, guest, projectId, invite, accept } = await setUp()
+  const { server, guest, projectId, invite, accept } = await createInviteFixture()
   const emailInvite = await invite(guest.email)
   await accept(emailInvite)
   await server.call(guest, 'leaveProject', { projectId })
@@ -123,7 +123,7 @@ test('an e-mail invite works once', async () => {
 })
 
 test('an e-mail invite is mailed with its link', async () => {
-  const { server, guest, invite } = await setUp()
+  const { server, guest, invite } = await createInviteFixture()
 
   const { url } = await invite(guest.email)
 
@@ -132,19 +132,19 @@ test('an e-mail invite is mailed with its link', async () => {
 })
 
 test('createInvite refuses the address of a member', async () => {
-  const { owner, invite } = await setUp()
+  const { owner, invite } = await createInviteFixture()
 
   await assert.rejects(invite(owner.email), { reason: 'alreadyMember' })
 })
 
 test('createInvite refuses a list of addresses', async () => {
-  const { invite } = await setUp()
+  const { invite } = await createInviteFixture()
 
   await assert.rejects(invite('one@example.test\r\nBcc: two@example.test'), { reason: 'invalidArgument' })
 })
 
 test('an invite whose mail fails is refused and withdrawn', async () => {
-  const { server, guest, projectId, invite } = await setUp({ mailer: { sendMail: () => Promise.reject(new Error('Connection refused')) } })
+  const { server, guest, projectId, invite } = await createInviteFixture({ mailer: { sendMail: () => Promise.reject(new Error('Connection refused')) } })
 
   await assert.rejects(invite(guest.email), { reason: 'mailFailed' })
 
@@ -153,7 +153,7 @@ test('an invite whose mail fails is refused and withdrawn', async () => {
 })
 
 test('the daily limit on invites ends after a day', async () => {
-  const { server, owner, invite } = await setUp()
+  const { server, owner, invite } = await createInviteFixture()
   const batch = server.firestore.batch()
   for (let index = 0; index < MAX_INVITES_PER_DAY; index++) {
     batch.create(server.firestore.collection('invites').doc(), { ownerId: owner.uid, createdAt: server.clock.getTimeMs() })
@@ -166,7 +166,7 @@ test('the daily limit on invites ends after a day', async () => {
 })
 
 test('a full project takes no more members', async () => {
-  const { server, invite, accept } = await setUp()
+  const { server, invite, accept } = await createInviteFixture()
   const link = await invite()
   for (let memberCount = 1; memberCount < MAX_MEMBER_COUNT; memberCount++) await accept(link, await server.createUser())
 
@@ -174,7 +174,7 @@ test('a full project takes no more members', async () => {
 })
 
 test('a guest who joins a podcast gets a voice track in their name', async () => {
-  const { server, owner, guest, projectId } = await setUp({ type: 'podcast' })
+  const { server, owner, guest, projectId } = await createInviteFixture({ type: 'podcast' })
 
   await addTestMember(owner, projectId, guest)
 

@@ -12,7 +12,7 @@ import {
 } from './support/signals.js'
 import { getNoteErrorsCents, trackPitch } from './support/track-pitch.js'
 
-function tune (input, params, options) {
+function renderTuned (input, params, options) {
   return renderEffect({ type: 'vocalTuner', params: { retuneMs: 0, ...params }, input, ...options }).left
 }
 
@@ -39,7 +39,7 @@ function singMelody (rootPitch) {
 
 for (const [voiceName, rootPitch] of [['bass', 40], ['tenor', 53], ['soprano', 76]]) {
   const melody = singMelody(rootPitch)
-  const tunedPitches = trackPitch(tune(melody))
+  const tunedPitches = trackPitch(renderTuned(melody))
 
   test(`a ${voiceName} ends with a median error of at most 5 cents`, () => {
     assertBelow(getMedian(getNoteErrorsCents(tunedPitches)), 5)
@@ -68,23 +68,23 @@ const SCALE_CASES = [
 
 for (const { key, scale, sungPitch, expectedPitch } of SCALE_CASES) {
   test(`${key} ${scale} moves pitch ${sungPitch} to ${expectedPitch}`, () => {
-    assertNear(measurePitch(tune(singNote(sungPitch), { key, scale })), expectedPitch, 0.02)
+    assertNear(measurePitch(renderTuned(singNote(sungPitch), { key, scale })), expectedPitch, 0.02)
   })
 }
 
 test('a correctionAmount of 0.5 halves the error', () => {
-  assertNear(measurePitch(tune(singNote(57.4), { correctionAmount: 0.5 })), 57.2, 0.02)
+  assertNear(measurePitch(renderTuned(singNote(57.4), { correctionAmount: 0.5 })), 57.2, 0.02)
 })
 
 test('the correction is 63% complete after retuneMs', () => {
-  const output = tune(singNote(57.4), { retuneMs: 200 })
+  const output = renderTuned(singNote(57.4), { retuneMs: 200 })
 
   assertNear(trackPitch(sliceSeconds(output, 0.18, 0.23))[0], 57 + 0.4 * 0.37, 0.03)
 })
 
 test('a shift leaves the formants in place', () => {
   const formants = [{ frequencyHz: 2000, bandwidthHz: 200 }, VOWEL_FORMANTS[0]]
-  const output = tune(createVoice({ seconds: 0.6, getPitch: () => 41.55, formants }), { scale: 'pentatonic' })
+  const output = renderTuned(createVoice({ seconds: 0.6, getPitch: () => 41.55, formants }), { scale: 'pentatonic' })
   const harmonicsHz = Array.from({ length: 10 }, (_, index) => (16 + index) * convertPitchToHz(43))
   const levelsDb = harmonicsHz.map((frequencyHz) => measureSpectrumDb(sliceSeconds(output, 0.2, 0.5), frequencyHz))
 
@@ -95,7 +95,7 @@ test('a shift leaves the formants in place', () => {
 test('a shift keeps the level', () => {
   const input = singNote(50.45)
 
-  assertNear(measureRmsDb(tune(input)), measureRmsDb(input), 1)
+  assertNear(measureRmsDb(renderTuned(input)), measureRmsDb(input), 1)
 })
 
 const noise = createNoise({ rmsDb: -20, seconds: 0.5 })
@@ -108,14 +108,14 @@ for (const [name, sound] of Object.entries(UNVOICED_SOUNDS)) {
   test(`${name} after a tuned note passes unchanged`, () => {
     const input = concatenateSignals(singNote(57.4), sound)
 
-    assertBelow(measureDifferenceDb(sliceSeconds(tune(input), 0.43), sliceSeconds(input, 0.43)), -120)
+    assertBelow(measureDifferenceDb(sliceSeconds(renderTuned(input), 0.43), sliceSeconds(input, 0.43)), -120)
   })
 }
 
 test('audio that may not be tuned passes unchanged', () => {
   const input = singNote(57.4)
 
-  assertBelow(measureDifferenceDb(tune(input, {}, { isTuningAllowed: false }), input), -120)
+  assertBelow(measureDifferenceDb(renderTuned(input, {}, { isTuningAllowed: false }), input), -120)
 })
 
 test('the latency is at most 30 ms', () => {

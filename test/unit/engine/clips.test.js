@@ -21,38 +21,38 @@ library.addAsset('high-tone', createSine({ frequencyHz: 1000, peakDb: -6, second
 library.addAsset('impulse', scaleSignal(createImpulse(0.1), -20))
 library.addAsset('flat-voice', flatVoice)
 
-function render (fields, seconds = 1) {
+function renderClips (fields, seconds = 1) {
   return renderOffline(buildProject(fields), library, { seconds })
 }
 
 test('a clip plays its source from its offset, across a segment boundary', () => {
-  const { left } = render({ clips: [buildClip({ assetId: 'noise', startMs: 100, offsetMs: 29600, lengthMs: 900 })] })
+  const { left } = renderClips({ clips: [buildClip({ assetId: 'noise', startMs: 100, offsetMs: 29600, lengthMs: 900 })] })
 
   assertBelow(measureDifferenceDb(sliceSeconds(left, 0.2, 0.9), sliceSeconds(noise, 29.7, 30.4)), -120)
 })
 
 test('clip gain and track volume multiply', () => {
-  const { left } = render({ tracks: [buildTrack({ volume: 0.5 })], clips: [buildClip({ gainDb: -10 })] })
+  const { left } = renderClips({ tracks: [buildTrack({ volume: 0.5 })], clips: [buildClip({ gainDb: -10 })] })
 
   assertNear(measurePeakDb(left), -22.02, 0.01)
 })
 
 test('a track panned fully left keeps its level there and is silent on the right', () => {
-  const { left, right } = render({ tracks: [buildTrack({ pan: -1 })], clips: [buildClip()] })
+  const { left, right } = renderClips({ tracks: [buildTrack({ pan: -1 })], clips: [buildClip()] })
 
   assertNear(measurePeakDb(left), -6, 0.01)
   assert.equal(measurePeakDb(right), -Infinity)
 })
 
 test('fades are 3 dB down at their midpoints', () => {
-  const { left } = render({ clips: [buildClip({ lengthMs: 1000, fadeInMs: 400, fadeOutMs: 400 })] })
+  const { left } = renderClips({ clips: [buildClip({ lengthMs: 1000, fadeInMs: 400, fadeOutMs: 400 })] })
 
   assertNear(measurePeakDb(sliceSeconds(left, 0.198, 0.202)), -9, 0.1)
   assertNear(measurePeakDb(sliceSeconds(left, 0.798, 0.802)), -9, 0.1)
 })
 
 test('cuts on the crests of a wave do not click', () => {
-  const { left } = render({ clips: [buildClip({ startMs: 100, offsetMs: 1, lengthMs: 500 })] })
+  const { left } = renderClips({ clips: [buildClip({ startMs: 100, offsetMs: 1, lengthMs: 500 })] })
 
   assertBelow(measureLargestStep(left), 1.2 * measureLargestStep(lowTone))
 })
@@ -60,20 +60,20 @@ test('cuts on the crests of a wave do not click', () => {
 test('the halves of a split clip play as the whole did', () => {
   const clips = [buildClip({ lengthMs: 301 }), buildClip({ id: 'clip-2', startMs: 301, offsetMs: 301, lengthMs: 2000 })]
 
-  assertBelow(measureDifferenceDb(render({ clips }).left, lowTone), -120)
+  assertBelow(measureDifferenceDb(renderClips({ clips }).left, lowTone), -120)
 })
 
 test('where clips overlap only the higher one is heard, and the lower one resumes after it', () => {
   const higherClip = buildClip({ id: 'clip-2', assetId: 'high-tone', startMs: 200, lengthMs: 400, stackOrder: 1 })
 
-  const { left } = render({ clips: [higherClip, buildClip()] })
+  const { left } = renderClips({ clips: [higherClip, buildClip()] })
 
   assertBelow(measureToneDb(sliceSeconds(left, 0.3, 0.5), 250), -100)
   assertBelow(measureDifferenceDb(sliceSeconds(left, 0.7, 1), sliceSeconds(lowTone, 0.7, 1)), -120)
 })
 
 test('speedRatio resamples a clip without audible error', () => {
-  const { left } = render({ clips: [buildClip({ assetId: 'high-tone', speedRatio: 1.01 })] })
+  const { left } = renderClips({ clips: [buildClip({ assetId: 'high-tone', speedRatio: 1.01 })] })
 
   const expected = createSine({ frequencyHz: 1010, peakDb: -6, seconds: 1 })
   assertBelow(measureDifferenceDb(sliceSeconds(left, 0.1), sliceSeconds(expected, 0.1)), -85)
@@ -82,14 +82,14 @@ test('speedRatio resamples a clip without audible error', () => {
 test('the latency of a chain is compensated', () => {
   const effects = ['vocalTuner', 'limiter', 'noiseReduction'].map((type, order) => buildEffect({ id: type, type, order }))
 
-  const { left } = render({ clips: [buildClip({ assetId: 'impulse', startMs: 10, lengthMs: 100 })], effects })
+  const { left } = renderClips({ clips: [buildClip({ assetId: 'impulse', startMs: 10, lengthMs: 100 })], effects })
 
   assert.equal(findPeakFrame(left), 480)
 })
 
 function measureTuningChangeDb (isTuned) {
   const effects = [buildEffect({ type: 'vocalTuner', params: { retuneMs: 0, correctionAmount: 1 } })]
-  const { left } = render({ clips: [buildClip({ assetId: 'flat-voice', lengthMs: 1000, isTuned })], effects })
+  const { left } = renderClips({ clips: [buildClip({ assetId: 'flat-voice', lengthMs: 1000, isTuned })], effects })
   return measureDifferenceDb(sliceSeconds(left, 0.2, 0.9), sliceSeconds(flatVoice, 0.2, 0.9))
 }
 

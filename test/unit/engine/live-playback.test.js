@@ -47,7 +47,7 @@ for (const [description, interrupt] of Object.entries(INTERRUPTIONS)) {
 
     interrupt(player)
 
-    const output = concatenateSignals(before.left, player.listen(0.1).left)
+    const output = concatenateSignals(before.left, player.processSeconds(0.1).left)
     assertBelow(measureLargestStep(output), 1.5 * measureLargestStep(tone))
   })
 }
@@ -65,7 +65,7 @@ test('an edit elsewhere on a track leaves its sound and reverb tail untouched', 
     effects: [...effects, buildEffect({ id: 'effect-2', enabled: false })]
   }))
 
-  assertBelow(measureDifferenceDb(player.listen(0.8).left, expected), -120)
+  assertBelow(measureDifferenceDb(player.processSeconds(0.8).left, expected), -120)
 })
 
 test('a reverb tail rings out after a stop', () => {
@@ -74,7 +74,7 @@ test('a reverb tail rings out after a stop', () => {
 
   player.audioEngine.setTransport({ isPlaying: false, positionMs: 300 })
 
-  assertAbove(measurePeakDb(sliceSeconds(player.listen(0.3).left, 0.2)), -50)
+  assertAbove(measurePeakDb(sliceSeconds(player.processSeconds(0.3).left, 0.2)), -50)
 })
 
 test('the loop region repeats exactly', () => {
@@ -98,7 +98,7 @@ test('a segment that arrives late is reported, and heard in place once it is the
 
   lateLibrary.contents.set('/asset-1/0.flac', bytes)
 
-  assertBelow(measureDifferenceDb(sliceSeconds(player.listen(0.3).left, 0.1), sliceSeconds(tone, 0.3)), -120)
+  assertBelow(measureDifferenceDb(sliceSeconds(player.processSeconds(0.3).left, 0.1), sliceSeconds(tone, 0.3)), -120)
   assert.deepEqual(missingPaths, ['/asset-1/0.flac'])
 })
 
@@ -125,22 +125,22 @@ test('a count-in clicks with the metronome off, and delays the clips', () => {
 
   player.audioEngine.setTransport({ isPlaying: true, positionMs: 0, countInMs: 1000 })
 
-  const { left } = player.listen(1.5)
+  const { left } = player.processSeconds(1.5)
   assert.equal(findOnsetFrame(sliceSeconds(left, 0.7)), 2401)
   assertBelow(measureDifferenceDb(sliceSeconds(left, 1), tone), -120)
 })
 
 test('the microphone is not heard unless a track is monitored', () => {
-  assert.equal(measurePeakDb(createPlayer(buildProject({ effects: [buildEffect()] })).listen(0.1, tone).left), -Infinity)
+  assert.equal(measurePeakDb(createPlayer(buildProject({ effects: [buildEffect()] })).processSeconds(0.1, tone).left), -Infinity)
 })
 
 test('the microphone is heard through the chain of the monitored track', () => {
   const player = createPlayer(buildProject({ effects: [buildEffect()] }))
   player.audioEngine.setMonitoredTrack('track-1')
 
-  player.listen(0.3, tone)
+  player.processSeconds(0.3, tone)
 
-  assertAbove(measurePeakDb(sliceSeconds(player.listen(0.3).left, 0.2)), -50)
+  assertAbove(measurePeakDb(sliceSeconds(player.processSeconds(0.3).left, 0.2)), -50)
 })
 
 test('latency on another track does not delay monitoring', () => {
@@ -148,7 +148,7 @@ test('latency on another track does not delay monitoring', () => {
   player.audioEngine.setMonitoredTrack('track-1')
   player.play(0.1)
 
-  assertBelow(findOnsetFrame(player.listen(0.1, tone).left), 96)
+  assertBelow(findOnsetFrame(player.processSeconds(0.1, tone).left), 96)
 })
 
 test('a track meter shows the level after the fader', () => {
@@ -164,9 +164,9 @@ test('a preview is heard until it is cleared', () => {
   player.play(0.1)
 
   player.audioEngine.previewTrackField('track-1', 'gains', { left: 0.1, right: 0.1 })
-  const previewed = player.listen(0.1).left
+  const previewed = player.processSeconds(0.1).left
   player.audioEngine.clearPreviews()
 
   assertNear(measurePeakDb(sliceSeconds(previewed, 0.05)), -26, 0.01)
-  assertNear(measurePeakDb(player.listen(0.1).left), -6, 0.01)
+  assertNear(measurePeakDb(player.processSeconds(0.1).left), -6, 0.01)
 })

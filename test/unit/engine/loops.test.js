@@ -107,7 +107,7 @@ test('a loop that moves to another track is not read and stretched again', (cont
 
   player.placeLoop({ trackId: 'loop-track-2' })
 
-  assertAbove(measurePeakDb(sliceSeconds(player.listen(0.2).left, 0.1)), -9)
+  assertAbove(measurePeakDb(sliceSeconds(player.processSeconds(0.2).left, 0.1)), -9)
   assert.equal(read.mock.callCount(), 0)
 })
 
@@ -119,7 +119,7 @@ test('a loop whose file arrives during playback is heard', () => {
 
   lateLibrary.contents.set(path, library.contents.get(path))
 
-  assertAbove(measurePeakDb(player.listen(0.2).left), -9)
+  assertAbove(measurePeakDb(player.processSeconds(0.2).left), -9)
 })
 
 test('a loop that is not downloaded still counts toward the length of the project', () => {

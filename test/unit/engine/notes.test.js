@@ -46,7 +46,7 @@ test('a stop releases the notes that are sounding', () => {
 
   player.audioEngine.setTransport({ isPlaying: false, positionMs: 100 })
 
-  assert.equal(measurePeakDb(sliceSeconds(player.listen(0.2).left, 0.1)), -Infinity)
+  assert.equal(measurePeakDb(sliceSeconds(player.processSeconds(0.2).left, 0.1)), -Infinity)
 })
 
 test('a played note sounds at its pitch while the transport is stopped', () => {
@@ -54,7 +54,7 @@ test('a played note sounds at its pitch while the transport is stopped', () => {
 
   player.audioEngine.noteOn(TRACK_ID, 72, 127)
 
-  assertAbove(measureToneDb(sliceSeconds(player.listen(0.2).left, 0.1), 2 * INSTRUMENT_ROOT_HZ), -20)
+  assertAbove(measureToneDb(sliceSeconds(player.processSeconds(0.2).left, 0.1), 2 * INSTRUMENT_ROOT_HZ), -20)
 })
 
 test('a played note is reported with its timeline position', () => {
@@ -63,7 +63,7 @@ test('a played note is reported with its timeline position', () => {
   player.play(0.25, 1000)
 
   player.audioEngine.noteOn(TRACK_ID, 64, 90)
-  player.listen(0.01)
+  player.processSeconds(0.01)
 
   assert.deepEqual(playedNotes, [{ trackId: TRACK_ID, pitch: 64, velocity: 90, timelineMs: 1250, transportState: 'playing', loopPassIndex: 0 }])
 })
@@ -75,10 +75,10 @@ test('the sustain pedal postpones the release of a note until it is lifted', () 
   player.audioEngine.setSustain(TRACK_ID, true)
   player.audioEngine.noteOn(TRACK_ID, 64, 90)
   player.audioEngine.noteOff(TRACK_ID, 64)
-  player.listen(0.2)
+  player.processSeconds(0.2)
 
   player.audioEngine.setSustain(TRACK_ID, false)
-  player.listen(0.01)
+  player.processSeconds(0.01)
 
   assert.deepEqual(playedNotes.map(({ velocity, timelineMs }) => [velocity, timelineMs]), [[90, 100], [0, 300]])
 })

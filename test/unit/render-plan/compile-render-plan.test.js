@@ -11,7 +11,7 @@ import { buildClip, buildEffect, buildNote, buildNoteClip, buildProject, buildTr
 const FRAMES_PER_MS = 48
 const media = { assets: { 'asset-1': { segmentPaths: ['/0.flac'], channelCount: 1, activeRanges: [{ startMs: 1000, endMs: 2000 }] } } }
 
-function compile (fields) {
+function compilePlan (fields) {
   return compileRenderPlan({ state: buildProject(fields), media })
 }
 
@@ -31,7 +31,7 @@ test('at every position the audible clip is the highest one there', () => {
 })
 
 test('a solo silences the other tracks', () => {
-  const plan = compile({ tracks: [buildTrack({ solo: true }), buildTrack({ id: 'track-2', order: 1 })] })
+  const plan = compilePlan({ tracks: [buildTrack({ solo: true }), buildTrack({ id: 'track-2', order: 1 })] })
 
   assert.deepEqual(plan.tracks.map((track) => track.gains.left), [1, 0])
 })
@@ -39,7 +39,7 @@ test('a solo silences the other tracks', () => {
 test('a muted track does not lengthen the plan', () => {
   const clips = [buildClip({ lengthMs: 60000 }), buildClip({ id: 'clip-2', trackId: 'track-2', lengthMs: 10000 })]
 
-  assert.equal(compile({ tracks: [buildTrack({ muted: true })], clips }).endFrame, 10000 * FRAMES_PER_MS)
+  assert.equal(compilePlan({ tracks: [buildTrack({ muted: true })], clips }).endFrame, 10000 * FRAMES_PER_MS)
 })
 
 test('a clip edit keeps the compiled clips of other tracks', () => {
@@ -60,24 +60,24 @@ test('effects are in chain order, without the bypassed ones', () => {
     buildEffect({ id: 'first', type: 'eq', order: 0 })
   ]
 
-  assert.deepEqual(compile({ effects }).tracks[0].effects.map((effect) => effect.id), ['first', 'last'])
+  assert.deepEqual(compilePlan({ effects }).tracks[0].effects.map((effect) => effect.id), ['first', 'last'])
 })
 
 test('trimming a note clip drops the notes before it and shortens those that cross its end', () => {
   const notes = [buildNote({ startTick: 0 }), buildNote({ pitch: 64, startTick: 1440 })]
 
-  const plan = compile({ clips: [buildNoteClip({ notes, startTick: 3840, offsetTicks: 960, lengthTicks: 960 })] })
+  const plan = compilePlan({ clips: [buildNoteClip({ notes, startTick: 3840, offsetTicks: 960, lengthTicks: 960 })] })
 
   assert.deepEqual(plan.tracks[0].notes, [{ startFrame: 108000, durationFrames: 12000, pitch: 64, velocity: 100 }])
 })
 
 test('12 dB less gain on a note clip halves its velocities', () => {
-  assert.equal(compile({ clips: [buildNoteClip({ gainDb: -12 })] }).tracks[0].notes[0].velocity, 50)
+  assert.equal(compilePlan({ clips: [buildNoteClip({ gainDb: -12 })] }).tracks[0].notes[0].velocity, 50)
 })
 
 function compileDuckingRanges (voiceTrackFields) {
   const tracks = [buildTrack({ id: 'music', duckingDb: 12 }), buildTrack({ order: 1, ...voiceTrackFields })]
-  return compile({ tracks, clips: [buildClip({ startMs: 5000, offsetMs: 1500 })] }).tracks[0].ducking.ranges
+  return compilePlan({ tracks, clips: [buildClip({ startMs: 5000, offsetMs: 1500 })] }).tracks[0].ducking.ranges
 }
 
 test('ducking follows the speech that a trimmed clip plays', () => {
@@ -89,7 +89,7 @@ test('a muted voice does not duck the music', () => {
 })
 
 test('a centered track of mono clips is mono until it has a stereo effect', () => {
-  const isMono = (type) => compile({ clips: [buildClip()], effects: [buildEffect({ type })] }).tracks[0].isMono
+  const isMono = (type) => compilePlan({ clips: [buildClip()], effects: [buildEffect({ type })] }).tracks[0].isMono
 
   assert.deepEqual([isMono('compressor'), isMono('reverb')], [true, false])
 })

@@ -8,7 +8,7 @@ import { ResetPasswordPage } from '#views/pages/reset-password-page.js'
 import { SignInPage } from '#views/pages/sign-in-page.js'
 import { SignUpPage } from '#views/pages/sign-up-page.js'
 
-const rejectWith = (code) => () => Promise.reject(Object.assign(new Error(code), { code }))
+const createRejectingCall = (code) => () => Promise.reject(Object.assign(new Error(code), { code }))
 
 async function submitForm (page, { auth, values, button }) {
   const app = await renderWithApp(page, { services: { auth: createFakeAuth(auth) }, preloadedState: { session: { isRestored: true, user: null } } })
@@ -22,13 +22,13 @@ const submitSignIn = (auth, values) => submitForm(<SignInPage />, { auth, values
 const submitSignUp = (auth, values) => submitForm(<SignUpPage />, { auth, values: { Name: ' Test Guest ', ...CREDENTIALS, ...values }, button: 'Create account' })
 
 test.each(['auth/invalid-credential', 'auth/wrong-password', 'auth/user-not-found'])('sign-in shows one message for %s', async (code) => {
-  await submitSignIn({ signIn: rejectWith(code) })
+  await submitSignIn({ signIn: createRejectingCall(code) })
 
   expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen()
 })
 
 test('sign-in asks to retry when the service is unreachable', async () => {
-  await submitSignIn({ signIn: rejectWith('auth/network-request-failed') })
+  await submitSignIn({ signIn: createRejectingCall('auth/network-request-failed') })
 
   expect(await screen.findByText(/Check your connection and try again/)).toBeOnTheScreen()
 })
@@ -40,7 +40,7 @@ test('sign-in explains a malformed address', async () => {
 })
 
 test('sign-up says when the address is taken', async () => {
-  await submitSignUp({ signUp: rejectWith('auth/email-already-in-use') })
+  await submitSignUp({ signUp: createRejectingCall('auth/email-already-in-use') })
 
   expect(await screen.findByText(/already has an account/)).toBeOnTheScreen()
 })
@@ -58,7 +58,7 @@ test('sign-up starts the session under the trimmed name', async () => {
 })
 
 test('password reset does not reveal that an address is unknown', async () => {
-  const auth = { sendPasswordReset: rejectWith('auth/user-not-found') }
+  const auth = { sendPasswordReset: createRejectingCall('auth/user-not-found') }
 
   await submitForm(<ResetPasswordPage />, { auth, values: { 'E-mail': 'host@example.test' }, button: 'Send reset link' })
 

@@ -17,7 +17,7 @@ const INSTRUMENTS = [
   buildCatalogInstrument({ id: 'room-kit', name: 'Room kit', category: 'drums' })
 ]
 
-async function layOutSurface (label) {
+async function emitSurfaceLayout (label) {
   fireEvent(screen.getByLabelText(label), 'layout', { nativeEvent: { layout: { width: 352, height: 200 } } })
   // Gesture Handler attaches a changed gesture in a later task.
   await act(flushTasks)
@@ -27,7 +27,7 @@ async function renderInstrument (options) {
   const binding = createFakeAudioBinding()
   const app = await renderSheet(<InstrumentSheet />, { instruments: INSTRUMENTS, services: { audioEngine: createAudioEngine({ binding }) }, ...options })
   await screen.findByText('Downloaded')
-  await layOutSurface('Keyboard')
+  await emitSurfaceLayout('Keyboard')
   return { ...app, listMidiMessages: () => binding.midiMessages.map(([, statusByte, pitch]) => [statusByte, pitch]) }
 }
 
@@ -99,7 +99,7 @@ test('choosing a kit shows pads', async () => {
   await userEvent.press(screen.getByRole('radio', { name: 'Drums' }))
   await pressButton(/^Room kit/)
   await screen.findByText('Downloaded')
-  await layOutSurface('Drum pads')
+  await emitSurfaceLayout('Drum pads')
 
   expect(screen.getByRole('button', { name: 'Kick' })).toBeOnTheScreen()
 })

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native'
 import { submitOperation } from '#core/project/thunks.js'
 import { buildNote, buildNoteClip, buildProject, buildTrack } from '#test/builders.js'
 
-import { getSlider, layOut, pressControl, renderStudio, runAction } from './render-studio.js'
+import { getSlider, emitLayout, pressControl, renderStudio, runAction } from './render-studio.js'
 
 const NOTES = [buildNote({ pitch: 60, startTick: 50 }), buildNote({ pitch: 64, startTick: 1000 })]
 
@@ -15,7 +15,7 @@ async function openEditor ({ instrumentId, notes = NOTES } = {}) {
   const app = await renderStudio(buildKeys({ instrumentId, clips: [buildNoteClip({ notes })] }))
   await runAction(getSlider(/^Keys/), 'activate')
   await pressControl('Notes')
-  await layOut('piano-roll')
+  await emitLayout('piano-roll')
   const getClip = () => app.getProjectState().clips['note-clip-1']
   return { ...app, getClip, listValues: (field) => getClip().notes.map((note) => note[field]) }
 }

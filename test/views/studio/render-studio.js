@@ -16,7 +16,7 @@ function StudioRoutes () {
 }
 
 /** Jest computes no layout, so this gives a measured view the size that it has on a phone. */
-export async function layOut (testId) {
+export async function emitLayout (testId) {
   await act(async () => fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } }))
 }
 
@@ -38,7 +38,7 @@ export async function renderStudio (state) {
   const entities = { tracks: Object.values(tracks), clips: Object.values(clips), effects: Object.values(effects), markers: Object.values(markers) }
   const app = await renderStudioPage(({ clientId }) => ({ project, ...entities, members: MEMBERS, clientId, sequenceNumber: 0 }))
   await screen.findByTestId('timeline')
-  await layOut('timeline')
+  await emitLayout('timeline')
   return app
 }
 

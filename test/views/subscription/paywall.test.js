@@ -18,7 +18,7 @@ const functions = {
 function renderPaywall ({ sandboxChoice, isConnected = true } = {}) {
   const services = createFakeServices({ backend: createFakeBackend({ functions }) })
   services.networkStatus.setIsConnected(isConnected)
-  const billing = createFakeBilling({ ...services, askSandbox: async () => sandboxChoice })
+  const billing = createFakeBilling({ ...services, requestSandboxChoice: async () => sandboxChoice })
   return renderWithApp(<SubscribePage />, { services: { ...services, billing }, actions: [userSignedIn(TEST_USER)], path: '/settings/subscribe' })
 }
 

@@ -5,7 +5,7 @@ const CATALOG_ID_PATTERN = /^[a-z0-9][a-z0-9-]{0,79}$/
 export const CATALOG_KEY_PREFIX = `catalog/v${CATALOG_VERSION}`
 const MANIFEST_SUFFIX = '.json'
 
-export function isCatalogId (id) {
+function isCatalogId (id) {
   return typeof id === 'string' && CATALOG_ID_PATTERN.test(id)
 }
 

@@ -1,4 +1,4 @@
-const SAMPLE_RATE_HZ = 48000
+import { SAMPLE_RATE } from '../time.js'
 
 /**
  * One state-variable filter section. Its response is
@@ -33,7 +33,7 @@ const SECTION_DESIGNS = {
 }
 
 function prewarpFrequency (frequencyHz) {
-  return Math.tan(Math.PI * frequencyHz / SAMPLE_RATE_HZ)
+  return Math.tan(Math.PI * frequencyHz / SAMPLE_RATE)
 }
 
 /** @returns {FilterSection} */

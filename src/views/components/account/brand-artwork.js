@@ -8,8 +8,18 @@ const CLIP_HEIGHT = 52
 const ROW_HEIGHT = 58
 const BAR_PITCH = 3
 
-const getPhraseAmplitude = (barIndex) => Math.abs(Math.sin(barIndex * 0.19 + 0.4)) * (0.55 + 0.45 * Math.sin(barIndex * 0.075 + 2.9)) * (0.8 + 0.2 * Math.sin(barIndex * 2.1))
-const getBeatAmplitude = (barIndex) => Math.exp(-(barIndex % 6) * 0.55) * (barIndex % 12 < 6 ? 0.9 : 0.65)
+function getPhraseAmplitude (barIndex) {
+  const syllableLevel = Math.abs(Math.sin(barIndex * 0.19 + 0.4))
+  const phraseLevel = 0.55 + 0.45 * Math.sin(barIndex * 0.075 + 2.9)
+  const jitter = 0.8 + 0.2 * Math.sin(barIndex * 2.1)
+  return syllableLevel * phraseLevel * jitter
+}
+
+function getBeatAmplitude (barIndex) {
+  const decay = Math.exp(-(barIndex % 6) * 0.55)
+  const isAccented = barIndex % 12 < 6
+  return decay * (isAccented ? 0.9 : 0.65)
+}
 
 const CLIPS = [
   { x: 60, width: 250, colorIndex: 0, getAmplitude: getPhraseAmplitude },

@@ -40,7 +40,7 @@ export function useNoteEditing (clip, track) {
   // A new note copies the selected note's length and velocity, so a run of equal notes needs one resize.
   const addNote = useCallback((pitch, timeMs) => {
     const template = { pitch, velocity: selectedNote?.velocity ?? DEFAULT_VELOCITY, lengthTicks: selectedNote?.lengthTicks ?? gridTicks }
-    replaceNote(null, createNoteAt(template, timebase.toTick(timeMs), { clip, gridTicks: isSnapping ? gridTicks : 1 }))
+    replaceNote(null, createNoteAt(template, timebase.convertMsToNoteTick(timeMs), { clip, gridTicks: isSnapping ? gridTicks : 1 }))
   }, [replaceNote, selectedNote, gridTicks, isSnapping, timebase, clip])
 
   const replaceTargets = useCallback((nextNotes) => {

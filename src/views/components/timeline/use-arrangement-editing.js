@@ -7,7 +7,7 @@ import { seekPlayback } from '#core/playback/thunks.js'
 import { selectTracks } from '#core/project/selectors.js'
 import { createSpanBlock } from '#core/studio/block-drag.js'
 import { createClipBlock, findClipAt } from '#core/studio/clip-placement.js'
-import { markClipSelected, pickUpClip, placeClip, selectAssetDurationMs } from '#core/studio/clip-thunks.js'
+import { markClipSelected, startClipDrag, placeClip, selectAssetDurationMs } from '#core/studio/clip-thunks.js'
 import { selectSelectedClip, selectSelectedClipId, selectSelectedRange, selectSelectedTrackId, selectSnapIntervalMs, selectTrackClips } from '#core/studio/selectors.js'
 import { rangeSelected, trackSelected } from '#core/studio/slice.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
@@ -68,7 +68,7 @@ export function useArrangementEditing () {
     const { clip } = findTargetAt(store.getState(), point)
     if (!clip || selectSelectedRange(store.getState())) return null
     haptics.playImpact('light')
-    return dispatch(pickUpClip(clip))
+    return dispatch(startClipDrag(clip))
   }, [store, dispatch, haptics])
 
   const laneGesture = useLaneGesture({ controls, selectedBlock: rangeBlock ?? clipBlock, onTap: selectAtPoint, onPickUp: pickUpAtPoint })

@@ -57,11 +57,11 @@ export function createLivePlayer (library, { getBlockFrames = () => DEVICE_BLOCK
     return { left: concatenateSignals(firstFrame.left, left), right: concatenateSignals(firstFrame.right, right) }
   }
 
-  function listen (seconds, input) {
+  function processSeconds (seconds, input) {
     return processFrames(convertSecondsToFrames(seconds), input)
   }
 
-  return { audioEngine, setProject, play, listen }
+  return { audioEngine, setProject, play, processSeconds }
 }
 
 /** The largest change between consecutive samples, which a click exceeds. */
