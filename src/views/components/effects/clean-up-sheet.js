@@ -49,7 +49,13 @@ export function CleanUpSheet () {
   if (audioTracks.length === 0) {
     return (
       <Sheet title={t('cleanUp.title')} onClose={closeSheet}>
-        <EmptyState icon='broom' title={t('cleanUp.empty.title')} message={t('cleanUp.empty.message')} actionLabel={t('cleanUp.empty.action')} onAction={closeSheet} />
+        <EmptyState
+          icon='broom'
+          title={t('cleanUp.empty.title')}
+          message={t('cleanUp.empty.message')}
+          actionLabel={t('cleanUp.empty.action')}
+          onAction={closeSheet}
+        />
       </Sheet>
     )
   }

@@ -47,7 +47,9 @@ export function EffectCard ({ effect, color, handle, isExpanded, onToggle }) {
           </View>
           {!isExpanded && <Icon name='chevron-down' size={18} color='textSecondary' />}
         </Touchable>
-        {isExpanded && <IconButton icon='trash-can-outline' size={18} color='textSecondary' label={t('effects.remove', { name })} onPress={removeCard} />}
+        {isExpanded && (
+          <IconButton icon='trash-can-outline' size={18} color='textSecondary' label={t('effects.remove', { name })} onPress={removeCard} />
+        )}
         {!isLocked && <Switch label={name} value={effect.enabled} onChange={(enabled) => dispatch(updateEffect(effect.id, { enabled }))} />}
         {isLocked && !isExpanded && <UnlockChip />}
       </View>

@@ -18,13 +18,26 @@ export function EffectsSheet () {
   if (track === null) {
     return (
       <Sheet title={t('effects.title')} onClose={closeSheet}>
-        <EmptyState icon='tune-variant' title={t('effects.noTrack.title')} message={t('effects.noTrack.message')} actionLabel={t('effects.noTrack.action')} onAction={closeSheet} />
+        <EmptyState
+          icon='tune-variant'
+          title={t('effects.noTrack.title')}
+          message={t('effects.noTrack.message')}
+          actionLabel={t('effects.noTrack.action')}
+          onAction={closeSheet}
+        />
       </Sheet>
     )
   }
 
   return (
-    <Sheet title={t('effects.titleOf', { track: track.name })} onClose={closeSheet} headerAccessory={<AuditionButtons />} heightRatio={HEIGHT_RATIO} isScrollable={false} isPadded={false}>
+    <Sheet
+      title={t('effects.titleOf', { track: track.name })}
+      onClose={closeSheet}
+      headerAccessory={<AuditionButtons />}
+      heightRatio={HEIGHT_RATIO}
+      isScrollable={false}
+      isPadded={false}
+    >
       <TrackEffects key={track.id} track={track} />
     </Sheet>
   )

@@ -34,7 +34,14 @@ export function EqGraph ({ bands, color, renderHandles }) {
         <Path d={curve} stroke={color} strokeWidth={2} strokeLinejoin='round' />
       </Svg>
       {LABELED_FREQUENCIES_HZ.map((frequencyHz) => (
-        <Text key={frequencyHz} aria-hidden variant='micro' color='textSecondary' allowFontScaling={false} style={[styles.label, { left: getFrequencyX(frequencyHz) * width }]}>
+        <Text
+          key={frequencyHz}
+          aria-hidden
+          variant='micro'
+          color='textSecondary'
+          allowFontScaling={false}
+          style={[styles.label, { left: getFrequencyX(frequencyHz) * width }]}
+        >
           {formatParam(t, 'frequencyHz', EQ_BAND_PARAMS.frequencyHz, frequencyHz)}
         </Text>
       ))}

@@ -16,14 +16,20 @@ export function EqHandle ({ band, label, graphSize, color, isSelected, onSelect,
 
   const pan = useValueDrag({
     value: band,
-    getMovedValue: (startBand, translation) => moveBand(startBand, { x: translation.x / graphSize.width, y: translation.y / graphSize.height }),
+    getMovedValue: (startBand, translation) => moveBand(startBand, {
+      x: translation.x / graphSize.width,
+      y: translation.y / graphSize.height
+    }),
     onChange: onPreview,
     onCommit
   }).onBegin(onSelect)
 
   return (
     <GestureDetector gesture={pan}>
-      <View collapsable={false} style={[styles.handle, { left: x * graphSize.width, top: y * graphSize.height }, isSelected && styles.front]}>
+      <View
+        collapsable={false}
+        style={[styles.handle, { left: x * graphSize.width, top: y * graphSize.height }, isSelected && styles.front]}
+      >
         <Touchable aria-label={label} aria-expanded={isSelected} onPress={onSelect} style={styles.target}>
           <View style={[styles.dot, isSelected && [styles.selectedDot, { backgroundColor: color }]]} />
         </Touchable>

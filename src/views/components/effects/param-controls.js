@@ -58,7 +58,13 @@ export function ParamControls ({ ownerName, descriptors, params, color, disabled
         ))}
       </View>
       {listUsedParams(descriptors, params, 'boolean').map(([name]) => (
-        <SwitchRow key={name} title={getLabel(name)} value={params[name]} disabled={disabled} onChange={(value) => onCommit({ [name]: value })} />
+        <SwitchRow
+          key={name}
+          title={getLabel(name)}
+          value={params[name]}
+          disabled={disabled}
+          onChange={(value) => onCommit({ [name]: value })}
+        />
       ))}
     </>
   )

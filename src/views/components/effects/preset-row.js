@@ -36,7 +36,12 @@ export function PresetRow ({ track, effects }) {
 
   return (
     <View style={styles.row}>
-      <Chip label={categoryName} aria-label={t('effects.categoryLabel', { category: categoryName })} trailingIcon='chevron-down' onPress={() => setIsMenuOpen(true)} />
+      <Chip
+        label={categoryName}
+        aria-label={t('effects.categoryLabel', { category: categoryName })}
+        trailingIcon='chevron-down'
+        onPress={() => setIsMenuOpen(true)}
+      />
       <ChipRow
         key={category}
         label={t('effects.presetsLabel')}

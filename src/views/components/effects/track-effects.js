@@ -40,7 +40,13 @@ export function TrackEffects ({ track }) {
       <PresetRow track={track} effects={effects} />
       <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
         {effects.length === 0 && <EmptyState icon='tune-variant' title={t('effects.empty.title')} message={t('effects.empty.message')} />}
-        <EffectChain effects={effects} expandedId={expandedId} color={trackColors[track.colorIndex]} onExpand={expandCard} onCardLayout={handleLayout} />
+        <EffectChain
+          effects={effects}
+          expandedId={expandedId}
+          color={trackColors[track.colorIndex]}
+          onExpand={expandCard}
+          onCardLayout={handleLayout}
+        />
         {canAddTuner && <TunerOffer onAdd={() => addToChain('vocalTuner')} />}
         <AddEffectButton effectCount={effects.length} canAddTuner={canAddTuner} onAdd={addToChain} />
       </ScrollView>

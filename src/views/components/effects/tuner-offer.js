@@ -20,7 +20,9 @@ export function TunerOffer ({ onAdd }) {
     <View style={styles.row}>
       <Icon name={EFFECT_CATALOG.vocalTuner.icon} size={20} color='textSecondary' />
       <Text variant='strong' style={styles.name}>{t('effects.names.vocalTuner')}</Text>
-      {isEntitled ? <Chip icon='plus' label={t('effects.tuner.add')} aria-label={t('effects.tuner.addLabel')} onPress={onAdd} /> : <UnlockChip />}
+      {isEntitled
+        ? <Chip icon='plus' label={t('effects.tuner.add')} aria-label={t('effects.tuner.addLabel')} onPress={onAdd} />
+        : <UnlockChip />}
     </View>
   )
 }

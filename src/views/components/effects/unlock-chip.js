@@ -6,5 +6,13 @@ import { useOpenPaywall } from './use-tuner-unlock.js'
 export function UnlockChip () {
   const { t } = useTranslation()
   const openPaywall = useOpenPaywall()
-  return <Chip isSelected icon='lock-outline' label={t('effects.tuner.unlock')} aria-label={t('effects.tuner.unlockLabel')} onPress={openPaywall} />
+  return (
+    <Chip
+      isSelected
+      icon='lock-outline'
+      label={t('effects.tuner.unlock')}
+      aria-label={t('effects.tuner.unlockLabel')}
+      onPress={openPaywall}
+    />
+  )
 }

@@ -20,7 +20,9 @@ export function DrumPads ({ trackId, bankId, isEnabled }) {
 
   function describeKey ({ drumName }) {
     const label = t(`instruments.drums.${drumName}`)
-    const renderLabel = (labelColor) => <Text variant='micro' color={labelColor} maxFontSizeMultiplier={1.2} style={styles.label}>{label}</Text>
+    const renderLabel = (labelColor) => (
+      <Text variant='micro' color={labelColor} maxFontSizeMultiplier={1.2} style={styles.label}>{label}</Text>
+    )
     return {
       label,
       style: { borderWidth: 1, borderColor: withOpacity(color, 0.35), backgroundColor: withOpacity(color, 0.12) },
@@ -31,7 +33,17 @@ export function DrumPads ({ trackId, bankId, isEnabled }) {
   }
 
   const height = Math.max(MIN_HEIGHT, windowHeight * HEIGHT_RATIO)
-  return <PlayingSurface isPercussive trackId={trackId} label={t('instruments.pads')} height={height} isEnabled={isEnabled} layOutKeys={layOutKeys} describeKey={describeKey} />
+  return (
+    <PlayingSurface
+      isPercussive
+      trackId={trackId}
+      label={t('instruments.pads')}
+      height={height}
+      isEnabled={isEnabled}
+      layOutKeys={layOutKeys}
+      describeKey={describeKey}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

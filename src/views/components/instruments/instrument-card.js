@@ -21,10 +21,18 @@ export function InstrumentCard ({ instrument, download, onStep, onBrowse, style 
       <CategoryIcon category={instrument.category} />
       <View style={styles.text}>
         <Text variant='strong' numberOfLines={2}>{instrument.name}</Text>
-        <Text aria-live='polite' variant='micro' color={canRetry || !download.isAvailable ? 'warning' : 'textSecondary'}>{download.label}</Text>
+        <Text aria-live='polite' variant='micro' color={canRetry || !download.isAvailable ? 'warning' : 'textSecondary'}>
+          {download.label}
+        </Text>
       </View>
       {canRetry
-        ? <IconButton icon='refresh' label={t('common.retry')} onPress={() => dispatch(loadCatalogItem({ kind: 'instrument', id: instrument.id }))} />
+        ? (
+          <IconButton
+            icon='refresh'
+            label={t('common.retry')}
+            onPress={() => dispatch(loadCatalogItem({ kind: 'instrument', id: instrument.id }))}
+          />
+          )
         : <IconButton icon='chevron-left' label={t('instruments.previous')} disabled={!onStep} onPress={() => onStep(-1)} />}
       <IconButton icon='chevron-right' label={t('instruments.next')} disabled={!onStep} onPress={() => onStep(1)} />
       <IconButton icon='magnify' label={t('instruments.browse')} onPress={onBrowse} />
@@ -34,7 +42,15 @@ export function InstrumentCard ({ instrument, download, onStep, onBrowse, style 
 }
 
 const createStyles = ({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingLeft: spacing.md, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceSunken },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceSunken
+  },
   text: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.xs },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2 }
 })

@@ -74,9 +74,19 @@ export function InstrumentPanel ({ track, instruments, onClose }) {
       onClose={isBrowsing && instrument ? () => chooseInstrument(instrument) : onClose}
       key={isBrowsing}
     >
-      {(isBrowsing || !isLandscape) && <ChipRow label={t('instruments.category')} options={categoryOptions} value={category} onChange={browseCategory} />}
+      {(isBrowsing || !isLandscape) && (
+        <ChipRow label={t('instruments.category')} options={categoryOptions} value={category} onChange={browseCategory} />
+      )}
       {isBrowsing
-        ? <InstrumentList key={category} instruments={instruments} category={category} selectedId={track.instrumentId} onChoose={chooseInstrument} />
+        ? (
+          <InstrumentList
+            key={category}
+            instruments={instruments}
+            category={category}
+            selectedId={track.instrumentId}
+            onChoose={chooseInstrument}
+          />
+          )
         : (
           <InstrumentPlayer
             trackId={track.id}

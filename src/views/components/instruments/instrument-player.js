@@ -29,7 +29,13 @@ export function InstrumentPlayer ({ trackId, instrument, isLandscape, onStep, on
   return (
     <View style={styles.player}>
       <View style={isLandscape ? styles.sideBySide : styles.stacked}>
-        <InstrumentCard instrument={instrument} download={download} onStep={onStep} onBrowse={onBrowse} style={isLandscape && styles.flexible} />
+        <InstrumentCard
+          instrument={instrument}
+          download={download}
+          onStep={onStep}
+          onBrowse={onBrowse}
+          style={isLandscape && styles.flexible}
+        />
         {isKit
           ? <ChipRow label={t('instruments.bank')} options={bankOptions} value={bankId} onChange={setBankId} style={styles.banks} />
           : <KeyboardControls trackId={trackId} category={instrument.category} />}

@@ -27,7 +27,15 @@ function SustainChip ({ trackId }) {
     return () => audioEngine.setSustain(trackId, false)
   }, [audioEngine, isSustained, trackId])
 
-  return <Chip role='switch' aria-checked={isSustained} label={t('instruments.sustain')} isSelected={isSustained} onPress={() => setIsSustained(!isSustained)} />
+  return (
+    <Chip
+      role='switch'
+      aria-checked={isSustained}
+      label={t('instruments.sustain')}
+      isSelected={isSustained}
+      onPress={() => setIsSustained(!isSustained)}
+    />
+  )
 }
 
 function ScaleChip () {

@@ -44,7 +44,16 @@ export function Keyboard ({ trackId, category, isEnabled }) {
   }
 
   const height = Math.max(MIN_HEIGHT, windowHeight * HEIGHT_RATIO)
-  return <PlayingSurface trackId={trackId} label={t('instruments.keyboard')} height={height} isEnabled={isEnabled} layOutKeys={layOutKeys} describeKey={describeKey} />
+  return (
+    <PlayingSurface
+      trackId={trackId}
+      label={t('instruments.keyboard')}
+      height={height}
+      isEnabled={isEnabled}
+      layOutKeys={layOutKeys}
+      describeKey={describeKey}
+    />
+  )
 }
 
 const createStyles = ({ colors }) => ({

@@ -23,7 +23,9 @@ function Key ({ layout, label, style, pressedColor, content, pressedContent, pit
       style={[styles.key, { left: x, top: y, width, height }, style]}
     >
       <View style={styles.face}>{content}</View>
-      <Animated.View aria-hidden style={[styles.face, { backgroundColor: pressedColor }, pressedStyle]}>{pressedContent ?? content}</Animated.View>
+      <Animated.View aria-hidden style={[styles.face, { backgroundColor: pressedColor }, pressedStyle]}>
+        {pressedContent ?? content}
+      </Animated.View>
     </View>
   )
 }
@@ -56,7 +58,9 @@ export function PlayingSurface ({ trackId, label, height, isPercussive = false, 
         onLayout={handleLayout}
         style={[styles.surface, { height }, !isEnabled && styles.disabled]}
       >
-        {keys.map((key) => <Key key={key.pitch} layout={key} {...describeKey(key)} pitchesByTouchId={pitchesByTouchId} onActivate={playNote} />)}
+        {keys.map((key) => (
+          <Key key={key.pitch} layout={key} {...describeKey(key)} pitchesByTouchId={pitchesByTouchId} onActivate={playNote} />
+        ))}
       </View>
     </GestureDetector>
   )

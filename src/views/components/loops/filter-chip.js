@@ -11,7 +11,15 @@ export function FilterChip ({ label, values, value, formatValue, onChange }) {
 
   if (value) {
     const valueLabel = formatValue(value)
-    return <Chip isSelected label={valueLabel} aria-label={t('loops.removeFilter', { filter: valueLabel })} trailingIcon='close' onPress={() => onChange(null)} />
+    return (
+      <Chip
+        isSelected
+        label={valueLabel}
+        aria-label={t('loops.removeFilter', { filter: valueLabel })}
+        trailingIcon='close'
+        onPress={() => onChange(null)}
+      />
+    )
   }
   const items = values.map((option) => ({ label: formatValue(option), onPress: () => onChange(option) }))
   return (

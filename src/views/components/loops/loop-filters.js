@@ -31,11 +31,19 @@ export function LoopFilters ({ loops }) {
     keys: listUsedValues(loops, 'key', PROJECT_KEYS)
   }), [loops])
 
-  const getChipProps = (field) => ({ label: t(`loops.filters.${field}`), value: filters[field], onChange: (value) => changeFilters({ [field]: value }) })
+  const getChipProps = (field) => ({
+    label: t(`loops.filters.${field}`),
+    value: filters[field],
+    onChange: (value) => changeFilters({ [field]: value })
+  })
   return (
     <View style={styles.filters}>
       <View style={styles.search}>
-        <SearchField label={t('loops.search')} value={filters.searchText ?? ''} onChangeText={(searchText) => changeFilters({ searchText })} />
+        <SearchField
+          label={t('loops.search')}
+          value={filters.searchText ?? ''}
+          onChangeText={(searchText) => changeFilters({ searchText })}
+        />
       </View>
       <ChipRow
         label={t('loops.filters.genre')}
@@ -43,9 +51,18 @@ export function LoopFilters ({ loops }) {
         value={filters.genre ?? ALL_GENRES}
         onChange={(genre) => changeFilters({ genre, setName: null })}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps='handled'
+        contentContainerStyle={styles.chips}
+      >
         {filters.setName && <FilterChip {...getChipProps('setName')} values={[]} formatValue={String} />}
-        <FilterChip {...getChipProps('instrument')} values={instruments} formatValue={(instrument) => t(`loops.instruments.${instrument}`)} />
+        <FilterChip
+          {...getChipProps('instrument')}
+          values={instruments}
+          formatValue={(instrument) => t(`loops.instruments.${instrument}`)}
+        />
         <FilterChip {...getChipProps('tempoRange')} values={TEMPO_RANGES} formatValue={(range) => t('loops.tempoRange', range)} />
         <FilterChip {...getChipProps('key')} values={keys} formatValue={(key) => formatKey(key, t)} />
       </ScrollView>

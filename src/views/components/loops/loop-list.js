@@ -40,7 +40,14 @@ export function LoopList ({ loops }) {
   }, [dispatch, t])
 
   if (loops.length === 0) {
-    return <EmptyState title={t('loops.emptyTitle')} message={t('loops.emptyMessage')} actionLabel={t('catalog.clearFilters')} onAction={() => replaceFilters({})} />
+    return (
+      <EmptyState
+        title={t('loops.emptyTitle')}
+        message={t('loops.emptyMessage')}
+        actionLabel={t('catalog.clearFilters')}
+        onAction={() => replaceFilters({})}
+      />
+    )
   }
   return (
     <View style={styles.list}>
@@ -52,7 +59,13 @@ export function LoopList ({ loops }) {
         keyboardShouldPersistTaps='handled'
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <LoopRow loop={item} isPreviewing={item.id === previewedLoopId} isAdding={addingLoopIds.includes(item.id)} onPreview={handlePreview} onAdd={handleAdd} />
+          <LoopRow
+            loop={item}
+            isPreviewing={item.id === previewedLoopId}
+            isAdding={addingLoopIds.includes(item.id)}
+            onPreview={handlePreview}
+            onAdd={handleAdd}
+          />
         )}
       />
       {latestSetName && latestSetName !== filters.setName && (

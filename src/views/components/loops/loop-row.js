@@ -46,7 +46,9 @@ export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, on
           <Text variant='smallStrong' numberOfLines={2}>{loop.name}</Text>
           <Text variant='micro' color='textSecondary' numberOfLines={2}>{description}</Text>
         </View>
-        {windowWidth >= MIN_WINDOW_WIDTH_FOR_WAVEFORM && <Waveform amplitudes={decodeThumbnail(loop.thumbnail)} width={48} height={22} color={color} />}
+        {windowWidth >= MIN_WINDOW_WIDTH_FOR_WAVEFORM && (
+          <Waveform amplitudes={decodeThumbnail(loop.thumbnail)} width={48} height={22} color={color} />
+        )}
       </Touchable>
       <Button
         variant='secondary'
@@ -61,10 +63,25 @@ export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, on
 })
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.border
+  },
   previewedRow: { backgroundColor: colors.accentTint },
   preview: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 63, paddingVertical: spacing.xs },
-  previewIcon: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 20, borderWidth: 1, borderColor: colors.border },
+  previewIcon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.border
+  },
   activePreviewIcon: { borderColor: colors.accent },
   text: { flex: 1, gap: 2, paddingLeft: 2 }
 })

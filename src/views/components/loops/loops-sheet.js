@@ -21,9 +21,18 @@ export function LoopsSheet () {
   const filters = useSelector(selectLoopFilters)
   const matches = useMemo(() => catalog.entries && filterLoops(catalog.entries, filters), [catalog.entries, filters])
 
-  const count = matches && <Text aria-live='polite' variant='caption' color='textSecondary'>{t('loops.found', { count: matches.length })}</Text>
+  const count = matches && (
+    <Text aria-live='polite' variant='caption' color='textSecondary'>{t('loops.found', { count: matches.length })}</Text>
+  )
   return (
-    <Sheet title={t('loops.title')} headerAccessory={count} heightRatio={HEIGHT_RATIO} isScrollable={false} isPadded={false} onClose={closeSheet}>
+    <Sheet
+      title={t('loops.title')}
+      headerAccessory={count}
+      heightRatio={HEIGHT_RATIO}
+      isScrollable={false}
+      isPadded={false}
+      onClose={closeSheet}
+    >
       {matches
         ? <><LoopFilters loops={catalog.entries} /><LoopList loops={matches} /></>
         : <CatalogPlaceholder catalog={catalog} />}

@@ -36,7 +36,15 @@ export function NoteEditorSheet () {
     >
       {clip
         ? <NoteEditor key={clip.id} clip={clip} track={track} />
-        : <EmptyState icon='music-note-eighth' title={t('notes.noClip.title')} message={t('notes.noClip.message')} actionLabel={t('notes.noClip.action')} onAction={() => dispatch(addNoteClip(track))} />}
+        : (
+          <EmptyState
+            icon='music-note-eighth'
+            title={t('notes.noClip.title')}
+            message={t('notes.noClip.message')}
+            actionLabel={t('notes.noClip.action')}
+            onAction={() => dispatch(addNoteClip(track))}
+          />
+          )}
     </Sheet>
   )
 }

@@ -42,7 +42,14 @@ function VelocityFader ({ editing: { targetNotes, replaceTargets } }) {
   return (
     <>
       <Text aria-hidden variant='micro' color='textSecondary' maxFontSizeMultiplier={1.2}>{t('notes.velocity')}</Text>
-      <Fader label={t('notes.velocity')} value={velocity / MAX_VELOCITY} defaultValue={DEFAULT_VELOCITY / MAX_VELOCITY} valueText={String(velocity)} travel={travel} onCommit={commitVelocity} />
+      <Fader
+        label={t('notes.velocity')}
+        value={velocity / MAX_VELOCITY}
+        defaultValue={DEFAULT_VELOCITY / MAX_VELOCITY}
+        valueText={String(velocity)}
+        travel={travel}
+        onCommit={commitVelocity}
+      />
       <LiveText text={velocityText} label={t('notes.velocityValue')} variant='caption' style={styles.velocity} />
     </>
   )
@@ -61,7 +68,15 @@ export function VelocityRow ({ editing }) {
   return (
     <View style={styles.row}>
       {selectedNote
-        ? <Chip isSelected label={pitchName} aria-label={t('notes.deselect', { name: pitchName })} trailingIcon='close' onPress={() => selectNote(null)} />
+        ? (
+          <Chip
+            isSelected
+            label={pitchName}
+            aria-label={t('notes.deselect', { name: pitchName })}
+            trailingIcon='close'
+            onPress={() => selectNote(null)}
+          />
+          )
         : <Text variant='smallStrong' maxFontSizeMultiplier={1.2}>{t('notes.allNotes', { count: notes.length })}</Text>}
       <VelocityFader editing={editing} />
     </View>
@@ -80,7 +95,12 @@ export function NoteTools ({ editing, isVertical }) {
     return { label: t(`notes.tools.${name}`), icon, disabled: isEmpty || !transposedNotes, onPress: () => replaceTargets(transposedNotes) }
   })
   const tools = [
-    { label: t('notes.tools.quantize'), icon: 'magnet-on', disabled: isEmpty, onPress: () => replaceTargets(quantizeNotes(targetNotes, { clip, gridTicks })) },
+    {
+      label: t('notes.tools.quantize'),
+      icon: 'magnet-on',
+      disabled: isEmpty,
+      onPress: () => replaceTargets(quantizeNotes(targetNotes, { clip, gridTicks }))
+    },
     ...transposeTools,
     selectedNote
       ? { label: t('common.delete'), icon: 'trash-can-outline', onPress: () => replaceTargets([]) }
@@ -90,6 +110,14 @@ export function NoteTools ({ editing, isVertical }) {
 }
 
 const createStyles = ({ colors }) => ({
-  row: { minHeight: TOUCH_TARGET_SIZE + 5, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE + 5,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+    borderColor: colors.border
+  },
   velocity: { width: 28, textAlign: 'right' }
 })

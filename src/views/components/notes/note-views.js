@@ -75,7 +75,12 @@ export function SelectedNoteFrame ({ block, color }) {
   const { rowHeight } = useFrame()
   const box = useSpanBox('note', block)
   return (
-    <RowSpanView aria-hidden testID='selected-note' box={box} style={[styles.selected, { height: rowHeight - NOTE_INSET - 1, backgroundColor: color }]}>
+    <RowSpanView
+      aria-hidden
+      testID='selected-note'
+      box={box}
+      style={[styles.selected, { height: rowHeight - NOTE_INSET - 1, backgroundColor: color }]}
+    >
       <SpanHandles height={rowHeight / 2} />
     </RowSpanView>
   )

@@ -46,7 +46,14 @@ export function PitchHeaders ({ editing }) {
         onPress={() => dispatch(auditionNote(track.id, { pitch, velocity: DEFAULT_VELOCITY }))}
         style={[styles.row, styles.header, isDark && styles.darkHeader, isWhiteKey && styles.whiteKey, position]}
       >
-        <Text variant='micro' color={isWhiteKey ? 'onTrack' : 'textSecondary'} numberOfLines={1} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{name}</Text>
+        <Text
+          variant='micro'
+          color={isWhiteKey ? 'onTrack' : 'textSecondary'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}
+        >
+          {name}
+        </Text>
       </Touchable>
     )
   })
@@ -61,7 +68,13 @@ export function PitchStripes ({ editing }) {
 
 const createStyles = ({ colors }) => ({
   row: { position: 'absolute', right: 0, left: 0, borderBottomWidth: 1 },
-  header: { justifyContent: 'center', paddingLeft: spacing.sm, borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  header: {
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
   darkHeader: { backgroundColor: colors.background },
   whiteKey: { borderColor: colors.textSecondary, backgroundColor: colors.text },
   stripe: { borderColor: colors.surfaceSunken, backgroundColor: colors.surfaceRaised },

@@ -60,7 +60,12 @@ function ClipSettings ({ clip }) {
 
   return (
     <>
-      <NameField label={t('studio.clip.name')} value={clip.name} maxLength={MAX_NAME_LENGTH} onSave={(name) => dispatch(updateClip(clip.id, { name }))} />
+      <NameField
+        label={t('studio.clip.name')}
+        value={clip.name}
+        maxLength={MAX_NAME_LENGTH}
+        onSave={(name) => dispatch(updateClip(clip.id, { name }))}
+      />
       <View style={styles.knobs}>
         <FadeKnob clip={clip} field='fadeInMs' otherField='fadeOutMs' color={color} />
         <Knob

@@ -44,7 +44,9 @@ export function EmptyStudio () {
 
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      <Text role='heading' variant='label' color='textSecondary'>{t(isPodcast ? 'studio.empty.podcastTitle' : 'studio.empty.musicTitle')}</Text>
+      <Text role='heading' variant='label' color='textSecondary'>
+        {t(isPodcast ? 'studio.empty.podcastTitle' : 'studio.empty.musicTitle')}
+      </Text>
       <View style={styles.offers}>
         <Offer name='record' onPress={() => dispatch(toggleRecording())} />
         {isPodcast

@@ -39,7 +39,12 @@ function MarkerRow ({ marker, onOpenMenu }) {
         onPress={() => dispatch(seekPlayback(marker.positionMs))}
         style={styles.marker}
       />
-      <IconButton icon='dots-horizontal' label={t('studio.markers.options', { name: marker.name })} color='textSecondary' onPress={() => onOpenMenu(marker)} />
+      <IconButton
+        icon='dots-horizontal'
+        label={t('studio.markers.options', { name: marker.name })}
+        color='textSecondary'
+        onPress={() => onOpenMenu(marker)}
+      />
     </View>
   )
 }
@@ -57,8 +62,17 @@ export function MarkersSheet () {
   const updateMarker = (marker, fields) => dispatch(submitOperation({ type: 'updateMarker', markerId: marker.id, fields }))
   const menuItems = [
     { label: t('studio.markers.rename'), icon: 'pencil-outline', onPress: () => setRenamedMarker(menuMarker) },
-    { label: t('studio.markers.move'), icon: 'ray-vertex', onPress: () => updateMarker(menuMarker, { positionMs: Math.round(dispatch(getPlayheadMs())) }) },
-    { label: t('common.delete'), icon: 'trash-can-outline', isDestructive: true, onPress: () => dispatch(submitOperation({ type: 'deleteMarker', markerId: menuMarker.id })) }
+    {
+      label: t('studio.markers.move'),
+      icon: 'ray-vertex',
+      onPress: () => updateMarker(menuMarker, { positionMs: Math.round(dispatch(getPlayheadMs())) })
+    },
+    {
+      label: t('common.delete'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => dispatch(submitOperation({ type: 'deleteMarker', markerId: menuMarker.id }))
+    }
   ]
 
   function renameMarker (name) {
@@ -79,7 +93,13 @@ export function MarkersSheet () {
     >
       {markers.length === 0
         ? <EmptyState icon='flag-outline' title={t('studio.markers.emptyTitle')} message={t('studio.markers.emptyMessage')} />
-        : <FlashList data={markers} keyExtractor={(marker) => marker.id} renderItem={({ item }) => <MarkerRow marker={item} onOpenMenu={setMenuMarker} />} />}
+        : (
+          <FlashList
+            data={markers}
+            keyExtractor={(marker) => marker.id}
+            renderItem={({ item }) => <MarkerRow marker={item} onOpenMenu={setMenuMarker} />}
+          />
+          )}
       {menuMarker && <Menu title={menuMarker.name} items={menuItems} onClose={() => setMenuMarker(null)} />}
       {renamedMarker && (
         <PromptDialog
@@ -96,7 +116,14 @@ export function MarkersSheet () {
 }
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs, borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border
+  },
   marker: { flex: 1 },
   time: { minWidth: 44 }
 })

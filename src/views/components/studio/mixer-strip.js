@@ -102,7 +102,13 @@ export const MixerStrip = memo(function MixerStrip ({ track, isCompact }) {
 
 const createStyles = ({ colors }) => ({
   strip: { width: 90, alignItems: 'center', borderRightWidth: 1, borderColor: colors.border },
-  nameButton: { alignSelf: 'stretch', minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+  nameButton: {
+    alignSelf: 'stretch',
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs
+  },
   name: { fontFamily: fontFamilies.monoBold },
   faderRow: { flex: 1, minHeight: 64, flexDirection: 'row', gap: 2, marginVertical: spacing.xs },
   volume: { width: '100%', textAlign: 'center' }

@@ -17,5 +17,14 @@ export function NameField ({ value, onSave, ...fieldProps }) {
   // A layout effect's cleanup runs before the page's own cleanup closes the project.
   useLayoutEffect(() => () => saveDraftRef.current(), [])
 
-  return <TextField value={draft ?? value} onChangeText={setDraft} onBlur={saveDraft} onSubmitEditing={saveDraft} enterKeyHint='done' {...fieldProps} />
+  return (
+    <TextField
+      value={draft ?? value}
+      onChangeText={setDraft}
+      onBlur={saveDraft}
+      onSubmitEditing={saveDraft}
+      enterKeyHint='done'
+      {...fieldProps}
+    />
+  )
 }

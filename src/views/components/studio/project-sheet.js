@@ -42,7 +42,12 @@ function KeyField ({ value, onChange }) {
         onChange={(nextTonic) => changeKey(nextTonic, isMinor)}
       />
       {value !== null && (
-        <SwitchRow title={t('studio.project.minor')} description={t('studio.project.keyHint', { key: value })} value={isMinor} onChange={(isOn) => changeKey(tonic, isOn)} />
+        <SwitchRow
+          title={t('studio.project.minor')}
+          description={t('studio.project.keyHint', { key: value })}
+          value={isMinor}
+          onChange={(isOn) => changeKey(tonic, isOn)}
+        />
       )}
     </View>
   )
@@ -58,7 +63,12 @@ export function ProjectSheet () {
 
   return (
     <Sheet title={t('studio.tools.project')} onClose={closeSheet}>
-      <NameField label={t('studio.project.title')} value={project.title} maxLength={MAX_TITLE_LENGTH} onSave={(title) => updateProject({ title })} />
+      <NameField
+        label={t('studio.project.title')}
+        value={project.title}
+        maxLength={MAX_TITLE_LENGTH}
+        onSave={(title) => updateProject({ title })}
+      />
       {project.type === 'music' && (
         <>
           <TempoEditor />
@@ -73,7 +83,12 @@ export function ProjectSheet () {
       )}
       <View>
         {LINKS.map(({ name, icon, sheetName }) => (
-          <ListRow key={name} title={t(`studio.project.links.${name}`)} leading={<Icon name={icon} />} onPress={() => openSheet(sheetName)} />
+          <ListRow
+            key={name}
+            title={t(`studio.project.links.${name}`)}
+            leading={<Icon name={icon} />}
+            onPress={() => openSheet(sheetName)}
+          />
         ))}
       </View>
     </Sheet>

@@ -90,7 +90,12 @@ export function ShortenSilencesSheet () {
       <Result cuts={cuts} isLoading={isLoading} />
       {missingAssetCount > 0 && <Banner tone='warning' message={t('studio.silences.missing', { count: missingAssetCount })} />}
       <DurationField label={t('studio.silences.minPause')} choicesMs={MIN_PAUSE_CHOICES_MS} value={minPauseMs} onChange={setMinPauseMs} />
-      <DurationField label={t('studio.silences.keptPause')} choicesMs={KEPT_PAUSE_CHOICES_MS} value={keptPauseMs} onChange={setKeptPauseMs} />
+      <DurationField
+        label={t('studio.silences.keptPause')}
+        choicesMs={KEPT_PAUSE_CHOICES_MS}
+        value={keptPauseMs}
+        onChange={setKeptPauseMs}
+      />
     </Sheet>
   )
 }

@@ -11,7 +11,12 @@ import { Skeleton } from '#views/components/common/skeleton.js'
 import { CLIP_HEIGHT, LANE_HEIGHT, RULER_HEIGHT } from '#views/components/timeline/dimensions.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
-const SKELETON_CLIPS = [{ left: '12%', width: '45%' }, { left: '30%', width: '35%' }, { left: 0, width: '65%' }, { left: '6%', width: '50%' }]
+const SKELETON_CLIPS = [
+  { left: '12%', width: '45%' },
+  { left: '30%', width: '35%' },
+  { left: 0, width: '65%' },
+  { left: '6%', width: '50%' }
+]
 const ACCESS_LOST_ICONS = { removed: 'account-cancel-outline', deleted: 'trash-can-outline', left: 'exit-to-app' }
 
 function StudioSkeleton () {

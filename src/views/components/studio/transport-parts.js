@@ -21,7 +21,15 @@ export function PlayheadTime ({ variant }) {
   const fractionDigitCount = useSelector(selectIsPodcast) ? 1 : 2
   const isRecording = useSelector(selectIsTransportLocked)
   const text = useDerivedValue(() => formatTime(playheadMs.value, fractionDigitCount))
-  return <LiveText text={text} label={t('studio.transport.position')} variant={variant} color={isRecording ? 'accent' : 'text'} style={styles[variant]} />
+  return (
+    <LiveText
+      text={text}
+      label={t('studio.transport.position')}
+      variant={variant}
+      color={isRecording ? 'accent' : 'text'}
+      style={styles[variant]}
+    />
+  )
 }
 
 export function PlayButton ({ size, style }) {
@@ -45,7 +53,15 @@ export function MetronomeButton () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isEnabled = useSelector(selectIsMetronomeEnabled)
-  return <IconButton icon='metronome' label={t('studio.transport.metronome')} color='textSecondary' isSelected={isEnabled} onPress={() => dispatch(metronomeToggled())} />
+  return (
+    <IconButton
+      icon='metronome'
+      label={t('studio.transport.metronome')}
+      color='textSecondary'
+      isSelected={isEnabled}
+      onPress={() => dispatch(metronomeToggled())}
+    />
+  )
 }
 
 export function UndoButton () {

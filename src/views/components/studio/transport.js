@@ -37,7 +37,9 @@ function BarSummary () {
   // The UI thread fills in the position, so it is translated as a placeholder.
   const template = t(isNarrow ? 'studio.transport.shortBarSummary' : 'studio.transport.barSummary', { ...project, position: '#' })
   const text = useDerivedValue(() => template.replace('#', formatBarPosition(playheadMs.value, { beatMs, beatsPerBar })))
-  return <LiveText text={text} label={t('studio.transport.barPosition')} variant='caption' color='textSecondary' style={styles.barSummary} />
+  return (
+    <LiveText text={text} label={t('studio.transport.barPosition')} variant='caption' color='textSecondary' style={styles.barSummary} />
+  )
 }
 
 function LengthSummary () {
@@ -82,10 +84,22 @@ export function Transport ({ isSingleRow }) {
       </View>
       <View style={[styles.buttons, isSingleRow && styles.spaced, !isNarrow && styles.inset]}>
         <UndoButton />
-        <IconButton icon='skip-previous' label={t('studio.transport.goToStart')} disabled={isLocked} onPress={() => dispatch(seekPlayback(0))} />
+        <IconButton
+          icon='skip-previous'
+          label={t('studio.transport.goToStart')}
+          disabled={isLocked}
+          onPress={() => dispatch(seekPlayback(0))}
+        />
         <PlayButton size={30} style={[styles.play, { width: sizes.play, height: sizes.play }]} />
         <RecordButton size={sizes.record} />
-        <IconButton icon='repeat' label={t('studio.transport.loop')} color='textSecondary' isSelected={isLoopEnabled} disabled={isLocked} onPress={() => dispatch(toggleLoop())} />
+        <IconButton
+          icon='repeat'
+          label={t('studio.transport.loop')}
+          color='textSecondary'
+          isSelected={isLoopEnabled}
+          disabled={isLocked}
+          onPress={() => dispatch(toggleLoop())}
+        />
         {isPodcast ? <AddMarkerButton /> : <MetronomeButton />}
         <RedoButton />
       </View>

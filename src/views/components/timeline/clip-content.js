@@ -41,7 +41,11 @@ function LoopContent ({ clip, ...tileProps }) {
     <>
       {source && <Tiles Tile={WaveformTile} source={source} gainDb={clip.gainDb} {...tileProps} />}
       {repeatOffsets.map((offset) => (
-        <View key={offset} testID='loop-repeat' style={[styles.repeat, { left: originX + offset - 1, backgroundColor: colors.background }]} />
+        <View
+          key={offset}
+          testID='loop-repeat'
+          style={[styles.repeat, { left: originX + offset - 1, backgroundColor: colors.background }]}
+        />
       ))}
     </>
   )
@@ -68,7 +72,9 @@ export function ClipFades ({ clip, startX, endX, pixelsPerMs }) {
   return (
     <>
       {clip.fadeInMs > 0 && <Tiles Tile={FadeTile} startX={startX} endX={Math.min(endX, fadeInEndX)} silentX={0} fullX={fadeInEndX} />}
-      {clip.fadeOutMs > 0 && <Tiles Tile={FadeTile} startX={Math.max(startX, fadeOutStartX)} endX={endX} silentX={width} fullX={fadeOutStartX} />}
+      {clip.fadeOutMs > 0 && (
+        <Tiles Tile={FadeTile} startX={Math.max(startX, fadeOutStartX)} endX={endX} silentX={width} fullX={fadeOutStartX} />
+      )}
     </>
   )
 }

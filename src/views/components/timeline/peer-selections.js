@@ -38,7 +38,14 @@ export function PeerSelections () {
 }
 
 const styles = StyleSheet.create({
-  outline: { top: CLIP_INSET - 1, height: CLIP_HEIGHT + 2, alignItems: 'flex-end', justifyContent: 'flex-end', borderWidth: OUTLINE_WIDTH, overflow: 'hidden' },
+  outline: {
+    top: CLIP_INSET - 1,
+    height: CLIP_HEIGHT + 2,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    borderWidth: OUTLINE_WIDTH,
+    overflow: 'hidden'
+  },
   tag: { maxWidth: '100%', paddingHorizontal: 5 },
   name: { fontFamily: fontFamilies.monoBold }
 })

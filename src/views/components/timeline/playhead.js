@@ -40,7 +40,15 @@ export function Playhead () {
 }
 
 const styles = StyleSheet.create({
-  playhead: { position: 'absolute', top: 0, bottom: 0, left: -HEAD_WIDTH / 2, width: HEAD_WIDTH, alignItems: 'center', pointerEvents: 'none' },
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -HEAD_WIDTH / 2,
+    width: HEAD_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none'
+  },
   head: { position: 'absolute' },
   line: { flex: 1, width: LINE_WIDTH }
 })

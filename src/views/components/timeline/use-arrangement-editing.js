@@ -8,7 +8,14 @@ import { selectTracks } from '#core/project/selectors.js'
 import { createSpanBlock } from '#core/studio/block-drag.js'
 import { createClipBlock, findClipAt } from '#core/studio/clip-placement.js'
 import { markClipSelected, startClipDrag, placeClip, selectAssetDurationMs } from '#core/studio/clip-thunks.js'
-import { selectSelectedClip, selectSelectedClipId, selectSelectedRange, selectSelectedTrackId, selectSnapIntervalMs, selectTrackClips } from '#core/studio/selectors.js'
+import {
+  selectSelectedClip,
+  selectSelectedClipId,
+  selectSelectedRange,
+  selectSelectedTrackId,
+  selectSnapIntervalMs,
+  selectTrackClips
+} from '#core/studio/selectors.js'
 import { rangeSelected, trackSelected } from '#core/studio/slice.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useServices } from '#views/hooks/use-services.js'
