@@ -4,7 +4,7 @@ import escapeHtml from 'escape-html'
 const MONOSPACE = 'font-family:\'Geist Mono\',ui-monospace,Menlo,Consolas,monospace'
 const styles = {
   body: 'margin:0;padding:32px 16px;background:#F7F5F0;color:#221F1B;font:15px/1.5 Geist,system-ui,sans-serif',
-  card: 'max-width:400px;margin:0 auto;padding:24px;background:#FFFEFB;border:1px solid #D9D2C5;overflow-wrap:anywhere',
+  card: 'max-width:400px;margin:0 auto;padding:24px 16px;background:#FFFEFB;border:1px solid #D9D2C5;overflow-wrap:anywhere',
   brand: `margin:0 0 24px;${MONOSPACE};font-size:13px;font-weight:600;letter-spacing:2px;color:#C8341A`,
   heading: `margin:0 0 8px;${MONOSPACE};font-size:24px;line-height:1.25`,
   action: `display:block;margin:24px 0;padding:14px;background:#C8341A;color:#FFFFFF;${MONOSPACE};font-weight:600;text-align:center;text-decoration:none`,

@@ -11,10 +11,10 @@ export const PROJECT_KEYS = [...PITCH_CLASS_NAMES, ...PITCH_CLASS_NAMES.map((nam
 
 // An id is a Firestore path segment, a media key segment and an object key, so it must be inert in all three.
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w.-]{0,127}$/).refine((id) => !(id in Object.prototype))
-export const titleSchema = z.string().trim().min(1).max(limits.MAX_TITLE_LENGTH)
-export const tempoSchema = z.int().min(limits.MIN_TEMPO_BPM).max(limits.MAX_TEMPO_BPM)
+const titleSchema = z.string().trim().min(1).max(limits.MAX_TITLE_LENGTH)
+const tempoSchema = z.int().min(limits.MIN_TEMPO_BPM).max(limits.MAX_TEMPO_BPM)
 export const keySchema = z.string().regex(/^[A-G][#b]?m?$/)
-export const nameSchema = z.string().max(limits.MAX_NAME_LENGTH)
+const nameSchema = z.string().max(limits.MAX_NAME_LENGTH)
 
 const indexSchema = z.int().min(0)
 const timeMsSchema = z.int().min(0)

@@ -7,7 +7,7 @@ import { connectionRestored } from './slice.js'
 const FIRST_DELAY_MS = 1000
 const MAX_DELAY_MS = 30000
 
-export function getBackoffDelayMs (failureCount) {
+function getBackoffDelayMs (failureCount) {
   return Math.min(FIRST_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS)
 }
 

@@ -8,6 +8,7 @@ import { createProject, renameProject } from '#core/projects/thunks.js'
 import { userSignedOut } from '#core/session/slice.js'
 import { selectAreQueuesLoaded, selectQueue, selectUnsentOperationCount } from '#core/sync/selectors.js'
 import { readProjectState } from '#functions/sync/project-store.js'
+import { buildNote, buildNoteClip } from '#test/builders.js'
 
 import { adminFirestore, submitTestOperations } from '../helpers.js'
 import { addClip, createSharedProject, guest, host, openOnDevice, selectClips, setGain, startDevice } from './set-up.js'
@@ -120,6 +121,17 @@ test('more offline edits than fit in one call replay in order', async (context) 
   await reconnect(device)
 
   assert.equal((await readState(projectId)).project.title, 'Title 150')
+})
+
+test('an edit that would make the queue too large for storage is refused', async (context) => {
+  const { device } = await openAndDisconnect(context, host)
+  const removed = Array.from({ length: 12000 }, (_, startTick) => buildNote({ startTick }))
+  device.dispatch(submitOperation({ type: 'addTrack', track: { id: 'keys', kind: 'instrument' } }))
+  device.dispatch(submitOperation({ type: 'addClip', clip: buildNoteClip({ trackId: 'keys' }) }))
+
+  const results = [1, 2, 3].map(() => device.dispatch(submitOperation({ type: 'editNotes', clipId: 'note-clip-1', removed })))
+
+  assert.deepEqual(results.map(({ reason }) => reason), [null, null, 'queueFull'])
 })
 
 test('the sync status goes from offline through saving to saved', async (context) => {
