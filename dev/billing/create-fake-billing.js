@@ -28,7 +28,12 @@ export function createFakeBilling ({ storage, networkStatus, clock, createId, re
   }
 
   function createPurchase (subscription) {
-    return { store: subscription.store, productId: subscription.productId, transactionId: subscription.storeId, receipt: encodeSandboxReceipt(subscription) }
+    return {
+      store: subscription.store,
+      productId: subscription.productId,
+      transactionId: subscription.storeId,
+      receipt: encodeSandboxReceipt(subscription)
+    }
   }
 
   async function saveStatus (subscription, status) {

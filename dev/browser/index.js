@@ -48,11 +48,23 @@ async function launchApp () {
     fileSystem: device.fileSystem,
     openMicrophone
   })
-  const services = createServices({ config, firebase, device, audioBinding, billing: createFakeBilling({ ...device, requestSandboxChoice }) })
+  const services = createServices({
+    config,
+    firebase,
+    device,
+    audioBinding,
+    billing: createFakeBilling({ ...device, requestSandboxChoice })
+  })
 
   const Root = createRoot(services)
   registerRootComponent(() => <><Root /><SandboxSheet /></>)
-  window.roomtoneDevice = { services, events, updateSettings, measureOutput: audioBinding.measureOutput, emitEngineEvent: audioBinding.emitEvent }
+  window.roomtoneDevice = {
+    services,
+    events,
+    updateSettings,
+    measureOutput: audioBinding.measureOutput,
+    emitEngineEvent: audioBinding.emitEvent
+  }
 }
 
 launchApp()

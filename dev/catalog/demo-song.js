@@ -64,7 +64,13 @@ function listParts () {
     { name: 'Chops', colorIndex: 0, pan: -0.2, clips: [createLoopClip('chords', 8, 12)] },
     { name: 'Texture', colorIndex: 5, clips: [{ ...createLoopClip('texture', 12, 12), fadeOutMs: 5000 }] },
     { name: 'Percussion', colorIndex: 6, pan: 0.25, clips: [createLoopClip('percussion', 2, 2), createLoopClip('percussion', 12, 8)] },
-    { name: 'Cymbals', instrumentId: 'studio-kit', colorIndex: 4, volume: 0.7, clips: [4, 12, 20].map((bar) => createNoteClip('Crash', crash, bar, 1)) }
+    {
+      name: 'Cymbals',
+      instrumentId: 'studio-kit',
+      colorIndex: 4,
+      volume: 0.7,
+      clips: [4, 12, 20].map((bar) => createNoteClip('Crash', crash, bar, 1))
+    }
   ]
 }
 
@@ -74,7 +80,12 @@ export function createDemoSong () {
   listParts().forEach(({ clips, effects = [], ...fields }, order) => {
     const trackId = `demo-track-${order}`
     song.tracks.push(createTrack({ ...fields, id: trackId, kind: fields.instrumentId ? 'instrument' : 'loop', order }))
-    song.effects.push(...effects.map((effect, index) => createEffect({ ...effect, id: `${trackId}-effect-${index}`, trackId, order: index })))
+    song.effects.push(...effects.map((effect, index) => createEffect({
+      ...effect,
+      id: `${trackId}-effect-${index}`,
+      trackId,
+      order: index
+    })))
     song.clips.push(...clips.map(({ startBar, barCount, ...clip }, index) => createClip({
       ...clip,
       id: `${trackId}-clip-${index}`,

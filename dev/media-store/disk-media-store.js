@@ -41,7 +41,10 @@ export function createDiskMediaStore (directory) {
   async function get (key, range) {
     if (range === undefined) return readFile(getFilePath(key))
     const file = await open(getFilePath(key))
-    const { buffer, bytesRead } = await file.read({ buffer: Buffer.alloc(range.end - range.start), position: range.start }).finally(() => file.close())
+    const { buffer, bytesRead } = await file.read({
+      buffer: Buffer.alloc(range.end - range.start),
+      position: range.start
+    }).finally(() => file.close())
     return buffer.subarray(0, bytesRead)
   }
 

@@ -38,7 +38,12 @@ export async function importDirectory ({ builder, destination, directory, defaul
   }
 
   const entries = []
-  for (const { definition, thumbnail, problems } of await buildItems({ builder, mediaStore: destination.mediaStore, kind: 'loop', definitions })) {
+  for (const { definition, thumbnail, problems } of await buildItems({
+    builder,
+    mediaStore: destination.mediaStore,
+    kind: 'loop',
+    definitions
+  })) {
     if (problems.length === 0) entries.push(getLoopMetadata(definition, IMPORTED_LOOP_ORDER, thumbnail))
     else skippedFiles.push({ relativePath: definition.relativePath, reason: `it ${problems.join(' and ')}` })
   }

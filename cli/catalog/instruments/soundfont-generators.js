@@ -1,4 +1,10 @@
-import { DEFAULT_CHANNEL_MIDI_PARAMETERS, DEFAULT_MIDI_CONTROLLERS, GeneratorLimits, GeneratorTypes, MIDIControllers } from 'spessasynth_core'
+import {
+  DEFAULT_CHANNEL_MIDI_PARAMETERS,
+  DEFAULT_MIDI_CONTROLLERS,
+  GeneratorLimits,
+  GeneratorTypes,
+  MIDIControllers
+} from 'spessasynth_core'
 import { clamp } from '@roomtone/domain/clamp.js'
 
 const ABSOLUTE_VALUE_TRANSFORM = 2

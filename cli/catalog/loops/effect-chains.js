@@ -1,5 +1,8 @@
 const createReverb = (mode, wetRatio, decaySeconds) => ({ type: 'reverb', params: { mode, wetRatio, decaySeconds } })
-const createDelay = (division, wetRatio) => ({ type: 'delay', params: { division, wetRatio, feedback: 0.35, toneHz: 3500, isPingPong: true } })
+const createDelay = (division, wetRatio) => ({
+  type: 'delay',
+  params: { division, wetRatio, feedback: 0.35, toneHz: 3500, isPingPong: true }
+})
 const createFilter = (mode, cutoffHz, resonance = 0.1) => ({ type: 'filter', params: { mode, cutoffHz, resonance } })
 const createDrive = (driveDb, wetRatio, toneHz) => ({ type: 'distortion', params: { driveDb, wetRatio, toneHz } })
 

@@ -22,7 +22,11 @@ export function createBrowserShare ({ fileSystem, clipboard, logEvent }) {
   return {
     async shareFile ({ path, fileName, mimeType }) {
       logEvent({ type: 'share', path, fileName, mimeType, sizeBytes: await fileSystem.getSize(path) })
-      return showShareSheet({ description: fileName, actionLabel: 'Save file', onAction: () => fileSystem.saveToDevice({ path, fileName }) })
+      return showShareSheet({
+        description: fileName,
+        actionLabel: 'Save file',
+        onAction: () => fileSystem.saveToDevice({ path, fileName })
+      })
     },
 
     shareText ({ text, title }) {

@@ -37,7 +37,10 @@ export function createGoogleVerifier ({ packageName, apiOrigin, getAccessToken, 
   async function verifyReceipt (purchaseToken) {
     const nowMs = clock.getTimeMs()
     const url = `${apiOrigin}/androidpublisher/v3/applications/${packageName}/purchases/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`
-    const response = await fetch(url, { headers: { authorization: `Bearer ${await getAccessToken()}` }, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) })
+    const response = await fetch(url, {
+      headers: { authorization: `Bearer ${await getAccessToken()}` },
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)
+    })
     if (UNKNOWN_TOKEN_STATUS_CODES.includes(response.status)) throw new InvalidReceiptError(`Google Play refused purchaseToken with status ${response.status}`)
     if (!response.ok) throw new Error(`Google Play answered with status ${response.status}`)
     return createVerifiedPurchase({ purchaseToken, subscription: await response.json(), nowMs })

@@ -23,7 +23,14 @@ async function isMessageOnServer (backend, { projectId, senderId, clientMessageI
 async function deliverMessage (backend, message) {
   if (message.isFromEarlierLaunch && await isMessageOnServer(backend, message)) return
   const { projectId, senderId, senderName, text, clientMessageId, positionMs } = message
-  await backend.addDocument(getMessagesPath(projectId), { senderId, senderName, text, clientMessageId, positionMs, sentAt: backend.createServerTimestamp() })
+  await backend.addDocument(getMessagesPath(projectId), {
+    senderId,
+    senderName,
+    text,
+    clientMessageId,
+    positionMs,
+    sentAt: backend.createServerTimestamp()
+  })
 }
 
 async function sendNextMessage (scope) {

@@ -54,7 +54,11 @@ function applyDrag ({ start, offset, length }, part, { targetStart, targetEnd, s
 export function createPlaceClipOperation ({ clip, part, placement, trackId, tempoBpm }) {
   const base = { type: 'placeClip', clipId: clip.id, trackId }
   const convertToClipUnit = (timeMs) => convertMsToClipUnit(clip, timeMs, tempoBpm)
-  const target = { targetStart: convertToClipUnit(placement.startMs), targetEnd: convertToClipUnit(placement.endMs), speedRatio: clip.speedRatio }
+  const target = {
+    targetStart: convertToClipUnit(placement.startMs),
+    targetEnd: convertToClipUnit(placement.endMs),
+    speedRatio: clip.speedRatio
+  }
 
   if (!isTickClip(clip)) {
     const { start, offset, length } = applyDrag({ start: clip.startMs, offset: clip.offsetMs, length: clip.lengthMs }, part, target)

@@ -71,7 +71,11 @@ export function rippleDeleteRanges (ranges) {
     if (!isAccepted) return false
     dispatch(rangeCleared())
     dispatch(seekPlayback(ranges[0].startMs))
-    dispatch(noticeShown({ messageKey: 'studio.range.removed', values: { time: formatTime(getTotalLengthMs(ranges), 1) }, tone: 'success' }))
+    dispatch(noticeShown({
+      messageKey: 'studio.range.removed',
+      values: { time: formatTime(getTotalLengthMs(ranges), 1) },
+      tone: 'success'
+    }))
     return true
   }
 }

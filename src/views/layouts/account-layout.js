@@ -27,7 +27,9 @@ export function AccountLayout ({ tagline, hasArtwork = true, footer, children })
             <View style={styles.heroContent}>
               {hasArtwork && windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT && <BrandArtwork />}
               <View style={styles.brand}>
-                <Text role='heading' variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.name}>{t('account.appName')}</Text>
+                <Text role='heading' variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
+                  {t('account.appName')}
+                </Text>
                 <Text variant='body' color='textSecondary'>{tagline}</Text>
               </View>
             </View>

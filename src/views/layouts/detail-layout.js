@@ -18,7 +18,9 @@ export function DetailLayout ({ title, backPath = '/settings', footer, isScrolla
         <IconButton icon='chevron-left' size={28} label={t('common.back')} onPress={() => navigate(backPath, { replace: true })} />
         <Text role='heading' variant='title' numberOfLines={2} style={styles.title}>{title}</Text>
       </View>
-      {isScrollable ? <ScrollPage contentStyle={styles.scrollContent}>{children}</ScrollPage> : <View style={styles.content}>{children}</View>}
+      {isScrollable
+        ? <ScrollPage contentStyle={styles.scrollContent}>{children}</ScrollPage>
+        : <View style={styles.content}>{children}</View>}
       {footer && <View style={styles.footer}>{footer}</View>}
     </SafeAreaView>
   )
@@ -26,7 +28,14 @@ export function DetailLayout ({ title, backPath = '/settings', footer, isScrolla
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  header: { ...centeredContent, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs, paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  header: {
+    ...centeredContent,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm
+  },
   title: { flex: 1 },
   scrollContent: { ...centeredContent, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   content: { ...centeredContent, flex: 1 },

@@ -31,7 +31,14 @@ export function TabLayout ({ children }) {
             const isSelected = pathname.startsWith(path)
             const color = isSelected ? 'text' : 'textSecondary'
             return (
-              <Touchable key={path} role='tab' aria-label={t(labelKey)} aria-selected={isSelected} onPress={() => navigate(path, { replace: true })} style={styles.tab}>
+              <Touchable
+                key={path}
+                role='tab'
+                aria-label={t(labelKey)}
+                aria-selected={isSelected}
+                onPress={() => navigate(path, { replace: true })}
+                style={styles.tab}
+              >
                 <Icon name={icon} color={color} />
                 <Text variant='label' color={color} style={isSelected && styles.selectedLabel}>{t(labelKey)}</Text>
               </Touchable>

@@ -16,7 +16,9 @@ export function BlockedPeoplePage () {
   const unblocking = useServerAction(unblockUser)
   return (
     <DetailLayout title={t('chat.blocked.title')}>
-      {blockedUsers.length === 0 && <EmptyState icon='cancel' title={t('chat.blocked.emptyTitle')} message={t('chat.blocked.emptyMessage')} />}
+      {blockedUsers.length === 0 && (
+        <EmptyState icon='cancel' title={t('chat.blocked.emptyTitle')} message={t('chat.blocked.emptyMessage')} />
+      )}
       {blockedUsers.map(({ id, displayName }) => (
         <ListRow
           key={id}

@@ -15,7 +15,12 @@ import { getErrorMessageKey, useServerAction } from '#views/hooks/use-server-act
 import { useServices } from '#views/hooks/use-services.js'
 import { DetailLayout } from '#views/layouts/detail-layout.js'
 
-const CONSEQUENCE_ICONS = { projects: 'view-agenda-outline', recordings: 'microphone-outline', messages: 'message-outline', device: 'cellphone' }
+const CONSEQUENCE_ICONS = {
+  projects: 'view-agenda-outline',
+  recordings: 'microphone-outline',
+  messages: 'message-outline',
+  device: 'cellphone'
+}
 
 export function DeleteAccountPage () {
   const { t } = useTranslation()
@@ -51,7 +56,12 @@ export function DeleteAccountPage () {
         value={confirmation}
         onChangeText={setConfirmation}
       />
-      <Button label={t('settings.deletion.confirm')} disabled={confirmation.trim() !== DELETE_CONFIRMATION} isLoading={deletion.isPending} onPress={() => deletion.mutate()} />
+      <Button
+        label={t('settings.deletion.confirm')}
+        disabled={confirmation.trim() !== DELETE_CONFIRMATION}
+        isLoading={deletion.isPending}
+        onPress={() => deletion.mutate()}
+      />
     </DetailLayout>
   )
 }

@@ -44,12 +44,22 @@ export function InvitePage ({ token }) {
         <View style={styles.outcome}>
           {outcome
             ? <InviteOutcome outcome={outcome} title={result?.title} />
-            : <><Skeleton width={44} height={44} /><Skeleton width='70%' height={34} /><Text variant='body' color='textSecondary'>{t('members.join.opening')}</Text></>}
+            : (
+              <>
+                <Skeleton width={44} height={44} />
+                <Skeleton width='70%' height={34} />
+                <Text variant='body' color='textSecondary'>{t('members.join.opening')}</Text>
+              </>
+              )}
         </View>
-        {['joined', 'alreadyMember'].includes(outcome) && <Button label={t('members.join.openProject')} onPress={() => leaveFor(`/projects/${result.projectId}`)} />}
+        {['joined', 'alreadyMember'].includes(outcome) && (
+          <Button label={t('members.join.openProject')} onPress={() => leaveFor(`/projects/${result.projectId}`)} />
+        )}
         {outcome === 'unreachable' && <Button label={t('common.retry')} isLoading={isFetching} onPress={() => refetch()} />}
         {outcome === 'unverifiedAddress' && <VerifyEmailActions isChecking={isFetching} onCheck={() => refetch()} />}
-        {outcome === 'wrongAddress' && <SignOutControl renderTrigger={(onPress) => <Button label={t('members.join.switchAccount')} onPress={onPress} />} />}
+        {outcome === 'wrongAddress' && (
+          <SignOutControl renderTrigger={(onPress) => <Button label={t('members.join.switchAccount')} onPress={onPress} />} />
+        )}
         <Button variant='secondary' label={t('members.join.goToProjects')} onPress={() => leaveFor('/projects')} />
       </ScrollPage>
     </SafeAreaView>

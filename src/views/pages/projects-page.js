@@ -26,13 +26,27 @@ function ProjectsContent ({ onCreate, onJoin }) {
   if (projects.length > 0) return <ProjectList projects={projects} />
   if (status === 'ready') {
     return (
-      <EmptyState illustration={<EmptyArrangement />} title={t('projectList.emptyTitle')} message={t('projectList.emptyMessage')} actionLabel={t('projectList.start')} onAction={onCreate}>
+      <EmptyState
+        illustration={<EmptyArrangement />}
+        title={t('projectList.emptyTitle')}
+        message={t('projectList.emptyMessage')}
+        actionLabel={t('projectList.start')}
+        onAction={onCreate}
+      >
         <Button variant='ghost' label={t('projectList.haveInvite')} onPress={onJoin} />
       </EmptyState>
     )
   }
   if (isOffline) {
-    return <EmptyState icon='cloud-off-outline' title={t('projectList.offlineTitle')} message={t('projectList.offlineMessage')} actionLabel={t('projectList.start')} onAction={onCreate} />
+    return (
+      <EmptyState
+        icon='cloud-off-outline'
+        title={t('projectList.offlineTitle')}
+        message={t('projectList.offlineMessage')}
+        actionLabel={t('projectList.start')}
+        onAction={onCreate}
+      />
+    )
   }
   return <ProjectListSkeleton />
 }

@@ -19,7 +19,11 @@ function DeletedProjectRow ({ project }) {
   const { clock } = useServices()
   const dispatch = useDispatch()
   const restoration = useServerAction(restoreProject, {
-    onSuccess: () => dispatch(noticeShown({ messageKey: 'projectList.deleted.restored', values: { title: project.title }, tone: 'success' }))
+    onSuccess: () => dispatch(noticeShown({
+      messageKey: 'projectList.deleted.restored',
+      values: { title: project.title },
+      tone: 'success'
+    }))
   })
   const remainingDayCount = Math.max(0, Math.ceil((project.deletedAt + RETENTION_MS - clock.getTimeMs()) / DAY_MS))
   return (

@@ -31,7 +31,13 @@ export function ResetPasswordPage () {
   return (
     <AccountLayout
       tagline={t('account.resetTagline')}
-      footer={<Button variant='secondary' label={t('account.backToSignIn')} onPress={() => navigate('/sign-in', { state: { email: getValues('email') } })} />}
+      footer={(
+        <Button
+          variant='secondary'
+          label={t('account.backToSignIn')}
+          onPress={() => navigate('/sign-in', { state: { email: getValues('email') } })}
+        />
+      )}
     >
       <Text variant='body'>{t('account.resetInstructions')}</Text>
       <EmailField control={control} enterKeyHint='send' onSubmitEditing={submitForm} />

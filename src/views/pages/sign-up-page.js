@@ -29,7 +29,13 @@ export function SignUpPage () {
     <AccountLayout
       hasArtwork={false}
       tagline={t('account.signUpTagline')}
-      footer={<Button variant='secondary' label={t('account.haveAnAccount')} onPress={() => navigate('/sign-in', { state: { email: getValues('email') } })} />}
+      footer={(
+        <Button
+          variant='secondary'
+          label={t('account.haveAnAccount')}
+          onPress={() => navigate('/sign-in', { state: { email: getValues('email') } })}
+        />
+      )}
     >
       <FormField
         control={control}

@@ -11,7 +11,13 @@ function createTone ({ cycleCount = 10, peak = 0.5 } = {}) {
   return [channel, channel]
 }
 
-const checkLoop = (fields) => findLoopProblems({ channels: createTone(), expectedFrameCount: FRAME_COUNT, lufs: -20, targetLufs: -20, ...fields })
+const checkLoop = (fields) => findLoopProblems({
+  channels: createTone(),
+  expectedFrameCount: FRAME_COUNT,
+  lufs: -20,
+  targetLufs: -20,
+  ...fields
+})
 
 const FAULTY_LOOPS = [
   ['silence', { lufs: -Infinity }, /silent/],
@@ -39,7 +45,11 @@ test('a sound is a duplicate of the same sound at another level, and not of a di
   const findDuplicate = createDuplicateFinder()
   const tones = { original: {}, different: { cycleCount: 11 }, quieter: { peak: 0.1 } }
 
-  const duplicateIds = Object.entries(tones).map(([id, tone]) => findDuplicate({ id, frameCount: FRAME_COUNT, signature: getSignature(createTone(tone)) }))
+  const duplicateIds = Object.entries(tones).map(([id, tone]) => findDuplicate({
+    id,
+    frameCount: FRAME_COUNT,
+    signature: getSignature(createTone(tone))
+  }))
 
   assert.deepEqual(duplicateIds, [null, null, 'original'])
 })

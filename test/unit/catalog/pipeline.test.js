@@ -53,7 +53,10 @@ test('a sample of the catalog builds and passes its checks', () => {
 })
 
 test('each published entry has audio whose manifest holds its SHA-256', () => {
-  for (const key of [...destination.entries.instrument.map((entry) => entry.sampleSetKey), ...destination.entries.loop.map((entry) => entry.storageKey)]) {
+  for (const key of [
+    ...destination.entries.instrument.map((entry) => entry.sampleSetKey),
+    ...destination.entries.loop.map((entry) => entry.storageKey)
+  ]) {
     const manifest = JSON.parse(destination.objects.get(getManifestKey(key)))
     assert.equal(manifest.sha256, createHash('sha256').update(destination.objects.get(key)).digest('hex'))
   }
@@ -70,7 +73,14 @@ test('building a loop again gives the same bytes', async () => {
 test('a WAV loop is imported with the facts in its name', async (context) => {
   const { entries: [{ name, genre, instrument, bpm, key, bars }] } = await importFiles(context, { 'Funk_Bass_Am_120bpm.wav': createWavFile(110) })
 
-  assert.deepEqual({ name, genre, instrument, bpm, key, bars }, { name: 'Funk Bass', genre: 'Funk', instrument: 'bass', bpm: 120, key: 'Am', bars: 1 })
+  assert.deepEqual({ name, genre, instrument, bpm, key, bars }, {
+    name: 'Funk Bass',
+    genre: 'Funk',
+    instrument: 'bass',
+    bpm: 120,
+    key: 'Am',
+    bars: 1
+  })
 })
 
 test('the import lists each file that it cannot use, with the reason', async (context) => {

@@ -8,7 +8,14 @@ import { blockedUsersReceived } from '#core/moderation/slice.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { startSession } from '#test/fakes/start-session.js'
 
-const buildMessage = (index, fields) => ({ id: `document-${index}`, clientMessageId: `message-${index}`, senderId: 'user-2', text: `Message ${index}`, sentAt: index + 1, ...fields })
+const buildMessage = (index, fields) => ({
+  id: `document-${index}`,
+  clientMessageId: `message-${index}`,
+  senderId: 'user-2',
+  text: `Message ${index}`,
+  sentAt: index + 1,
+  ...fields
+})
 const buildPage = (firstIndex) => Array.from({ length: PAGE_SIZE }, (_, offset) => buildMessage(firstIndex + offset))
 
 async function getStateAfter (...actions) {

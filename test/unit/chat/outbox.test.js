@@ -9,7 +9,14 @@ import { flushTasks, startSession } from '#test/fakes/start-session.js'
 
 const MESSAGES_PATH = 'projects/project-1/messages'
 
-const buildMessage = (text) => ({ projectId: 'project-1', clientMessageId: `id-${text}`, senderId: TEST_USER.uid, senderName: TEST_USER.displayName, text, positionMs: null })
+const buildMessage = (text) => ({
+  projectId: 'project-1',
+  clientMessageId: `id-${text}`,
+  senderId: TEST_USER.uid,
+  senderName: TEST_USER.displayName,
+  text,
+  positionMs: null
+})
 const getSentTexts = ({ services }) => services.backend.writes.filter(({ path }) => path === MESSAGES_PATH).map(({ data }) => data.text)
 
 async function queueOfflineMessages (texts) {

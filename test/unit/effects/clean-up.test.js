@@ -60,7 +60,11 @@ async function openEpisode (projectFields) {
 const TWO_SPEAKERS = [buildVoiceClip('loud'), buildVoiceClip('quiet')]
 
 test('two speakers 8 LU apart end within 1 LU, through the podcast preset', async () => {
-  const effects = ['loud', 'quiet'].flatMap((trackId) => createPresetEffects({ presetId: PODCAST_VOICE_PRESET_ID, trackId, createId: () => crypto.randomUUID() }))
+  const effects = ['loud', 'quiet'].flatMap((trackId) => createPresetEffects({
+    presetId: PODCAST_VOICE_PRESET_ID,
+    trackId,
+    createId: () => crypto.randomUUID()
+  }))
   const { dispatch, measureTrackLufs } = await openEpisode({ clips: TWO_SPEAKERS, effects })
 
   await dispatch(levelVoices(['loud', 'quiet']))

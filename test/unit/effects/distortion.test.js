@@ -1,6 +1,14 @@
 import { test } from 'node:test'
 
-import { assertAbove, assertBelow, assertNear, measureDifferenceDb, measurePeakDb, measureRmsDb, measureToneDb } from './support/measurements.js'
+import {
+  assertAbove,
+  assertBelow,
+  assertNear,
+  measureDifferenceDb,
+  measurePeakDb,
+  measureRmsDb,
+  measureToneDb
+} from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
 import { createSine, sliceSeconds } from './support/signals.js'
 

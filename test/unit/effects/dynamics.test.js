@@ -84,7 +84,11 @@ const LIMITER_INPUTS = {
 
 for (const [name, input] of Object.entries(LIMITER_INPUTS)) {
   test(`the limiter holds the true peak of ${name} just under its ceiling`, () => {
-    const { left } = renderEffect({ type: 'limiter', params: { inputGainDb: 12, ceilingDb: -1 }, input: concatenateSignals(input, createSilence(0.01)) })
+    const { left } = renderEffect({
+      type: 'limiter',
+      params: { inputGainDb: 12, ceilingDb: -1 },
+      input: concatenateSignals(input, createSilence(0.01))
+    })
 
     assertNear(measureLoudness([left]).truePeakDb, -1.1, 0.1)
   })

@@ -100,7 +100,10 @@ test('a shift keeps the level', () => {
 
 const noise = createNoise({ rmsDb: -20, seconds: 0.5 })
 const UNVOICED_SOUNDS = {
-  'a breath': normalizePeak([{ frequencyHz: 900, bandwidthHz: 350 }, { frequencyHz: 1700, bandwidthHz: 400 }].reduce(applyResonator, noise), -25),
+  'a breath': normalizePeak([
+    { frequencyHz: 900, bandwidthHz: 350 },
+    { frequencyHz: 1700, bandwidthHz: 400 }
+  ].reduce(applyResonator, noise), -25),
   'an s': normalizePeak(applyResonator(noise, { frequencyHz: 7000, bandwidthHz: 2500 }), -15)
 }
 

@@ -36,7 +36,10 @@ const INTERRUPTIONS = {
   'a mute': (player) => player.setProject(buildProject({ tracks: [buildTrack({ muted: true })], clips: [buildClip()] })),
   'moving the clip': (player) => player.setProject(buildProject({ clips: [buildClip({ startMs: 2 })] })),
   'deleting the track': (player) => player.setProject(buildProject()),
-  'adding an effect with latency': (player) => player.setProject(buildProject({ clips: [buildClip()], effects: [buildEffect({ type: 'limiter' })] }))
+  'adding an effect with latency': (player) => player.setProject(buildProject({
+    clips: [buildClip()],
+    effects: [buildEffect({ type: 'limiter' })]
+  }))
 }
 
 for (const [description, interrupt] of Object.entries(INTERRUPTIONS)) {

@@ -65,7 +65,14 @@ test('a played note is reported with its timeline position', () => {
   player.audioEngine.noteOn(TRACK_ID, 64, 90)
   player.processSeconds(0.01)
 
-  assert.deepEqual(playedNotes, [{ trackId: TRACK_ID, pitch: 64, velocity: 90, timelineMs: 1250, transportState: 'playing', loopPassIndex: 0 }])
+  assert.deepEqual(playedNotes, [{
+    trackId: TRACK_ID,
+    pitch: 64,
+    velocity: 90,
+    timelineMs: 1250,
+    transportState: 'playing',
+    loopPassIndex: 0
+  }])
 })
 
 test('the sustain pedal postpones the release of a note until it is lifted', () => {

@@ -5,7 +5,12 @@ import { createBufferedDataChannel } from '#services/buffered-data-channel.js'
 const PACKET = new Uint8Array(328)
 
 function createChannel () {
-  const nativeChannel = Object.assign(new EventTarget(), { readyState: 'connecting', bufferedAmount: 0, bufferedAmountLowThreshold: 0, send: mock.fn() })
+  const nativeChannel = Object.assign(new EventTarget(), {
+    readyState: 'connecting',
+    bufferedAmount: 0,
+    bufferedAmountLowThreshold: 0,
+    send: mock.fn()
+  })
 
   // Follows react-native-webrtc's handler of `dataChannelDidChangeBufferedAmount`.
   function reportDrain (byteCount) {

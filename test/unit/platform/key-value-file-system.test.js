@@ -10,7 +10,12 @@ test('listDirectory lists direct children only', async () => {
   const files = createFileSystem()
   await files.writeText('/documents/assets/take/0.flac', 'audio')
 
-  assert.deepEqual(await files.listDirectory('/documents'), [{ name: 'assets', path: '/documents/assets', isDirectory: true, sizeBytes: 0 }])
+  assert.deepEqual(await files.listDirectory('/documents'), [{
+    name: 'assets',
+    path: '/documents/assets',
+    isDirectory: true,
+    sizeBytes: 0
+  }])
 })
 
 test('remove keeps a sibling whose name starts the same', async () => {

@@ -39,7 +39,12 @@ test('the recorder receives mono, metered options for its platform', async () =>
 
   await microphoneTest.start()
 
-  assert.deepEqual(AudioRecorder.mock.calls[0].arguments, [{ extension: '.m4a', outputFormat: 'mpeg4', numberOfChannels: 1, isMeteringEnabled: true }])
+  assert.deepEqual(AudioRecorder.mock.calls[0].arguments, [{
+    extension: '.m4a',
+    outputFormat: 'mpeg4',
+    numberOfChannels: 1,
+    isMeteringEnabled: true
+  }])
 })
 
 test('starting records in a mode that allows recording', async () => {

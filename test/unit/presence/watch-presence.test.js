@@ -11,7 +11,11 @@ async function startWatching () {
   store.dispatch(watchPresence('project-1'))
   return {
     clock,
-    emitHeartbeat: ({ id = 'user-2', ageMs = 0 } = {}) => backend.emit('projects/project-1/presence', [{ id, selectedClipId: null, updatedAt: clock.getTimeMs() - ageMs }]),
+    emitHeartbeat: ({ id = 'user-2', ageMs = 0 } = {}) => backend.emit('projects/project-1/presence', [{
+      id,
+      selectedClipId: null,
+      updatedAt: clock.getTimeMs() - ageMs
+    }]),
     getOnlineIds: () => Object.keys(selectPresenceEntries(store.getState(), 'project-1'))
   }
 }

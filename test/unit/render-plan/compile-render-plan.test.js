@@ -94,7 +94,14 @@ test('a centered track of mono clips is mono until it has a stereo effect', () =
   assert.deepEqual([isMono('compressor'), isMono('reverb')], [true, false])
 })
 
-for (const [loopKey, projectKey, expected] of [['C', 'D', 2], ['C', 'A', -3], ['Am', 'C', 0], ['Bbm', 'F#m', -4], [null, 'D', 0], ['D', null, 0]]) {
+for (const [loopKey, projectKey, expected] of [
+  ['C', 'D', 2],
+  ['C', 'A', -3],
+  ['Am', 'C', 0],
+  ['Bbm', 'F#m', -4],
+  [null, 'D', 0],
+  ['D', null, 0]
+]) {
   test(`a loop in ${loopKey} moves by ${expected} semitones for a project in ${projectKey}`, () => {
     assert.equal(getTranspositionSemitones({ loopKey, projectKey }), expected)
   })

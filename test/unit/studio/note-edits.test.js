@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createNoteAt, createNoteTimebase, listRowPitches, placeNote, quantizeNotes, scaleVelocities, transposeNotes } from '#core/studio/note-edits.js'
+import {
+  createNoteAt,
+  createNoteTimebase,
+  listRowPitches,
+  placeNote,
+  quantizeNotes,
+  scaleVelocities,
+  transposeNotes
+} from '#core/studio/note-edits.js'
 import { buildNote, buildNoteClip } from '#test/builders.js'
 
 const BAR_CLIP = buildNoteClip({ startTick: 0, lengthTicks: 3840 })

@@ -30,8 +30,19 @@ async function createCertificate ({ name, issuer, isAuthority, oid, notAfter = n
 /** Returns a root certificate, and a function that signs payloads under it as the App Store does. */
 export async function createSigningChain (leafOptions = {}) {
   const root = await createCertificate({ name: 'Test Root', isAuthority: true })
-  const intermediate = await createCertificate({ name: 'Test Intermediate', issuer: root, isAuthority: true, oid: INTERMEDIATE_AUTHORITY_OID })
-  const leaf = await createCertificate({ name: 'Test Leaf', issuer: intermediate, isAuthority: false, oid: RECEIPT_SIGNING_OID, ...leafOptions })
+  const intermediate = await createCertificate({
+    name: 'Test Intermediate',
+    issuer: root,
+    isAuthority: true,
+    oid: INTERMEDIATE_AUTHORITY_OID
+  })
+  const leaf = await createCertificate({
+    name: 'Test Leaf',
+    issuer: intermediate,
+    isAuthority: false,
+    oid: RECEIPT_SIGNING_OID,
+    ...leafOptions
+  })
   return {
     rootCertificate: root.base64,
     signPayload: (payload) => new CompactSign(Buffer.from(JSON.stringify({ signedDate: SIGNED_AT, ...payload })))

@@ -11,7 +11,10 @@ const chain = await createSigningChain()
 const verifier = createVerifier(chain)
 
 async function signNotification ({ transaction, renewal }) {
-  const data = { signedTransactionInfo: await chain.signPayload(buildTransaction(transaction)), signedRenewalInfo: await chain.signPayload(renewal) }
+  const data = {
+    signedTransactionInfo: await chain.signPayload(buildTransaction(transaction)),
+    signedRenewalInfo: await chain.signPayload(renewal)
+  }
   return { signedPayload: await chain.signPayload({ data }) }
 }
 

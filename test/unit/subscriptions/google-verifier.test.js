@@ -44,7 +44,14 @@ test('the purchase token is requested as one path segment, with the access token
   }])
 })
 
-for (const [state, expectedStatus] of Object.entries({ ACTIVE: 'active', CANCELED: 'active', IN_GRACE_PERIOD: 'grace', ON_HOLD: 'expired', PENDING: 'expired', EXPIRED: 'expired' })) {
+for (const [state, expectedStatus] of Object.entries({
+  ACTIVE: 'active',
+  CANCELED: 'active',
+  IN_GRACE_PERIOD: 'grace',
+  ON_HOLD: 'expired',
+  PENDING: 'expired',
+  EXPIRED: 'expired'
+})) {
   test(`state ${state} is ${expectedStatus}`, async (context) => {
     const { verifier } = await startPlayServer(context, { body: buildSubscription({ state }) })
 

@@ -11,7 +11,10 @@ import { SignUpPage } from '#views/pages/sign-up-page.js'
 const createRejectingCall = (code) => () => Promise.reject(Object.assign(new Error(code), { code }))
 
 async function submitForm (page, { auth, values, button }) {
-  const app = await renderWithApp(page, { services: { auth: createFakeAuth(auth) }, preloadedState: { session: { isRestored: true, user: null } } })
+  const app = await renderWithApp(page, {
+    services: { auth: createFakeAuth(auth) },
+    preloadedState: { session: { isRestored: true, user: null } }
+  })
   for (const [label, value] of Object.entries(values)) await userEvent.paste(screen.getByLabelText(label), value)
   await pressButton(button)
   return app
@@ -19,7 +22,11 @@ async function submitForm (page, { auth, values, button }) {
 
 const CREDENTIALS = { 'E-mail': 'host@example.test', Password: 'test-password' }
 const submitSignIn = (auth, values) => submitForm(<SignInPage />, { auth, values: { ...CREDENTIALS, ...values }, button: 'Sign in' })
-const submitSignUp = (auth, values) => submitForm(<SignUpPage />, { auth, values: { Name: ' Test Guest ', ...CREDENTIALS, ...values }, button: 'Create account' })
+const submitSignUp = (auth, values) => submitForm(<SignUpPage />, {
+  auth,
+  values: { Name: ' Test Guest ', ...CREDENTIALS, ...values },
+  button: 'Create account'
+})
 
 test.each(['auth/invalid-credential', 'auth/wrong-password', 'auth/user-not-found'])('sign-in shows one message for %s', async (code) => {
   await submitSignIn({ signIn: createRejectingCall(code) })

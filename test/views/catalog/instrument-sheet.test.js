@@ -25,7 +25,11 @@ async function emitSurfaceLayout (label) {
 
 async function renderInstrument (options) {
   const binding = createFakeAudioBinding()
-  const app = await renderSheet(<InstrumentSheet />, { instruments: INSTRUMENTS, services: { audioEngine: createAudioEngine({ binding }) }, ...options })
+  const app = await renderSheet(<InstrumentSheet />, {
+    instruments: INSTRUMENTS,
+    services: { audioEngine: createAudioEngine({ binding }) },
+    ...options
+  })
   await screen.findByText('Downloaded')
   await emitSurfaceLayout('Keyboard')
   return { ...app, listMidiMessages: () => binding.midiMessages.map(([, statusByte, pitch]) => [statusByte, pitch]) }

@@ -35,7 +35,12 @@ export async function renderStudioPage (getProjectSnapshot, services) {
 /** Opens the Studio on `state`, which `buildProject` returns. */
 export async function renderStudio (state) {
   const { project, tracks, clips, effects, markers } = state
-  const entities = { tracks: Object.values(tracks), clips: Object.values(clips), effects: Object.values(effects), markers: Object.values(markers) }
+  const entities = {
+    tracks: Object.values(tracks),
+    clips: Object.values(clips),
+    effects: Object.values(effects),
+    markers: Object.values(markers)
+  }
   const app = await renderStudioPage(({ clientId }) => ({ project, ...entities, members: MEMBERS, clientId, sequenceNumber: 0 }))
   await screen.findByTestId('timeline')
   await emitLayout('timeline')

@@ -121,7 +121,12 @@ describe('Clip', () => {
   })
 
   test('brings a covered clip to the front', async () => {
-    const { getProjectState } = await openClipSheet(buildSong({ clips: [buildClip(), buildClip({ id: 'clip-2', name: 'Newer', stackOrder: 1 })] }))
+    const { getProjectState } = await openClipSheet(buildSong({
+      clips: [
+        buildClip(),
+        buildClip({ id: 'clip-2', name: 'Newer', stackOrder: 1 })
+      ]
+    }))
 
     await pressControl('Bring to front')
 

@@ -19,7 +19,11 @@ function renderPaywall ({ sandboxChoice, isConnected = true } = {}) {
   const services = createFakeServices({ backend: createFakeBackend({ functions }) })
   services.networkStatus.setIsConnected(isConnected)
   const billing = createFakeBilling({ ...services, requestSandboxChoice: async () => sandboxChoice })
-  return renderWithApp(<SubscribePage />, { services: { ...services, billing }, actions: [userSignedIn(TEST_USER)], path: '/settings/subscribe' })
+  return renderWithApp(<SubscribePage />, {
+    services: { ...services, billing },
+    actions: [userSignedIn(TEST_USER)],
+    path: '/settings/subscribe'
+  })
 }
 
 test('the yearly plan shows the store’s price and its saving', async () => {

@@ -26,7 +26,12 @@ function MessageChips ({ message }) {
   return (
     <View style={styles.chips}>
       {positionMs !== null && (
-        <Chip icon='play' label={formatPinnedPosition({ positionMs, project }, t)} disabled={isRecording} onPress={() => dispatch(startPlayback({ fromMs: positionMs }))} />
+        <Chip
+          icon='play'
+          label={formatPinnedPosition({ positionMs, project }, t)}
+          disabled={isRecording}
+          onPress={() => dispatch(startPlayback({ fromMs: positionMs }))}
+        />
       )}
       {message.state === 'failed' && (
         <>

@@ -44,7 +44,14 @@ export function ChatSheet () {
   const project = useSelector(selectProject)
   if (!project) return null
   return (
-    <Sheet title={t('chat.title')} heightRatio={0.7} isScrollable={false} isPadded={false} onClose={closeSheet} footer={<MessageComposer />}>
+    <Sheet
+      title={t('chat.title')}
+      heightRatio={0.7}
+      isScrollable={false}
+      isPadded={false}
+      onClose={closeSheet}
+      footer={<MessageComposer />}
+    >
       <PresenceRow />
       <View style={styles.history}><ChatHistory /></View>
     </Sheet>

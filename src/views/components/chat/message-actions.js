@@ -40,8 +40,18 @@ export function MessageActions ({ menuMessage, onCloseMenu }) {
 
   const { id: messageId, senderId, senderName } = menuMessage
   const items = [
-    { icon: 'flag-outline', label: t('chat.report'), description: t('chat.reportDescription'), onPress: () => reporting.mutate({ projectId, messageId }) },
-    { icon: 'cancel', label: t('chat.blockName', { name: senderName }), isDestructive: true, onPress: () => setUserToBlock({ userId: senderId, displayName: senderName }) }
+    {
+      icon: 'flag-outline',
+      label: t('chat.report'),
+      description: t('chat.reportDescription'),
+      onPress: () => reporting.mutate({ projectId, messageId })
+    },
+    {
+      icon: 'cancel',
+      label: t('chat.blockName', { name: senderName }),
+      isDestructive: true,
+      onPress: () => setUserToBlock({ userId: senderId, displayName: senderName })
+    }
   ]
   return <Menu title={t('chat.messageFrom', { name: senderName })} items={items} onClose={onCloseMenu} />
 }

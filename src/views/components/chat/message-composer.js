@@ -39,7 +39,16 @@ export function MessageComposer () {
 
   return (
     <View>
-      {positionMs !== null && <Chip isSelected icon='map-marker-outline' trailingIcon='close' label={formatPinnedPosition({ positionMs, project }, t)} onPress={togglePin} style={styles.pin} />}
+      {positionMs !== null && (
+        <Chip
+          isSelected
+          icon='map-marker-outline'
+          trailingIcon='close'
+          label={formatPinnedPosition({ positionMs, project }, t)}
+          onPress={togglePin}
+          style={styles.pin}
+        />
+      )}
       <View style={styles.row}>
         <TextField
           isLabelHidden
@@ -51,7 +60,16 @@ export function MessageComposer () {
           enterKeyHint='send'
           submitBehavior='submit'
           onSubmitEditing={sendDraft}
-          accessory={<IconButton icon='map-marker-outline' size={20} color='textSecondary' label={t('chat.pin')} isSelected={positionMs !== null} onPress={togglePin} />}
+          accessory={(
+            <IconButton
+              icon='map-marker-outline'
+              size={20}
+              color='textSecondary'
+              label={t('chat.pin')}
+              isSelected={positionMs !== null}
+              onPress={togglePin}
+            />
+          )}
           style={styles.field}
           inputStyle={styles.input}
         />

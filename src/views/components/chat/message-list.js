@@ -62,7 +62,9 @@ export function MessageList ({ messages }) {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlderPage}
         keyboardShouldPersistTaps='handled'
-        ListHeaderComponent={hasOlderMessages ? <Button variant='ghost' label={t('chat.loadOlder')} isLoading={paging.isPending} onPress={loadOlderPage} /> : null}
+        ListHeaderComponent={hasOlderMessages
+          ? <Button variant='ghost' label={t('chat.loadOlder')} isLoading={paging.isPending} onPress={loadOlderPage} />
+          : null}
       />
       <MessageActions menuMessage={menuMessage} onCloseMenu={() => setMenuMessage(null)} />
     </>

@@ -13,7 +13,9 @@ export function AvatarStack ({ members, maxCount = 3 }) {
   const hiddenCount = members.length - visibleMembers.length
   return (
     <View aria-hidden style={styles.row}>
-      {visibleMembers.map((member) => <Avatar key={member.userId} name={member.displayName} colorIndex={member.colorIndex} size={AVATAR_SIZE} />)}
+      {visibleMembers.map((member) => (
+        <Avatar key={member.userId} name={member.displayName} colorIndex={member.colorIndex} size={AVATAR_SIZE} />
+      ))}
       {hiddenCount > 0 && (
         <View style={styles.overflow}>
           <Text variant='micro' allowFontScaling={false}>+{hiddenCount}</Text>

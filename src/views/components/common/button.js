@@ -28,7 +28,14 @@ export function Button ({ label, onPress, variant = 'primary', size = 'regular',
 }
 
 const createStyles = ({ colors }) => ({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs, borderWidth: 1 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: 1
+  },
   regular: { minHeight: 48, paddingHorizontal: spacing.lg },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },

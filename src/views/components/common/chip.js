@@ -22,7 +22,16 @@ export function Chip ({ label, isSelected = false, icon, trailingIcon, style, ..
 
 const createStyles = ({ colors }) => ({
   target: { minWidth: TOUCH_TARGET_SIZE, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, minHeight: 32, paddingHorizontal: 10, borderWidth: 1, borderColor: colors.border },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 32,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderColor: colors.border
+  },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   label: { flexShrink: 1 }
 })

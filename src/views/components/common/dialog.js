@@ -11,7 +11,14 @@ import { Text } from './text.js'
 export function Dialog ({ title, message, icon, actions, onClose, children }) {
   const styles = useStyles(createStyles)
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior='padding' style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.scrollContent}>
           <View onAccessibilityEscape={onClose} style={styles.panel}>
@@ -33,7 +40,21 @@ export function Dialog ({ title, message, icon, actions, onClose, children }) {
 
 const createStyles = ({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  scrollContent: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
-  panel: { width: '100%', maxWidth: 360, gap: spacing.md, padding: spacing.xl, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl
+  },
+  panel: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
   actions: { gap: spacing.sm, marginTop: spacing.sm }
 })

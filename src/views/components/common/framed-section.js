@@ -12,7 +12,9 @@ export function FramedSection ({ title, titleColor = 'textSecondary', children, 
     <View style={style}>
       <View style={styles.legend}>
         <View style={styles.leftCorner} />
-        <Text role='heading' variant='label' color={titleColor} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>{title}</Text>
+        <Text role='heading' variant='label' color={titleColor} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </Text>
         <View style={styles.rightCorner} />
       </View>
       <View style={styles.content}>

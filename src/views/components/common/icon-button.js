@@ -29,6 +29,14 @@ export function IconButton ({ icon, label, color = 'text', size = 22, isSelected
 
 const createStyles = ({ colors }) => ({
   button: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
-  badge: { position: 'absolute', top: 6, right: 4, minWidth: 15, paddingHorizontal: 2, alignItems: 'center', backgroundColor: colors.accent },
+  badge: {
+    position: 'absolute',
+    top: 6,
+    right: 4,
+    minWidth: 15,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    backgroundColor: colors.accent
+  },
   badgeText: { fontFamily: fontFamilies.monoBold }
 })

@@ -14,6 +14,13 @@ export function PageTitle ({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: TOUCH_TARGET_SIZE, marginTop: spacing.md, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: TOUCH_TARGET_SIZE,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.lg
+  },
   title: { flex: 1, fontSize: 32 }
 })

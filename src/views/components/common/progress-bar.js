@@ -6,7 +6,15 @@ export function ProgressBar ({ ratio, label, style }) {
   const styles = useStyles(createStyles)
   const percent = Math.round(ratio * 100)
   return (
-    <View accessible role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, style]}>
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, style]}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   )

@@ -20,7 +20,16 @@ export function PromptDialog ({ title, message, label, initialValue = '', submit
   ]
   return (
     <Dialog title={title} message={message} actions={actions} onClose={onClose}>
-      <TextField autoFocus selectTextOnFocus label={label} value={text} onChangeText={setText} onSubmitEditing={submitText} enterKeyHint='done' {...fieldProps} />
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={label}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        enterKeyHint='done'
+        {...fieldProps}
+      />
     </Dialog>
   )
 }

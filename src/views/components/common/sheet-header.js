@@ -23,6 +23,13 @@ export function SheetHeader ({ title, accessory, onClose }) {
 
 const createStyles = ({ colors }) => ({
   handle: { alignSelf: 'center', width: 36, height: 3, marginTop: spacing.sm, backgroundColor: colors.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs
+  },
   title: { flex: 1 }
 })

@@ -14,7 +14,18 @@ import { SheetHeader } from './sheet-header.js'
  * A bottom sheet that overlays its parent, so render it at the root of a page.
  * Without `heightRatio` it fits its content. With `isModal` false the page behind stays interactive.
  */
-export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, isFullWidth = false, isModal = true, isScrollable = true, isPadded = true, children }) {
+export function Sheet ({
+  title,
+  onClose,
+  headerAccessory,
+  footer,
+  heightRatio,
+  isFullWidth = false,
+  isModal = true,
+  isScrollable = true,
+  isPadded = true,
+  children
+}) {
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   const { height: windowHeight } = useWindowDimensions()
@@ -33,14 +44,29 @@ export function Sheet ({ title, onClose, headerAccessory, footer, heightRatio, i
         </Animated.View>
       )}
       <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} pointerEvents='box-none' style={styles.keyboardArea}>
-        <Animated.View role='dialog' aria-label={title} aria-modal={isModal} onAccessibilityEscape={onClose} style={[styles.panel, panelWidth, panelSize, panelStyle]}>
+        <Animated.View
+          role='dialog'
+          aria-label={title}
+          aria-modal={isModal}
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, panelWidth, panelSize, panelStyle]}
+        >
           <GestureDetector gesture={dismissGesture}>
             <View collapsable={false}>
               <SheetHeader title={title} accessory={headerAccessory} onClose={onClose} />
             </View>
           </GestureDetector>
           {isScrollable
-            ? <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' style={styles.content} contentContainerStyle={[styles.scrollContent, contentStyle]}>{children}</ScrollView>
+            ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps='handled'
+                style={styles.content}
+                contentContainerStyle={[styles.scrollContent, contentStyle]}
+              >
+                {children}
+              </ScrollView>
+              )
             : <View style={[styles.content, contentStyle]}>{children}</View>}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>

@@ -14,7 +14,14 @@ export function Switch ({ label, value, onChange, disabled }) {
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: COLOR_TRANSITION_MS }) }]
   }))
   return (
-    <Touchable role='switch' aria-label={label} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={styles.target}>
+    <Touchable
+      role='switch'
+      aria-label={label}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.target}
+    >
       <View style={[styles.track, value && styles.trackOn]}>
         <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbPosition]} />
       </View>

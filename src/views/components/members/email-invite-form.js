@@ -16,7 +16,10 @@ import { getInviteErrorKey } from './invite-errors.js'
 export function EmailInviteForm ({ projectId }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { control, handleSubmit, setError, reset, formState } = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } })
+  const { control, handleSubmit, setError, reset, formState } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: '' }
+  })
 
   const sendInvite = handleSubmit(async ({ email }) => {
     try {
@@ -32,7 +35,15 @@ export function EmailInviteForm ({ projectId }) {
     <View style={styles.form}>
       <Text aria-hidden variant='label' color='textSecondary'>{t('members.byEmail')}</Text>
       <View style={styles.row}>
-        <EmailField isLabelHidden control={control} placeholder={t('members.emailHint')} autoComplete='off' enterKeyHint='send' onSubmitEditing={sendInvite} style={styles.field} />
+        <EmailField
+          isLabelHidden
+          control={control}
+          placeholder={t('members.emailHint')}
+          autoComplete='off'
+          enterKeyHint='send'
+          onSubmitEditing={sendInvite}
+          style={styles.field}
+        />
         <Button label={t('members.send')} isLoading={formState.isSubmitting} onPress={sendInvite} />
       </View>
     </View>

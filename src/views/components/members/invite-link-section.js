@@ -44,7 +44,14 @@ function OpenLinkRow ({ project, invite }) {
     <LinkRow title={t('members.linkAccess')} description={t('members.expiresIn', { count: remainingDayCount })}>
       <IconButton icon='content-copy' size={20} label={t('members.copyLink')} onPress={copyLink} />
       <IconButton icon='export-variant' size={20} label={t('members.shareLink')} onPress={shareLink} />
-      <IconButton icon='close' size={20} color='textSecondary' label={t('members.revokeLink')} disabled={revocation.isPending} onPress={() => revocation.mutate(invite.id)} />
+      <IconButton
+        icon='close'
+        size={20}
+        color='textSecondary'
+        label={t('members.revokeLink')}
+        disabled={revocation.isPending}
+        onPress={() => revocation.mutate(invite.id)}
+      />
     </LinkRow>
   )
 }
@@ -60,7 +67,13 @@ export function InviteLinkSection ({ project, linkInvites }) {
       {linkInvites.map((invite) => <OpenLinkRow key={invite.id} project={project} invite={invite} />)}
       {linkInvites.length === 0 && (
         <LinkRow title={t('members.noLink')} description={t('members.linkLifetime')}>
-          <Button variant='secondary' size='compact' label={t('members.createLink')} isLoading={creation.isPending} onPress={() => creation.mutate({ projectId: project.id })} />
+          <Button
+            variant='secondary'
+            size='compact'
+            label={t('members.createLink')}
+            isLoading={creation.isPending}
+            onPress={() => creation.mutate({ projectId: project.id })}
+          />
         </LinkRow>
       )}
     </FramedSection>

@@ -40,7 +40,16 @@ export function PresenceRow () {
 }
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 37, paddingHorizontal: spacing.lg, paddingBottom: spacing.md, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 37,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border
+  },
   peers: { gap: spacing.md },
   peer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { maxWidth: 120 }

@@ -44,7 +44,14 @@ export function NewProjectSheet () {
       footer={<Button label={t('projectList.openStudio')} onPress={openStudio} />}
     >
       <ChoiceCards label={t('projectList.typeLabel')} options={typeOptions} value={type} onChange={setType} />
-      <TextField label={t('projectList.titleLabel')} placeholder={defaultTitle} maxLength={MAX_TITLE_LENGTH} enterKeyHint='done' value={title} onChangeText={setTitle} />
+      <TextField
+        label={t('projectList.titleLabel')}
+        placeholder={defaultTitle}
+        maxLength={MAX_TITLE_LENGTH}
+        enterKeyHint='done'
+        value={title}
+        onChangeText={setTitle}
+      />
       {type === 'music' && <TempoField value={tempoBpm} onChange={setTempoBpm} />}
       {isConfirmingClose && (
         <ConfirmDialog

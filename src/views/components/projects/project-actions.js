@@ -61,7 +61,11 @@ export function ProjectActions ({ menuProject, onCloseMenu }) {
   }
   if (!menuProject) return null
 
-  const createItem = (name, props) => ({ label: t(`projectList.${name}`), onPress: () => setAction({ name, project: menuProject }), ...props })
+  const createItem = (name, props) => ({
+    label: t(`projectList.${name}`),
+    onPress: () => setAction({ name, project: menuProject }),
+    ...props
+  })
   const items = [
     createItem('rename', { icon: 'pencil-outline' }),
     menuProject.ownerId === userId

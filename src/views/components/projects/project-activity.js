@@ -27,7 +27,10 @@ function useOnlineNames (project) {
 
 function describeActivity ({ project, onlineNames, unsentTakeCount, isOffline, isCached }, t) {
   if (unsentTakeCount > 0) {
-    return { icon: 'cloud-upload-outline', text: t(isOffline ? 'projectList.waitingToUpload' : 'projectList.uploading', { count: unsentTakeCount }) }
+    return {
+      icon: 'cloud-upload-outline',
+      text: t(isOffline ? 'projectList.waitingToUpload' : 'projectList.uploading', { count: unsentTakeCount })
+    }
   }
   if (isOffline && !isCached) return { icon: 'cloud-off-outline', text: t('projectList.notOnThisPhone') }
   if (onlineNames.length > 0) {

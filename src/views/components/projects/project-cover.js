@@ -18,7 +18,10 @@ export function ProjectCover ({ project }) {
           {row.spans.map((span, spanIndex) => (
             <View
               key={spanIndex}
-              style={[styles.span, { left: `${span.start * 100}%`, width: `${span.length * 100}%`, backgroundColor: darkTheme.trackColors[row.colorIndex] }]}
+              style={[
+                styles.span,
+                { left: `${span.start * 100}%`, width: `${span.length * 100}%`, backgroundColor: darkTheme.trackColors[row.colorIndex] }
+              ]}
             />
           ))}
         </View>
@@ -28,7 +31,14 @@ export function ProjectCover ({ project }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { width: COVER_SIZE, height: COVER_SIZE, justifyContent: 'center', gap: 3, padding: spacing.sm - 1, backgroundColor: darkTheme.colors.background },
+  cover: {
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    justifyContent: 'center',
+    gap: 3,
+    padding: spacing.sm - 1,
+    backgroundColor: darkTheme.colors.background
+  },
   icon: { alignSelf: 'center' },
   row: { height: 10, flexShrink: 1 },
   span: { position: 'absolute', height: '100%', minWidth: 3, borderRightWidth: 1, borderColor: darkTheme.colors.background }

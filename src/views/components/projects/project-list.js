@@ -45,7 +45,9 @@ export function ProjectList ({ projects }) {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
-        ListEmptyComponent={<EmptyState icon='magnify' title={t('projectList.noMatches')} actionLabel={t('projectList.showAll')} onAction={clearFilters} />}
+        ListEmptyComponent={(
+          <EmptyState icon='magnify' title={t('projectList.noMatches')} actionLabel={t('projectList.showAll')} onAction={clearFilters} />
+        )}
       />
       <ProjectActions menuProject={menuProject} onCloseMenu={() => setMenuProject(null)} />
     </>

@@ -77,5 +77,13 @@ const createStyles = ({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stepper: { flex: 1 },
   value: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  input: { width: 74, height: TOUCH_TARGET_SIZE, padding: 0, textAlign: 'center', fontFamily: fontFamilies.display, fontSize: 38, color: colors.text }
+  input: {
+    width: 74,
+    height: TOUCH_TARGET_SIZE,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: fontFamilies.display,
+    fontSize: 38,
+    color: colors.text
+  }
 })

@@ -20,7 +20,11 @@ export function CountInRow () {
   }))
   return (
     <>
-      <ListRow title={t('settings.countIn')} value={t('settings.countInBars', { count: countInBars })} onPress={() => setIsMenuOpen(true)} />
+      <ListRow
+        title={t('settings.countIn')}
+        value={t('settings.countInBars', { count: countInBars })}
+        onPress={() => setIsMenuOpen(true)}
+      />
       {isMenuOpen && <Menu title={t('settings.countIn')} items={items} onClose={() => setIsMenuOpen(false)} />}
     </>
   )

@@ -13,7 +13,11 @@ export function DownloadsRow () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const [isConfirming, setIsConfirming] = useState(false)
-  const { data: byteCount, refetch } = useQuery({ queryKey: ['downloadedBytes'], queryFn: () => dispatch(getAllDownloadedBytes()), networkMode: 'always' })
+  const { data: byteCount, refetch } = useQuery({
+    queryKey: ['downloadedBytes'],
+    queryFn: () => dispatch(getAllDownloadedBytes()),
+    networkMode: 'always'
+  })
   const clearing = useServerAction(clearAllDownloads, {
     async onSettled () {
       await refetch()

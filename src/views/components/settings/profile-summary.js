@@ -41,7 +41,13 @@ export function ProfileSummary () {
         <Text variant='title' numberOfLines={1}>{displayName}</Text>
         <Text variant='caption' color='textSecondary' numberOfLines={1} ellipsizeMode='middle'>{email}</Text>
       </View>
-      <Button variant='secondary' size='compact' label={t('settings.edit')} aria-label={t('settings.editProfile')} onPress={() => setIsEditing(true)} />
+      <Button
+        variant='secondary'
+        size='compact'
+        label={t('settings.edit')}
+        aria-label={t('settings.editProfile')}
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && <EditNameDialog displayName={displayName} onClose={() => setIsEditing(false)} />}
     </View>
   )

@@ -28,7 +28,9 @@ export function RecordingSection () {
       <ListRow
         title={t('settings.inputDelay')}
         value={latencyMs === undefined ? undefined : t('settings.milliseconds', { value: Math.round(latencyMs) })}
-        trailing={<Button variant='secondary' size='compact' label={t('settings.calibrate')} onPress={() => navigate('/settings/calibration')} />}
+        trailing={(
+          <Button variant='secondary' size='compact' label={t('settings.calibrate')} onPress={() => navigate('/settings/calibration')} />
+        )}
       />
       <CountInRow />
       <ListRow title={t('settings.microphoneTest')} onPress={() => navigate('/settings/microphone-test')} />

@@ -22,7 +22,10 @@ export function SignOutControl ({ renderTrigger }) {
           icon='cloud-upload-outline'
           title={t('settings.unsentTitle')}
           message={t('settings.unsentMessage')}
-          actions={[{ label: t('settings.staySignedIn'), onPress: hideWarning }, { label: t('settings.signOutAnyway'), onPress: () => confirmSignOut() }]}
+          actions={[
+            { label: t('settings.staySignedIn'), onPress: hideWarning },
+            { label: t('settings.signOutAnyway'), onPress: () => confirmSignOut() }
+          ]}
           onClose={hideWarning}
         />
       )}

@@ -57,7 +57,13 @@ export function Paywall ({ onClose, onUnlocked }) {
       <SafeAreaView role='dialog' aria-modal aria-label={t('subscription.productName')} style={styles.page}>
         <View style={styles.header}>
           <IconButton icon='close' color='textSecondary' label={t('common.close')} onPress={onClose} />
-          <Button variant='ghost' size='compact' label={t('subscription.restore')} isLoading={restoration.isPending} onPress={() => restoration.mutate()} />
+          <Button
+            variant='ghost'
+            size='compact'
+            label={t('subscription.restore')}
+            isLoading={restoration.isPending}
+            onPress={() => restoration.mutate()}
+          />
         </View>
         <ScrollPage contentStyle={centeredContent}>
           {windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT && <PitchArtwork />}
@@ -71,7 +77,9 @@ export function Paywall ({ onClose, onUnlocked }) {
             ))}
           </View>
           <View style={styles.purchase}>
-            {outcome in OUTCOME_TONES && <Banner tone={OUTCOME_TONES[outcome]} message={t(`subscription.outcomes.${outcome}`)} style={styles.outcome} />}
+            {outcome in OUTCOME_TONES && (
+              <Banner tone={OUTCOME_TONES[outcome]} message={t(`subscription.outcomes.${outcome}`)} style={styles.outcome} />
+            )}
             <PurchaseOptions isPurchasing={purchase.isPending} onPurchase={purchase.mutate} />
             <LegalLinks />
           </View>
