@@ -1,3 +1,4 @@
+import { MAX_OPERATIONS_PER_BATCH } from '@roomtone/domain/limits.js'
 import { DELETED_USER_NAME } from '@roomtone/domain/members.js'
 
 import { deleteDocuments, forEachDocument } from '#functions/common/for-each-document.js'
@@ -20,6 +21,30 @@ const USER_DOCUMENT_QUERIES = [
 function anonymizeVoiceTrack (dependencies, { id: trackId, ref }) {
   const operation = { type: 'updateTrack', trackId, fields: { name: DELETED_USER_NAME, participantId: null } }
   return applyServerOperation(dependencies, ref.parent.parent.id, ({ tracks }) => (tracks[trackId] ? operation : null))
+}
+
+/** A group recording's clips are named after the person who recorded them. */
+async function anonymizeClips (dependencies, { projectId, assetIds }) {
+  const createRenameOperation = ({ id }) => ({ type: 'updateClip', clipId: id, fields: { name: DELETED_USER_NAME } })
+  let namedClips
+  do {
+    await applyServerOperation(dependencies, projectId, ({ clips }) => {
+      namedClips = Object.values(clips).filter((clip) => assetIds.includes(clip.assetId) && clip.name !== DELETED_USER_NAME)
+      const operations = namedClips.slice(0, MAX_OPERATIONS_PER_BATCH).map(createRenameOperation)
+      return operations.length > 0 ? { type: 'batch', operations } : null
+    })
+  } while (namedClips.length > MAX_OPERATIONS_PER_BATCH)
+}
+
+async function withdrawAssets (dependencies, assetQuery) {
+  const assetIdsByProjectId = {}
+  await forEachDocument(assetQuery, ({ id, ref }) => {
+    const projectId = ref.parent.parent.id
+    assetIdsByProjectId[projectId] ??= []
+    assetIdsByProjectId[projectId].push(id)
+    return ref.update({ uploadState: 'unavailable' })
+  })
+  for (const [projectId, assetIds] of Object.entries(assetIdsByProjectId)) await anonymizeClips(dependencies, { projectId, assetIds })
 }
 
 // The membership goes last, because it is how a retry finds the project.
@@ -51,7 +76,7 @@ export async function eraseAccount (dependencies, { userId, verifiedEmail }) {
     verifiedEmail && deleteDocuments(firestore.collection('invites').where('email', '==', verifiedEmail)),
     forEachDocument(findOwn('messages', 'senderId'), ({ ref }) => ref.update({ senderId: null, senderName: DELETED_USER_NAME })),
     forEachDocument(findOwn('tracks', 'participantId'), (track) => anonymizeVoiceTrack(dependencies, track)),
-    forEachDocument(findOwn('assets', 'ownerId'), ({ ref }) => ref.update({ uploadState: 'unavailable' })),
+    withdrawAssets(dependencies, findOwn('assets', 'ownerId')),
     firestore.recursiveDelete(firestore.collection('users').doc(userId))
   ])
   // A store notification rewrites the subscription for as long as a purchase is bound, so it goes after the purchases.

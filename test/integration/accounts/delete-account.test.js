@@ -59,6 +59,15 @@ test('a voice track loses the user\'s name, even in a podcast that they have lef
   assert.equal(await readField(server, `projects/${projectId}/tracks/${getVoiceTrackId(guest.uid)}`, 'name'), 'Deleted user')
 })
 
+test('a clip of the user\'s recording loses its name, which in a group recording is theirs', async () => {
+  const { server, guest, projectId, addTake } = await setUp()
+  await addTake(guest, 'take-1')
+
+  await deleteAccount(server, guest)
+
+  assert.equal(await readField(server, `projects/${projectId}/clips/take-1`, 'name'), 'Deleted user')
+})
+
 test('a token that is still valid can read and write nothing', async () => {
   const server = createTestServer()
   const user = server.connect(await createTestUser())
