@@ -16,14 +16,16 @@ export function createNoteRecorder ({ startMs, loopEndMs, tempoBpm }) {
   const heldNotes = new Map()
   const notes = []
 
-  function endNote (pitch, { timelineMs, loopPassIndex }) {
+  function createNote ({ pitch, velocity, startTick }, { endMs, hasWrapped }) {
+    const endTick = getTick(hasWrapped && loopEndMs !== null ? loopEndMs : endMs)
+    return { pitch, velocity, startTick, lengthTicks: Math.max(MIN_LENGTH_TICKS, endTick - startTick) }
+  }
+
+  function endNote ({ pitch, timelineMs, loopPassIndex }) {
     const heldNote = heldNotes.get(pitch)
     if (!heldNote) return
     heldNotes.delete(pitch)
-    const hasWrapped = loopEndMs !== null && loopPassIndex !== heldNote.loopPassIndex
-    const endTick = getTick(hasWrapped ? loopEndMs : timelineMs)
-    const { velocity, startTick } = heldNote
-    notes.push({ pitch, velocity, startTick, lengthTicks: Math.max(MIN_LENGTH_TICKS, endTick - startTick) })
+    notes.push(createNote(heldNote, { endMs: timelineMs, hasWrapped: loopPassIndex !== heldNote.loopPassIndex }))
   }
 
   const isFull = () => notes.length + heldNotes.size >= MAX_NOTES_PER_CLIP
@@ -34,19 +36,16 @@ export function createNoteRecorder ({ startMs, loopEndMs, tempoBpm }) {
     /** A velocity of 0 ends the note. */
     addEvent (event) {
       const { pitch, velocity, timelineMs, loopPassIndex } = event
-      endNote(pitch, event)
+      endNote(event)
       const tick = getTick(timelineMs)
       if (velocity === 0 || tick < firstTick - MAX_EARLY_TICKS || isFull()) return
-      heldNotes.set(pitch, { velocity, startTick: Math.max(firstTick, tick), loopPassIndex })
+      heldNotes.set(pitch, { pitch, velocity, startTick: Math.max(firstTick, tick), loopPassIndex })
     },
 
-    /** Ends the held notes at `stopMs`. Returns every note, with `startTick` on the project's timeline. */
-    finish (stopMs) {
-      for (const [pitch, heldNote] of [...heldNotes]) {
-        const hasWrapped = getTick(stopMs) < heldNote.startTick
-        endNote(pitch, { timelineMs: stopMs, loopPassIndex: hasWrapped ? null : heldNote.loopPassIndex })
-      }
-      return notes
+    /** Returns every note so far, with `startTick` on the project's timeline. Those still held end at `endMs`. */
+    listNotes (endMs) {
+      const endHeldNote = (heldNote) => createNote(heldNote, { endMs, hasWrapped: getTick(endMs) < heldNote.startTick })
+      return [...notes, ...Array.from(heldNotes.values(), endHeldNote)]
     }
   }
 }

@@ -1,6 +1,7 @@
 import { getAssetDurationMs } from '@roomtone/domain/assets/layout.js'
 
 import { noticeShown } from '#core/notices/slice.js'
+import { selectUserId } from '#core/session/selectors.js'
 import { selectUpload, selectUploads } from '#core/uploads/selectors.js'
 import { discardUpload } from '#core/uploads/thunks.js'
 
@@ -17,6 +18,7 @@ import { recoveredTakeStorage } from './take-storage.js'
  * @property {number} startMs
  * @property {number|null} durationMs Null if unknown.
  * @property {object|null} noteClip The clip of a take of notes, which has no files.
+ * @property {string|null} instrumentId The instrument that played `noteClip`.
  * @property {number} recoveredAt
  */
 
@@ -30,27 +32,40 @@ export function loadRecoveredTakes () {
 // A lost project refuses both a take's clip and its upload, and only one of the two may move the files.
 const idsBeingKept = new Set()
 
-function storeRecoveredTake ({ id, projectId, name, startMs = 0, durationMs = null, noteClip = null }) {
+function storeRecoveredTake ({ id, projectId, name, startMs = 0, durationMs = null, noteClip = null, instrumentId = null }) {
   return async (dispatch, getState, { clock }) => {
-    const recoveredTake = { id, projectId, name, startMs, durationMs, noteClip, recoveredAt: clock.getTimeMs() }
+    const recoveredTake = { id, projectId, name, startMs, durationMs, noteClip, instrumentId, recoveredAt: clock.getTimeMs() }
     await dispatch(recoveredTakeStorage.write(id, recoveredTake))
     await dispatch(loadRecoveredTakes())
     dispatch(noticeShown({ messageKey: 'recording.notices.takeKept', values: { name } }))
   }
 }
 
+/** After a sign-out it stops, and the user's next sign-in continues. */
+function moveToRecovered (take) {
+  return async (dispatch, getState, { fileSystem }) => {
+    const userId = selectUserId(getState())
+    const takeDirectory = dispatch(getTakeDirectory(take.id))
+    const recoveredDirectory = dispatch(getRecoveredDirectory(take.id))
+    const [hasFiles, isMoved] = await Promise.all([fileSystem.exists(takeDirectory), fileSystem.exists(recoveredDirectory)])
+    if (selectUserId(getState()) !== userId || !(hasFiles || isMoved)) return
+    // Once the take has moved, files in its old directory are a download, and may be only a part of it.
+    if (!isMoved) {
+      await dispatch(storeRecoveredTake(take))
+      await fileSystem.move(takeDirectory, recoveredDirectory)
+    }
+    if (selectUpload(getState(), take.id)) await dispatch(discardUpload(take.id))
+  }
+}
+
 /** Lists a take under Recovered recordings, unless it is audio that this phone does not hold, such as an import. */
 export function keepRecoveredTake (take) {
-  return async (dispatch, getState, { fileSystem }) => {
+  return async (dispatch) => {
     if (take.noteClip) return dispatch(storeRecoveredTake(take))
     if (idsBeingKept.has(take.id)) return
     idsBeingKept.add(take.id)
     try {
-      const takeDirectory = dispatch(getTakeDirectory(take.id))
-      if (!await fileSystem.exists(takeDirectory)) return
-      await dispatch(storeRecoveredTake(take))
-      await fileSystem.move(takeDirectory, dispatch(getRecoveredDirectory(take.id)))
-      await dispatch(discardUpload(take.id))
+      await dispatch(moveToRecovered(take))
     } finally {
       idsBeingKept.delete(take.id)
     }

@@ -2,9 +2,9 @@ import { getAssetDurationMs } from '@roomtone/domain/assets/layout.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { exportCapture, recoverCapture } from '@roomtone/native-audio/capture-client.js'
 
+import { saveNoteTake } from '#core/instruments/note-takes.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { submitOperation } from '#core/project/thunks.js'
-import { persistQueue } from '#core/sync/thunks.js'
 
 import { getRecoveredDirectory, getTakeDirectory } from './directories.js'
 import { discardRecoveredTake } from './recovered-list.js'
@@ -25,12 +25,10 @@ function addOwnTrack ({ projectId, name, ...fields }) {
   }
 }
 
-function placeNotes ({ name, noteClip }, projectId) {
+function placeNotes ({ name, noteClip, instrumentId }, projectId) {
   return async (dispatch, getState, { createId }) => {
-    const trackId = dispatch(addOwnTrack({ projectId, name, kind: 'instrument' }))
-    dispatch(submitOperation({ type: 'addClip', clip: { ...noteClip, id: createId(), trackId }, isTake: true }, { projectId }))
-    await dispatch(persistQueue(projectId))
-    return true
+    const trackId = dispatch(addOwnTrack({ projectId, name, kind: 'instrument', instrumentId }))
+    return dispatch(saveNoteTake({ projectId, instrumentId, clip: { ...noteClip, id: createId(), trackId } }))
   }
 }
 

@@ -5,9 +5,9 @@ import { uploadRefused } from '#core/uploads/slice.js'
 
 import { keepRecoveredTake, keepRefusedUpload } from './recovered-list.js'
 
-function describeTake (clips, projectId) {
+function describeTake (clips, { projectId, instrumentId }) {
   const [{ id, assetId, name, notes, startMs, offsetMs = 0 }] = clips
-  if (notes) return { id, projectId, name, noteClip: clips[0] }
+  if (notes) return { id, projectId, name, noteClip: clips[0], instrumentId }
   const durationMs = Math.max(...clips.map((clip) => (clip.offsetMs ?? 0) + clip.lengthMs))
   return { id: assetId, projectId, name, startMs: startMs - offsetMs, durationMs }
 }
@@ -19,7 +19,8 @@ async function keepRejectedTakes ({ payload: { projectId, operation, reason } },
   // The passes of a loop recording share one asset.
   const getSourceId = (clip) => clip.assetId ?? clip.id
   for (const sourceId of new Set(clips.map(getSourceId))) {
-    await dispatch(keepRecoveredTake(describeTake(clips.filter((clip) => getSourceId(clip) === sourceId), projectId)))
+    const sourceClips = clips.filter((clip) => getSourceId(clip) === sourceId)
+    await dispatch(keepRecoveredTake(describeTake(sourceClips, { projectId, instrumentId: operation.instrumentId })))
   }
 }
 

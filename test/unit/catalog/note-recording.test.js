@@ -82,7 +82,7 @@ test('a note that is slightly early lands on the first beat', () => {
 
   recorder.addEvent(buildEvent({ timelineMs: 1950 }))
 
-  assert.deepEqual(recorder.finish(2500), [buildNote({ startTick: 3840, lengthTicks: 960 })])
+  assert.deepEqual(recorder.listNotes(2500), [buildNote({ startTick: 3840, lengthTicks: 960 })])
 })
 
 test('a note in the count-in is not recorded', () => {
@@ -90,7 +90,7 @@ test('a note in the count-in is not recorded', () => {
 
   recorder.addEvent(buildEvent({ timelineMs: 1000 }))
 
-  assert.deepEqual(recorder.finish(2500), [])
+  assert.deepEqual(recorder.listNotes(2500), [])
 })
 
 test('a note that is held across the end of the loop region ends there', () => {
@@ -99,7 +99,7 @@ test('a note that is held across the end of the loop region ends there', () => {
   recorder.addEvent(buildEvent({ timelineMs: 3500 }))
   recorder.addEvent(buildEvent({ velocity: 0, timelineMs: 2200, loopPassIndex: 1 }))
 
-  assert.equal(recorder.finish(3000)[0].lengthTicks, 960)
+  assert.equal(recorder.listNotes(3000)[0].lengthTicks, 960)
 })
 
 test('the recorder keeps no more notes than a clip holds', () => {
@@ -107,7 +107,7 @@ test('the recorder keeps no more notes than a clip holds', () => {
 
   for (let index = 0; index <= MAX_NOTES_PER_CLIP; index++) recorder.addEvent(buildEvent({ timelineMs: 2000 + index * 50 }))
 
-  assert.equal(recorder.finish(1_000_000).length, MAX_NOTES_PER_CLIP)
+  assert.equal(recorder.listNotes(1_000_000).length, MAX_NOTES_PER_CLIP)
 })
 
 test('a note that ends just after the bar line does not add a bar to the clip', () => {

@@ -4,10 +4,12 @@ import { test } from 'node:test'
 import { operationRejected, projectClosed } from '#core/project/events.js'
 import { openProject } from '#core/project/thunks.js'
 import { createProject } from '#core/projects/thunks.js'
+import { getTakeDirectory } from '#core/recording/directories.js'
 import { discardRecoveredTake } from '#core/recording/recovered-list.js'
 import { placeRecoveredTake, saveRecoveredTakeToDevice } from '#core/recording/recovered-thunks.js'
 import { selectRecoveredTakes } from '#core/recording/selectors.js'
 import { toggleRecording } from '#core/recording/thunks.js'
+import { userSignedOut } from '#core/session/slice.js'
 import { loseAccess } from '#core/sync/thunks.js'
 import { selectUploads } from '#core/uploads/selectors.js'
 import { buildNoteClip } from '#test/builders.js'
@@ -109,4 +111,25 @@ test('discarding a recovered take deletes its audio', async () => {
   await phone.dispatch(discardRecoveredTake(take.id))
 
   assert.deepEqual(phone.disk.listPaths().filter((path) => path.endsWith('.flac')), [])
+})
+
+test('a partial download from a restored project does not replace the recovered take', async () => {
+  const { phone, take } = await loseUnsentTake()
+  const recoveredPaths = phone.disk.listPaths().filter((path) => path.includes('/recovered/'))
+  await phone.disk.fileSystem.writeText(`${phone.dispatch(getTakeDirectory(take.id))}/download.flac`, 'partial')
+
+  await phone.relaunch()
+
+  assert.deepEqual(phone.disk.listPaths().filter((path) => path.includes('/recovered/')), recoveredPaths)
+})
+
+test('a take that is refused just before a sign-out is recovered at the next launch', async () => {
+  const phone = await openStudio()
+  await phone.record(1000)
+  phone.dispatch(loseAccess({ projectId: phone.projectId, reason: 'removed' }))
+  await phone.act(userSignedOut())
+
+  const relaunchedPhone = await phone.relaunch()
+
+  assert.equal(relaunchedPhone.select(selectRecoveredTakes).length, 1)
 })

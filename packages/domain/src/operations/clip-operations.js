@@ -69,7 +69,12 @@ function editNotes (state, { clipId, removed = [], added = [] }) {
 
 export const clipOperations = {
   addClip: {
-    shape: { clip: clipSchema.partial().extend({ id: idSchema, trackId: idSchema }), isTake: z.boolean().optional() },
+    shape: {
+      clip: clipSchema.partial().extend({ id: idSchema, trackId: idSchema }),
+      isTake: z.boolean().optional(),
+      // Read only when a take of notes is refused, by which time its track may be gone from the device.
+      instrumentId: idSchema.nullish()
+    },
     run: addClip
   },
   placeClip: {
