@@ -3,7 +3,7 @@ import { closeDeviceInput, openDeviceInput, requestRoute } from '@roomtone/nativ
 import { noticeShown } from '#core/notices/slice.js'
 import { preferencesChanged, selectPreferences } from '#core/preferences/slice.js'
 
-import { selectIsInputKeptOpen, selectIsMonitoring, selectIsSpeakerOutput, selectRoute } from './selectors.js'
+import { selectIsInputKeptOpen, selectIsMonitoring, selectIsSpeakerOutput } from './selectors.js'
 import { dialogShown, freeBytesMeasured, inputClosed, inputOpened, monitoringChanged, routeChanged } from './slice.js'
 import { selectIsMicrophoneInUse } from './track-selectors.js'
 
@@ -29,17 +29,11 @@ export function requestMicrophonePermission () {
   }
 }
 
-function selectInputId (state) {
-  const { inputId = '' } = selectPreferences(state)
-  const isUnplugged = selectRoute(state)?.inputs.every((input) => input.id !== inputId)
-  return isUnplugged ? '' : inputId
-}
-
 /** Resolves with whether the microphone is open, and explains why if it is not. */
 export function openMicrophone () {
   return async (dispatch, getState, { audioEngine }) => {
     if (!await dispatch(requestMicrophonePermission())) return false
-    if (!await openDeviceInput(audioEngine, selectInputId(getState()))) {
+    if (!await openDeviceInput(audioEngine, selectPreferences(getState()).inputId ?? '')) {
       dispatch(closeMicrophone())
       dispatch(dialogShown('unavailable'))
       return false

@@ -35,8 +35,9 @@ function submitTake (take, { clips, frameCount }) {
     const { projectId } = take
     const upload = dispatch(queueTakeUpload(take, { segmentCount: getSegmentCount(frameCount), frameCount }))
     const operations = clips.map((clip) => ({ type: 'addClip', clip, isTake: true }))
-    dispatch(removePendingClip(take))
+    // In this order every version of the project has a clip of the take, for which an export waits.
     dispatch(submitOperation({ type: 'batch', operations }, { projectId }))
+    dispatch(removePendingClip(take))
     await Promise.all([upload, dispatch(persistQueue(projectId))])
   }
 }

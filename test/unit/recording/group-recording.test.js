@@ -15,6 +15,7 @@ import { openProject, submitOperation } from '#core/project/thunks.js'
 import { createPendingClip, isPendingClip } from '#core/recording/pending-clip.js'
 import { selectTakeProgress } from '#core/recording/selectors.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
+import { selectQueue } from '#core/sync/selectors.js'
 import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
@@ -116,6 +117,15 @@ test('stopping replaces the pending clip with the whole take', async () => {
   assert.equal(phone.listClips().length, 1)
   assertNear(phone.listClips()[0].lengthMs, 2000, 5)
   assert.equal(phone.audio.isInputOpen, false)
+})
+
+test('a finished take is sent before its pending clip is deleted, so that no export starts without it', async () => {
+  const phone = await startGroupTake(1000)
+
+  await phone.act(stopGroupRecording())
+
+  const operationTypes = phone.select(selectQueue, phone.projectId).entries.map(({ operation }) => operation.type)
+  assert.deepEqual(operationTypes.slice(-2), ['batch', 'deleteClip'])
 })
 
 test('a late joiner lands at the recording\'s current position', async () => {
