@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal'
 import { notifyManager } from '@tanstack/react-query'
 import { act, render } from '@testing-library/react-native'
+import { View } from 'react-native'
 import { NativeRouter, Route, Routes, useLocation } from 'react-router-native'
 
 import { createApp } from '#core/create-app.js'
@@ -43,10 +44,13 @@ export async function renderWithApp (element, { services, preloadedState, action
       <NativeRouter future={ROUTER_FUTURE_FLAGS} initialEntries={[path]}>
         <ThemeContext value={THEMES[theme]}>
           <PortalProvider>
-            <Routes>
-              <Route path={routePath} element={element} />
-              <Route path='*' element={null} />
-            </Routes>
+            {/* As in the app, a page has its own view, so a modal sheet does not hide the menu or toast above it. */}
+            <View>
+              <Routes>
+                <Route path={routePath} element={element} />
+                <Route path='*' element={null} />
+              </Routes>
+            </View>
           </PortalProvider>
           <NoticeToast />
           <LocationProbe />
