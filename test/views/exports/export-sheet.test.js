@@ -11,6 +11,8 @@ import { renderWithApp } from '#test/views/render-with-app.js'
 import { ExportSheet } from '#views/components/exports/export-sheet.js'
 
 const getButton = (name) => screen.findByRole('button', { name })
+// A notice is announced, and lies outside the modal sheet's accessibility tree.
+const findNotice = (text) => screen.findByText(text, { includeHiddenElements: true })
 const openStores = []
 
 afterEach(() => act(async () => openStores.splice(0).forEach((store) => store.dispatch(closeProject()))))
@@ -138,7 +140,7 @@ test('a failed download is reported', async () => {
 
   await userEvent.press(await getButton('Share'))
 
-  expect(await screen.findByText(/couldn’t be downloaded/)).toBeOnTheScreen()
+  expect(await findNotice(/couldn’t be downloaded/)).toBeOnTheScreen()
 })
 
 test('the limit on running exports is explained', async () => {
@@ -146,5 +148,5 @@ test('the limit on running exports is explained', async () => {
 
   await userEvent.press(await getButton('Export MP3'))
 
-  expect(await screen.findByText(/three exports running/)).toBeOnTheScreen()
+  expect(await findNotice(/three exports running/)).toBeOnTheScreen()
 })
