@@ -4,6 +4,8 @@ import { execa } from 'execa'
 import { stateDirectory } from '#dev/stack/directories.js'
 import { parseJestCounts, parsePlaywrightCounts, parseTapCounts } from './parse-counts.js'
 
+const TEST_FILE_TIMEOUT_MS = 300000
+
 const reportPath = path.join(stateDirectory, 'test-report')
 
 function findTestFiles (directory) {
@@ -17,6 +19,7 @@ function createNodeTestSuite (directory, concurrency) {
     command: process.execPath,
     commandArguments: [
       '--test',
+      `--test-timeout=${TEST_FILE_TIMEOUT_MS}`,
       `--test-concurrency=${concurrency}`,
       '--test-reporter=spec', '--test-reporter-destination=stdout',
       '--test-reporter=tap', `--test-reporter-destination=${reportPath}`,
