@@ -1,3 +1,4 @@
+import { registerAccountListeners } from './account/listeners.js'
 import { registerCatalogListeners } from './catalog/listeners.js'
 import { registerChatListeners } from './chat/listeners.js'
 import { registerChatOutboxListeners } from './chat-outbox/listeners.js'
@@ -22,6 +23,7 @@ import { registerTalkbackListeners } from './talkback/listeners.js'
 import { registerUploadsListeners } from './uploads/listeners.js'
 
 export function registerListeners (startListening) {
+  registerAccountListeners(startListening)
   registerCatalogListeners(startListening)
   registerChatListeners(startListening)
   registerChatOutboxListeners(startListening)

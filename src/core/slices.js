@@ -1,3 +1,4 @@
+import { accountSlice } from './account/slice.js'
 import { calibrationSlice } from './calibration/slice.js'
 import { catalogSlice } from './catalog/slice.js'
 import { chatSlice } from './chat/slice.js'
@@ -25,6 +26,7 @@ import { talkbackSlice } from './talkback/slice.js'
 import { uploadsSlice } from './uploads/slice.js'
 
 export const slices = [
+  accountSlice,
   calibrationSlice,
   catalogSlice,
   chatSlice,

@@ -1,3 +1,4 @@
+import { noticeShown } from '#core/notices/slice.js'
 import { runWhileSignedIn } from './scopes.js'
 import { forEachValue } from './watch-state.js'
 
@@ -13,6 +14,7 @@ export function persistForUser (startListening, { name, select, restored, defaul
     const key = `users/${uid}/${name}`
     const text = await scope.pause(storage.getItem(key))
     scope.dispatch(restored(text === null ? defaultValue : JSON.parse(text).value))
-    await forEachValue(scope, select, (value) => storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })))
+    const reportFailure = () => scope.dispatch(noticeShown({ messageKey: 'sync.storageFailed', tone: 'error' }))
+    await forEachValue(scope, select, (value) => storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })).catch(reportFailure))
   })
 }

@@ -4,7 +4,9 @@ import { profileChanged, signUpEnded, signUpStarted, userSignedIn, userSignedOut
 /** Mirrors the authenticated user into the store. Returns a function that unsubscribes. */
 export const watchSession = () => (dispatch, getState, { auth }) => auth.subscribe((user) => {
   if (selectIsSigningUp(getState()) || user?.uid === selectUserId(getState())) return
-  dispatch(user ? userSignedIn(user) : userSignedOut())
+  // Firebase reports no sign-out when one account replaces another.
+  if (!user || selectUserId(getState()) !== null) dispatch(userSignedOut())
+  if (user) dispatch(userSignedIn(user))
 })
 
 async function saveDisplayName ({ auth, backend }, displayName) {

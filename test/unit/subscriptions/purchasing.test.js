@@ -2,8 +2,9 @@ import { YEARLY_PRODUCT_ID } from '@roomtone/domain/subscription.js'
 import assert from 'node:assert/strict'
 import { mock, test } from 'node:test'
 
+import { userSignedIn, userSignedOut } from '#core/session/slice.js'
 import { selectIsEntitled } from '#core/subscription/selectors.js'
-import { buySubscription } from '#core/subscription/thunks.js'
+import { buySubscription, recordPurchase } from '#core/subscription/thunks.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { flushTasks, startSession } from '#test/fakes/start-session.js'
@@ -60,4 +61,17 @@ test('a subscriber stays entitled after a relaunch without a connection', async 
   const { store } = await startSession({ storage: firstLaunch.services.storage })
 
   assert.equal(selectIsEntitled(store.getState()), true)
+})
+
+test('a verification that outlasts its account does not unlock the next one', async () => {
+  let answerVerification
+  const { store } = await startPurchaseSession(() => new Promise((resolve) => { answerVerification = resolve }))
+  store.dispatch(recordPurchase({ store: 'apple', receipt: 'receipt' }))
+  store.dispatch(userSignedOut())
+  store.dispatch(userSignedIn({ ...TEST_USER, uid: 'user-2' }))
+
+  answerVerification({ subscription: ACTIVE_SUBSCRIPTION })
+  await flushTasks()
+
+  assert.equal(selectIsEntitled(store.getState()), false)
 })
