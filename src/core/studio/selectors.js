@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { getProjectLengthMs, listMarkers } from '@roomtone/domain/project-state.js'
 
 import { selectProject, selectProjectState, selectTracks } from '#core/project/selectors.js'
+import { selectUserId } from '#core/session/selectors.js'
 
 import { DEFAULT_SNAP_IDS, getSnapIntervalMs } from './grid.js'
 
@@ -24,10 +25,15 @@ export function selectSelectedClipId (state) {
   return selectSelectedClip(state)?.id ?? null
 }
 
-/** The selection follows the selected clip between tracks, and falls back to the first track. */
+function selectDefaultTrack (state) {
+  const tracks = selectTracks(state)
+  return tracks.find((track) => track.participantId === selectUserId(state)) ?? tracks[0] ?? null
+}
+
+/** The selection follows the selected clip between tracks, and falls back to the user's voice track, then the first. */
 export function selectSelectedTrack (state) {
   const trackId = selectSelectedClip(state)?.trackId ?? state.studio.selectedTrackId
-  return selectProjectState(state)?.tracks[trackId] ?? selectTracks(state)[0] ?? null
+  return selectProjectState(state)?.tracks[trackId] ?? selectDefaultTrack(state)
 }
 
 export function selectSelectedTrackId (state) {
