@@ -60,7 +60,7 @@ async function waitForStop (scope) {
   dispatch(seekPlayback(endMs))
 }
 
-async function participate (scope, { recordingId }) {
+async function runParticipantSession (scope, { recordingId }) {
   const { dispatch, getState } = scope
   const projectId = selectOpenProjectId(getState())
   dispatch(talkbackJoined({ projectId, sessionId: recordingId }))
@@ -80,5 +80,5 @@ async function participate (scope, { recordingId }) {
 
 export function registerGroupRecordingListeners (startListening) {
   runWhileProjectOpen(startListening, watchGroupRecordings)
-  runBetween(startListening, { start: groupJoined, ends: [groupLeft, projectClosed, userSignedOut] }, participate)
+  runBetween(startListening, { start: groupJoined, ends: [groupLeft, projectClosed, userSignedOut] }, runParticipantSession)
 }

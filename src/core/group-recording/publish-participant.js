@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { selectIsOffline } from '#core/connection/slice.js'
+import { delayScope } from '#core/lifecycle/delay.js'
 import { forEachValue } from '#core/lifecycle/watch-state.js'
 import { selectTake } from '#core/recording/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 
 import { selectIsMuted } from './selectors.js'
-import { sleep } from './sleep.js'
 
 const HEARTBEAT_MS = 10000
 
@@ -27,7 +27,7 @@ export function publishParticipant (scope, { projectId, recordingId }) {
 
   async function sendHeartbeats () {
     while (true) {
-      await sleep(scope, HEARTBEAT_MS)
+      await delayScope(scope, HEARTBEAT_MS)
       if (!selectIsOffline(scope.getState())) writeFields(selectOwnFields(scope.getState()))
     }
   }

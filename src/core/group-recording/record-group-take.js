@@ -2,6 +2,7 @@ import { getGroupPositionMs } from '@roomtone/domain/group-recording.js'
 import { setCaptureClock } from '@roomtone/native-audio/capture-client.js'
 import { readDeviceTimeMs } from '@roomtone/native-audio/device-client.js'
 
+import { delayScope } from '#core/lifecycle/delay.js'
 import { forEachValue, waitUntil } from '#core/lifecycle/watch-state.js'
 import { selectIsPlayingForRecording } from '#core/playback/selectors.js'
 import { getPlayheadMs, startPlayback } from '#core/playback/thunks.js'
@@ -14,7 +15,6 @@ import { selectUser } from '#core/session/selectors.js'
 
 import { convertToServerMs, getTakeClock } from './clock-estimate.js'
 import { selectClockEstimate, selectJoinedRecording } from './selectors.js'
-import { sleep } from './sleep.js'
 import { countdownChanged } from './slice.js'
 
 const SECOND_MS = 1000
@@ -33,7 +33,7 @@ async function runCountdown (scope, recording) {
   while (serverTimeMs < startsAt) {
     const remainingMs = Math.ceil(startsAt - serverTimeMs)
     scope.dispatch(countdownChanged(Math.ceil(remainingMs / SECOND_MS)))
-    await sleep(scope, remainingMs % SECOND_MS || SECOND_MS)
+    await delayScope(scope, remainingMs % SECOND_MS || SECOND_MS)
     serverTimeMs = await readServerTimeMs(scope)
   }
   return serverTimeMs

@@ -1,9 +1,9 @@
 import { readDeviceTimeMs } from '@roomtone/native-audio/device-client.js'
 
 import { callFunction } from '#core/connection/call-function.js'
+import { delayScope } from '#core/lifecycle/delay.js'
 
 import { estimateClock, getSampleDelayMs, INITIAL_SAMPLE_COUNT } from './clock-estimate.js'
-import { sleep } from './sleep.js'
 import { clockEstimated } from './slice.js'
 
 const CALL_TIMEOUT_MS = 10000
@@ -27,6 +27,6 @@ export async function trackServerClock (scope) {
     const sample = await scope.pause(takeSample(scope))
     if (sample) samples.push(sample)
     if (sample && samples.length >= INITIAL_SAMPLE_COUNT) scope.dispatch(clockEstimated(estimateClock(samples)))
-    await sleep(scope, sample ? getSampleDelayMs(samples.length) : RETRY_DELAY_MS)
+    await delayScope(scope, sample ? getSampleDelayMs(samples.length) : RETRY_DELAY_MS)
   }
 }

@@ -1,5 +1,6 @@
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { getProjectLengthMs } from '@roomtone/domain/project-state.js'
+import { delayScope } from '#core/lifecycle/delay.js'
 import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { prepareAudioAt } from '#core/media/thunks.js'
 import { selectProjectState } from '#core/project/selectors.js'
@@ -22,7 +23,7 @@ export async function followPlayhead (scope) {
   let downloadPositionMs = 0
   while (true) {
     await waitUntil(scope, selectIsPlaying)
-    await scope.pause(new Promise((resolve) => scope.extra.clock.setTimeout(resolve, POLL_INTERVAL_MS)))
+    await delayScope(scope, POLL_INTERVAL_MS)
 
     const playheadMs = scope.dispatch(getPlayheadMs())
     if (Math.abs(playheadMs - downloadPositionMs) >= DOWNLOAD_STEP_MS) {

@@ -12,7 +12,7 @@ import { assertNear, getFrequencyHz } from '#test/support/samples.js'
 
 const module = await loadEngineModule()
 
-function createNoise (seed) {
+function createNoiseGenerator (seed) {
   let state = seed
   return () => {
     state = (state * 48271) % 2147483647
@@ -25,7 +25,7 @@ function quantize (samples, bitsPerSample) {
   return samples.map((sample) => Math.min(fullScale - 1, Math.round(sample * fullScale)) / fullScale + 0)
 }
 
-function encode (samples, format) {
+function encodeSamples (samples, format) {
   const segments = []
   const encoder = createAssetEncoder({ module, sampleRate: 48000, channelCount: 1, ...format, onSegment: (index, bytes) => segments.push(bytes) })
   encoder.write(samples)
@@ -38,7 +38,7 @@ async function assertBitExact (channels, bitsPerSample) {
   const interleaved = Float32Array.from({ length: channels[0].length * channelCount }, (_, index) => {
     return expectedChannels[index % channelCount][Math.floor(index / channelCount)]
   })
-  const { segments } = encode(interleaved, { channelCount, bitsPerSample })
+  const { segments } = encodeSamples(interleaved, { channelCount, bitsPerSample })
   assert.deepEqual((await decodeFile(segments[0])).channels, expectedChannels)
 }
 
@@ -47,7 +47,7 @@ const voice = renderTestSignal({ type: 'voice' }, 48000)
 
 const SIGNALS = {
   'a voice': voice,
-  'full-scale noise': createSamples(10000, createNoise(1)),
+  'full-scale noise': createSamples(10000, createNoiseGenerator(1)),
   'a full-scale square wave': createSamples(10000, (frame) => frame % 100 < 50 ? 1 : -1),
   silence: new Float32Array(5000),
   'a lone impulse': createSamples(5000, (frame) => frame === 4100 ? -1 : 0),
@@ -74,7 +74,7 @@ for (const bitsPerSample of [16, 24]) {
 test('audio longer than 30 s continues bit-exactly in a second segment', async () => {
   const samples = quantize(createSamples(SEGMENT_FRAME_COUNT + 1000, (frame) => voice[frame % voice.length]), 24)
 
-  const { segments } = encode(samples)
+  const { segments } = encodeSamples(samples)
 
   assert.deepEqual((await decodeFile(segments[0])).channels, [samples.slice(0, SEGMENT_FRAME_COUNT)])
   assert.deepEqual((await decodeFile(segments[1])).channels, [samples.slice(SEGMENT_FRAME_COUNT)])
@@ -84,19 +84,19 @@ test('a file is within 2% of the size that FFmpeg reaches at its default level',
   const referenceFile = await synthesizeFile('anoisesrc=d=5:c=brown:a=0.5:seed=1', '-sample_fmt s16 -metadata_header_padding 0 -f flac')
   const { channels: [samples] } = await decodeFile(referenceFile)
 
-  const { segments } = encode(samples, { bitsPerSample: 16 })
+  const { segments } = encodeSamples(samples, { bitsPerSample: 16 })
 
   assert.ok(segments[0].length < 1.02 * referenceFile.length, `expected about ${referenceFile.length} bytes, received ${segments[0].length}`)
 })
 
 test('samples beyond full scale are clipped and NaN is silence', async () => {
-  const { segments } = encode(Float32Array.of(3, -Infinity, NaN), { bitsPerSample: 16 })
+  const { segments } = encodeSamples(Float32Array.of(3, -Infinity, NaN), { bitsPerSample: 16 })
 
   assert.deepEqual((await decodeFile(segments[0])).channels, [Float32Array.of(32767 / 32768, -1, 0)])
 })
 
 test('44.1 kHz audio keeps its length and pitch', async () => {
-  const { segments } = encode(renderTestSignal({ type: 'tone', frequencyHz: 1000 }, 44100), { sampleRate: 44100 })
+  const { segments } = encodeSamples(renderTestSignal({ type: 'tone', frequencyHz: 1000 }, 44100), { sampleRate: 44100 })
 
   const { channels: [samples] } = await decodeFile(segments[0])
   assert.equal(samples.length, 48000)
@@ -104,12 +104,12 @@ test('44.1 kHz audio keeps its length and pitch', async () => {
 })
 
 test('the peaks file holds the largest amplitude of each 10 ms', () => {
-  const { peaksBytes } = encode(createSamples(1000, (frame) => frame === 500 ? -0.5 : 0))
+  const { peaksBytes } = encodeSamples(createSamples(1000, (frame) => frame === 500 ? -0.5 : 0))
 
   const { peaks } = parsePeaks(peaksBytes)
   assert.deepEqual(Array.from(peaks, (peak) => peak.toFixed(2)), ['0.00', '0.50', '0.00'])
 })
 
 test('an unsupported channel count is refused', () => {
-  assert.throws(() => encode(voice, { channelCount: 6 }), /channelCount must be 1 or 2, received 6/)
+  assert.throws(() => encodeSamples(voice, { channelCount: 6 }), /channelCount must be 1 or 2, received 6/)
 })

@@ -30,14 +30,14 @@ const HOST = { userId: 'host', displayName: 'Test Host', colorIndex: 1, role: 'o
 /** Returns a guest's phone in a project whose host has opened a group recording. */
 async function receiveInvitation ({ type = 'podcast' } = {}) {
   const server = { isReachable: true }
-  const answer = (getResult) => async () => {
+  const createServerFunction = (getResult) => async () => {
     if (!server.isReachable) throw Object.assign(new Error('The network is unavailable'), { code: 'unavailable', reason: null })
     return getResult()
   }
   const functions = {
-    getServerTime: answer(() => ({ serverTimeMs: getServerTimeMs() })),
-    stopGroupRecording: answer(() => ({ ...recording, stoppedAt: getServerTimeMs() })),
-    finalizeAsset: answer(() => ({ durationMs: 90000 }))
+    getServerTime: createServerFunction(() => ({ serverTimeMs: getServerTimeMs() })),
+    stopGroupRecording: createServerFunction(() => ({ ...recording, stoppedAt: getServerTimeMs() })),
+    finalizeAsset: createServerFunction(() => ({ durationMs: 90000 }))
   }
   const phone = await openStudio({ type, backend: createFakeBackend({ functions }) })
   const getServerTimeMs = phone.services.clock.getTimeMs

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { convertGainToDb } from '@roomtone/domain/decibels.js'
 
 import { Text } from '#views/components/common/text.js'
 
@@ -13,7 +14,7 @@ export function LevelReadout ({ level }) {
   const [decibels, setDecibels] = useState(-Infinity)
 
   useEffect(() => {
-    const intervalId = setInterval(() => setDecibels(Math.round(20 * Math.log10(level.value))), REFRESH_INTERVAL_MS)
+    const intervalId = setInterval(() => setDecibels(Math.round(convertGainToDb(level.value))), REFRESH_INTERVAL_MS)
     return () => clearInterval(intervalId)
   }, [level])
 

@@ -23,14 +23,14 @@ export function RecoveredTakeCard ({ take }) {
   const styles = useStyles(createStyles)
   const [overlay, setOverlay] = useState(null)
   const projects = useSelector(selectProjects)
-  const place = useServerAction((project) => placeRecoveredTake(take, project))
-  const save = useServerAction(() => saveRecoveredTakeToDevice(take))
-  const discard = useServerAction(() => discardRecoveredTake(take.id))
-  const isBusy = place.isPending || save.isPending
+  const placement = useServerAction((project) => placeRecoveredTake(take, project))
+  const saving = useServerAction(() => saveRecoveredTakeToDevice(take))
+  const deletion = useServerAction(() => discardRecoveredTake(take.id))
+  const isBusy = placement.isPending || saving.isPending
 
   const closeOverlay = () => setOverlay(null)
-  const facts = [take.durationMs && formatDuration(take.durationMs), formatAge(take.recoveredAt, t)]
-  const projectItems = projects.map((project) => ({ key: project.id, label: project.title, onPress: () => place.mutate(project) }))
+  const details = [take.durationMs && formatDuration(take.durationMs), formatAge(take.recoveredAt, t)]
+  const projectItems = projects.map((project) => ({ key: project.id, label: project.title, onPress: () => placement.mutate(project) }))
   const noProjectItem = { label: t('recording.recovered.noProjects'), disabled: true }
 
   return (
@@ -38,12 +38,12 @@ export function RecoveredTakeCard ({ take }) {
       <ListRow
         leading={<Icon name={take.noteClip ? 'piano' : 'microphone'} color='accent' />}
         title={take.name}
-        description={facts.filter(Boolean).join(' · ')}
+        description={details.filter(Boolean).join(' · ')}
         trailing={<IconButton icon='delete-outline' color='textSecondary' label={t('recording.recovered.discardNamed', { name: take.name })} disabled={isBusy} onPress={() => setOverlay('discard')} style={styles.discard} />}
       />
       <View style={styles.actions}>
-        <Button size='compact' label={t('recording.recovered.place')} disabled={save.isPending} isLoading={place.isPending} onPress={() => setOverlay('projects')} style={styles.action} />
-        {!take.noteClip && <Button variant='secondary' size='compact' label={t('recording.recovered.save')} disabled={place.isPending} isLoading={save.isPending} onPress={() => save.mutate()} style={styles.action} />}
+        <Button size='compact' label={t('recording.recovered.place')} disabled={saving.isPending} isLoading={placement.isPending} onPress={() => setOverlay('projects')} style={styles.action} />
+        {!take.noteClip && <Button variant='secondary' size='compact' label={t('recording.recovered.save')} disabled={placement.isPending} isLoading={saving.isPending} onPress={() => saving.mutate()} style={styles.action} />}
       </View>
       {overlay === 'projects' && <Menu title={t('recording.recovered.place')} items={projectItems.length > 0 ? projectItems : [noProjectItem]} onClose={closeOverlay} />}
       {overlay === 'discard' && (
@@ -51,8 +51,8 @@ export function RecoveredTakeCard ({ take }) {
           title={t('recording.recovered.discardTitle', { name: take.name })}
           message={t('recording.recovered.discardMessage')}
           confirmLabel={t('recording.recovered.discard')}
-          isLoading={discard.isPending}
-          onConfirm={() => discard.mutate()}
+          isLoading={deletion.isPending}
+          onConfirm={() => deletion.mutate()}
           onClose={closeOverlay}
         />
       )}

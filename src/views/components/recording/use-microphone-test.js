@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react'
 import { useSharedValue } from 'react-native-reanimated'
 import { useDispatch } from 'react-redux'
+import { convertDbToGain } from '@roomtone/domain/decibels.js'
 
+import { waitForDuration } from '#core/lifecycle/delay.js'
 import { requestMicrophonePermission } from '#core/recording/input-thunks.js'
 import { useServices } from '#views/hooks/use-services.js'
 
@@ -10,7 +12,7 @@ const METER_INTERVAL_MS = 50
 const QUIET_PEAK_DB = -45
 const LOUD_PEAK_DB = -1
 
-function getVerdict (peakDb) {
+function classifyPeak (peakDb) {
   if (peakDb < QUIET_PEAK_DB) return 'quiet'
   return peakDb > LOUD_PEAK_DB ? 'loud' : 'good'
 }
@@ -21,13 +23,13 @@ async function recordSample ({ microphoneTest, clock }, { signal, onProgress }) 
   const startTimeMs = clock.getTimeMs()
   let peakDb = -Infinity
   while (!signal.aborted && clock.getTimeMs() - startTimeMs < TEST_DURATION_MS) {
-    await new Promise((resolve) => clock.setTimeout(resolve, METER_INTERVAL_MS))
+    await waitForDuration(clock, METER_INTERVAL_MS)
     const levelDb = microphoneTest.getLevelDb()
     peakDb = Math.max(peakDb, levelDb)
-    onProgress({ level: 10 ** (levelDb / 20), ratio: Math.min(1, (clock.getTimeMs() - startTimeMs) / TEST_DURATION_MS) })
+    onProgress({ level: convertDbToGain(levelDb), ratio: Math.min(1, (clock.getTimeMs() - startTimeMs) / TEST_DURATION_MS) })
   }
   const { uri } = await microphoneTest.stop()
-  return signal.aborted ? null : { uri, verdict: getVerdict(peakDb) }
+  return signal.aborted ? null : { uri, verdict: classifyPeak(peakDb) }
 }
 
 /** `phase` is 'idle', 'recording', 'playing', 'finished' or 'failed'. */
