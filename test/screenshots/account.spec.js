@@ -27,7 +27,11 @@ test('settings pages', async ({ openDevice }) => {
   await openTab(page, 'Settings')
   await saveScreenshot(page, 'settings')
 
-  for (const [row, name] of [['Recently deleted', 'recently-deleted-empty'], ['Blocked people', 'blocked-people-empty'], ['Delete account', 'delete-account']]) {
+  for (const [row, name] of [
+    ['Recently deleted', 'recently-deleted-empty'],
+    ['Blocked people', 'blocked-people-empty'],
+    ['Delete account', 'delete-account']
+  ]) {
     await page.getByRole('button', { name: row }).click()
     await saveScreenshot(page, name)
     await getButton(page, 'Back').click()

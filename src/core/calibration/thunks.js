@@ -6,7 +6,14 @@ import { selectIsInputOpen, selectRoute } from '#core/recording/selectors.js'
 
 import { evaluateProbes, PROBE_COUNT } from './evaluate-probes.js'
 import { getPortKey, selectCalibrations, selectCurrentLatency, selectLatencyCorrectionMs, selectRouteCalibration } from './selectors.js'
-import { calibrationCleared, calibrationFailed, calibrationStarted, calibrationSucceeded, probeCompleted, selectCalibrationRun } from './slice.js'
+import {
+  calibrationCleared,
+  calibrationFailed,
+  calibrationStarted,
+  calibrationSucceeded,
+  probeCompleted,
+  selectCalibrationRun
+} from './slice.js'
 
 export const MAX_LATENCY_MS = 750
 

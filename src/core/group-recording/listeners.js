@@ -29,7 +29,11 @@ const WATCHED_RECORDING_COUNT = 10
 async function watchGroupRecordings (scope, { projectId }) {
   const { dispatch } = scope
   await waitUntil(scope, (state) => selectIsProjectOnServer(state, projectId))
-  const recordingsQuery = { path: `projects/${projectId}/groupRecordings`, orderBy: [['createdAt', 'desc']], limit: WATCHED_RECORDING_COUNT }
+  const recordingsQuery = {
+    path: `projects/${projectId}/groupRecordings`,
+    orderBy: [['createdAt', 'desc']],
+    limit: WATCHED_RECORDING_COUNT
+  }
   const participantsQuery = { path: `projects/${projectId}/groupParticipants` }
   scope.addCleanup(dispatch(watchQuery(recordingsQuery, (recordings) => dispatch(recordingsReceived(recordings)))))
   scope.addCleanup(dispatch(watchQuery(participantsQuery, (participants) => dispatch(participantsReceived(participants)))))

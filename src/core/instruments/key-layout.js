@@ -14,7 +14,11 @@ const PAD_GAP = 6
 
 export const PAD_BANKS = {
   kit: [['crash', 'ride', 'shaker', 'cowbell'], ['lowTom', 'midTom', 'highTom', 'openHat'], ['kick', 'snare', 'clap', 'hat']],
-  percussion: [['rideBell', 'tambourine', 'clave', 'timbale'], ['lowBongo', 'highBongo', 'mutedConga', 'pedalHat'], ['lowConga', 'highConga', 'rim', 'tightSnare']]
+  percussion: [
+    ['rideBell', 'tambourine', 'clave', 'timbale'],
+    ['lowBongo', 'highBongo', 'mutedConga', 'pedalHat'],
+    ['lowConga', 'highConga', 'rim', 'tightSnare']
+  ]
 }
 
 /** Lays out a piano keyboard from the C of `octave`, where middle C is in octave 4. A wider surface gets more keys. */

@@ -79,7 +79,11 @@ async function recordNotes ({ payload: { trackId, startMs, loopEndMs } }, listen
     return { projectId: project.id, instrumentId: track.instrumentId, clip }
   }
 
-  const cleanups = [collectNotes(listenerApi, { recorder, trackId }), storeTakePeriodically(listenerApi, getTake), ...stopWhenInterrupted(listenerApi)]
+  const cleanups = [
+    collectNotes(listenerApi, { recorder, trackId }),
+    storeTakePeriodically(listenerApi, getTake),
+    ...stopWhenInterrupted(listenerApi)
+  ]
   await listenerApi.condition((action, state) => endsRecording(action) || hasTempoChanged(state))
   for (const cleanUp of cleanups) cleanUp()
   // Signing out leaves the stored take to be restored at this user's next sign-in.

@@ -4,7 +4,13 @@ import { delayScope } from '#core/lifecycle/delay.js'
 import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { prepareAudioAt } from '#core/media/thunks.js'
 import { selectProjectState } from '#core/project/selectors.js'
-import { selectActiveLoopRegion, selectIsMetronomeEnabled, selectIsPlaying, selectIsPlayingForRecording, selectPositionMs } from './selectors.js'
+import {
+  selectActiveLoopRegion,
+  selectIsMetronomeEnabled,
+  selectIsPlaying,
+  selectIsPlayingForRecording,
+  selectPositionMs
+} from './selectors.js'
 import { getPlayheadMs, stopPlayback } from './thunks.js'
 
 const POLL_INTERVAL_MS = 100

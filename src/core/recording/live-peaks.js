@@ -31,7 +31,11 @@ function getCurrentPass ({ name, startMs, loopRegion, keptRange }, durationMs) {
   const loopLengthMs = loopRegion && loopRegion.endMs - loopRegion.startMs
   const passIndex = loopRegion ? Math.floor((startMs + durationMs - loopRegion.startMs) / loopLengthMs) : 0
   if (passIndex > 0) {
-    return { name: getPassName(name, passIndex), startMs: loopRegion.startMs, offsetMs: loopRegion.startMs + passIndex * loopLengthMs - startMs }
+    return {
+      name: getPassName(name, passIndex),
+      startMs: loopRegion.startMs,
+      offsetMs: loopRegion.startMs + passIndex * loopLengthMs - startMs
+    }
   }
   const clipStartMs = Math.max(startMs, keptRange?.startMs ?? 0)
   return { name, startMs: clipStartMs, offsetMs: clipStartMs - startMs }

@@ -5,7 +5,14 @@ import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { selectSelectedTrack } from '#core/studio/selectors.js'
 
-import { selectIsInputOpen, selectIsMonitoring, selectIsRecording, selectIsTakeStarting, selectTake, selectTakePositionMs } from './selectors.js'
+import {
+  selectIsInputOpen,
+  selectIsMonitoring,
+  selectIsRecording,
+  selectIsTakeStarting,
+  selectTake,
+  selectTakePositionMs
+} from './selectors.js'
 
 /** A group needs capture before its take too, for talkback. */
 export function selectIsCaptureNeeded (state) {

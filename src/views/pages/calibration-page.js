@@ -32,7 +32,11 @@ export function CalibrationPage () {
       {isMeasuring && <ProgressBar ratio={probeCount / PROBE_COUNT} label={t('calibration.measuring')} />}
       {status === 'succeeded' && <Banner tone='success' message={t('calibration.succeeded')} />}
       {failure && <Banner tone='error' message={t(`calibration.failures.${failure}`)} />}
-      <Button label={t(isMeasuring ? 'calibration.measuring' : 'calibration.start')} isLoading={isMeasuring} onPress={() => dispatch(calibrateLatency())} />
+      <Button
+        label={t(isMeasuring ? 'calibration.measuring' : 'calibration.start')}
+        isLoading={isMeasuring}
+        onPress={() => dispatch(calibrateLatency())}
+      />
     </>
   )
 
@@ -41,7 +45,9 @@ export function CalibrationPage () {
       <Text variant='body' color='textSecondary'>{t('calibration.introduction')}</Text>
       <LatencyCard isLocked={isMeasuring} />
       <Text variant='bodySmall' color='textSecondary'>{t('calibration.instructions')}</Text>
-      {isCalibrated && <Button variant='secondary' label={t('calibration.reset')} disabled={isMeasuring} onPress={() => dispatch(resetLatency())} />}
+      {isCalibrated && (
+        <Button variant='secondary' label={t('calibration.reset')} disabled={isMeasuring} onPress={() => dispatch(resetLatency())} />
+      )}
       <MicrophoneDialog />
     </DetailLayout>
   )

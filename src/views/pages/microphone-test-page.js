@@ -13,7 +13,13 @@ import { MicrophoneDialog } from '#views/components/recording/microphone-dialog.
 import { useMicrophoneTest } from '#views/components/recording/use-microphone-test.js'
 import { DetailLayout } from '#views/layouts/detail-layout.js'
 
-const PHASE_ICONS = { idle: 'microphone-outline', recording: 'microphone', playing: 'volume-high', finished: 'check', failed: 'microphone-off' }
+const PHASE_ICONS = {
+  idle: 'microphone-outline',
+  recording: 'microphone',
+  playing: 'volume-high',
+  finished: 'check',
+  failed: 'microphone-off'
+}
 
 export function MicrophoneTestPage () {
   const { t } = useTranslation()
@@ -23,7 +29,11 @@ export function MicrophoneTestPage () {
   const footer = (
     <>
       {phase === 'finished' && <Button variant='secondary' icon='play' label={t('recording.microphoneTest.replay')} onPress={replay} />}
-      <Button label={t(phase === 'idle' || isRunning ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')} disabled={isRunning} onPress={start} />
+      <Button
+        label={t(phase === 'idle' || isRunning ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')}
+        disabled={isRunning}
+        onPress={start}
+      />
     </>
   )
 

@@ -27,7 +27,13 @@ function quantize (samples, bitsPerSample) {
 
 function encodeSamples (samples, format) {
   const segments = []
-  const encoder = createAssetEncoder({ module, sampleRate: 48000, channelCount: 1, ...format, onSegment: (index, bytes) => segments.push(bytes) })
+  const encoder = createAssetEncoder({
+    module,
+    sampleRate: 48000,
+    channelCount: 1,
+    ...format,
+    onSegment: (index, bytes) => segments.push(bytes)
+  })
   encoder.write(samples)
   return { segments, ...encoder.finish() }
 }

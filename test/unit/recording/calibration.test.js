@@ -36,7 +36,11 @@ async function calibrateOnLoopback () {
   return phone
 }
 
-const buildProbe = (correctionMs) => ({ measuredFrames: 1000 + convertMsToFrames(correctionMs), reportedFrames: 1000, peakToNoiseRatio: 30 })
+const buildProbe = (correctionMs) => ({
+  measuredFrames: 1000 + convertMsToFrames(correctionMs),
+  reportedFrames: 1000,
+  peakToNoiseRatio: 30
+})
 
 test('latency defaults to what the device reports', async () => {
   const phone = await openStudio()

@@ -41,13 +41,26 @@ async function receiveInvitation ({ type = 'podcast' } = {}) {
   }
   const phone = await openStudio({ type, backend: createFakeBackend({ functions }) })
   const getServerTimeMs = phone.services.clock.getTimeMs
-  const recording = { id: 'recording', starterId: HOST.userId, positionMs: POSITION_MS, createdAt: getServerTimeMs(), startsAt: null, stoppedAt: null }
+  const recording = {
+    id: 'recording',
+    starterId: HOST.userId,
+    positionMs: POSITION_MS,
+    createdAt: getServerTimeMs(),
+    startsAt: null,
+    stoppedAt: null
+  }
 
   Object.assign(phone, {
     server,
     getServerTimeMs,
     updateRecording: (changes) => phone.act(recordingsReceived([{ ...Object.assign(recording, changes) }])),
-    updateHost: (changes) => phone.act(participantsReceived([{ id: HOST.userId, recordingId: recording.id, state: 'recording', updatedAt: getServerTimeMs(), ...changes }])),
+    updateHost: (changes) => phone.act(participantsReceived([{
+      id: HOST.userId,
+      recordingId: recording.id,
+      state: 'recording',
+      updatedAt: getServerTimeMs(),
+      ...changes
+    }])),
     // The app reads the device's clock between steps, so the two clocks stay together.
     async run (durationMs) {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) await phone.advance(STEP_MS)
@@ -229,7 +242,11 @@ test('a starter who drops out shows as reconnecting while the take goes on', asy
 
 test('a seventh person cannot join', async () => {
   const phone = await receiveInvitation()
-  await phone.act(participantsReceived(Array.from({ length: 6 }, (_, index) => ({ id: `guest-${index}`, recordingId: 'recording', state: 'ready' }))))
+  await phone.act(participantsReceived(Array.from({ length: 6 }, (_, index) => ({
+    id: `guest-${index}`,
+    recordingId: 'recording',
+    state: 'ready'
+  }))))
 
   await phone.join()
 

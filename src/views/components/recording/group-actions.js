@@ -21,7 +21,13 @@ function LobbyActions ({ canStart }) {
   return (
     <View style={styles.row}>
       <ActionButton label={t('groupRecording.leave')} isLoading={leave.isPending} onPress={() => leave.mutate()} />
-      <ActionButton variant='primary' label={t('groupRecording.start')} disabled={!canStart} isLoading={start.isPending} onPress={() => start.mutate()} />
+      <ActionButton
+        variant='primary'
+        label={t('groupRecording.start')}
+        disabled={!canStart}
+        isLoading={start.isPending}
+        onPress={() => start.mutate()}
+      />
     </View>
   )
 }

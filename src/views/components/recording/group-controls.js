@@ -35,7 +35,13 @@ function OwnRow () {
   const member = useSelector(selectMembers).find(({ userId }) => userId === user.uid) ?? user
   const status = useSelector(selectOwnStatus)
   return (
-    <ParticipantRow member={member} title={t('groupRecording.you')} status={t(`groupRecording.statuses.${status}`)} isWarning={WARNING_STATUSES.includes(status)} level={level} />
+    <ParticipantRow
+      member={member}
+      title={t('groupRecording.you')}
+      status={t(`groupRecording.statuses.${status}`)}
+      isWarning={WARNING_STATUSES.includes(status)}
+      level={level}
+    />
   )
 }
 
@@ -43,7 +49,15 @@ function PeerRow ({ peer }) {
   const { t } = useTranslation()
   const level = useTalkbackLevel(peer.userId)
   const status = t(`groupRecording.statuses.${peer.status}`, { time: formatDuration(peer.backupMs) })
-  return <ParticipantRow member={peer} title={peer.displayName} status={status} isWarning={WARNING_STATUSES.includes(peer.status)} level={level} />
+  return (
+    <ParticipantRow
+      member={peer}
+      title={peer.displayName}
+      status={status}
+      isWarning={WARNING_STATUSES.includes(peer.status)}
+      level={level}
+    />
+  )
 }
 
 export function GroupControls () {

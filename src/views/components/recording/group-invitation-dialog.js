@@ -33,7 +33,9 @@ export function GroupInvitationDialog () {
   return (
     <Dialog
       icon='account-voice'
-      title={isNewInvitation ? t('groupRecording.invitation.title', { name: starter.displayName }) : t('groupRecording.invitation.underWay')}
+      title={isNewInvitation
+        ? t('groupRecording.invitation.title', { name: starter.displayName })
+        : t('groupRecording.invitation.underWay')}
       message={t('groupRecording.invitation.message')}
       actions={actions}
       onClose={dismiss}

@@ -36,18 +36,35 @@ export function GroupRecordingSheet () {
 
   const footer = isJoined
     ? <Button label={t('groupRecording.sheet.return')} onPress={closeSheet} />
-    : <Button icon='microphone' label={t(isActive ? 'groupRecording.invitation.join' : 'groupRecording.sheet.open')} disabled={isOffline || !isOnServer} isLoading={join.isPending} onPress={() => join.mutate()} />
+    : (
+      <Button
+        icon='microphone'
+        label={t(isActive ? 'groupRecording.invitation.join' : 'groupRecording.sheet.open')}
+        disabled={isOffline || !isOnServer}
+        isLoading={join.isPending}
+        onPress={() => join.mutate()}
+      />
+      )
 
   return (
     <Sheet title={t('groupRecording.sheet.title')} onClose={closeSheet} footer={footer}>
       {isOffline && <Banner tone='warning' icon='cloud-off-outline' message={t('groupRecording.sheet.offline')} />}
       {isAlone && !isOffline && (
-        <Banner message={t('groupRecording.sheet.alone')} actionLabel={t('groupRecording.sheet.invite')} onAction={() => openSheet('invite')} />
+        <Banner
+          message={t('groupRecording.sheet.alone')}
+          actionLabel={t('groupRecording.sheet.invite')}
+          onAction={() => openSheet('invite')}
+        />
       )}
       {!isActive && <PendingTakes />}
       <FramedSection title={t('groupRecording.sheet.howItWorks')}>
         {Object.entries(STEP_ICONS).map(([step, icon]) => (
-          <ListRow key={step} leading={<Icon name={icon} />} title={t(`groupRecording.steps.${step}.title`)} description={t(`groupRecording.steps.${step}.description`)} />
+          <ListRow
+            key={step}
+            leading={<Icon name={icon} />}
+            title={t(`groupRecording.steps.${step}.title`)}
+            description={t(`groupRecording.steps.${step}.description`)}
+          />
         ))}
       </FramedSection>
     </Sheet>

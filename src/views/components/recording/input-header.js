@@ -39,7 +39,15 @@ export function InputHeader ({ level }) {
         {canChoose && <Icon name='chevron-down' size={16} color='textSecondary' />}
       </Title>
       <LevelReadout level={level} />
-      {!isRecording && <IconButton icon='close' color='textSecondary' label={t('recording.input.close')} onPress={() => dispatch(closeMicrophone())} style={styles.close} />}
+      {!isRecording && (
+        <IconButton
+          icon='close'
+          color='textSecondary'
+          label={t('recording.input.close')}
+          onPress={() => dispatch(closeMicrophone())}
+          style={styles.close}
+        />
+      )}
       {isMenuOpen && <Menu title={t('recording.input.title')} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
     </View>
   )

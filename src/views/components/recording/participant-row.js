@@ -23,7 +23,14 @@ export function ParticipantRow ({ member, title, status, isWarning, level }) {
 }
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border
+  },
   details: { flex: 1, gap: 6 },
   labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   name: { flexShrink: 0, maxWidth: '45%' },

@@ -26,21 +26,37 @@ export function PassRow ({ clip, isChosen, onPress }) {
   const source = usePeaks(clip.assetId)
   const color = isChosen ? colors.accent : colors.textSecondary
   return (
-    <Touchable role='radio' aria-checked={isChosen} aria-label={clip.name} onPress={onPress} style={[styles.row, isChosen && styles.chosen]}>
+    <Touchable
+      role='radio'
+      aria-checked={isChosen}
+      aria-label={clip.name}
+      onPress={onPress}
+      style={[styles.row, isChosen && styles.chosen]}
+    >
       <Icon name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'} size={20} color={color} />
       <View style={styles.labels}>
         <Text variant='smallStrong' numberOfLines={1}>{clip.name}</Text>
         <Text variant='micro' color='textSecondary'>{formatDuration(clip.lengthMs)}</Text>
       </View>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.waveform}>
-        {source && width > 0 && <Waveform amplitudes={getAmplitudes(source, clip, width)} width={width} height={WAVEFORM_HEIGHT} color={color} />}
+        {source && width > 0 && (
+          <Waveform amplitudes={getAmplitudes(source, clip, width)} width={width} height={WAVEFORM_HEIGHT} color={color} />
+        )}
       </View>
     </Touchable>
   )
 }
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingHorizontal: spacing.md, borderWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border
+  },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   labels: { width: 84 },
   waveform: { flex: 1, height: WAVEFORM_HEIGHT }

@@ -17,12 +17,20 @@ function PendingTakeRow ({ clip, backupMs }) {
   const finalize = useServerAction(finalizePendingTake)
   const hasBackup = backupMs > 0
   const button = (
-    <Button variant='secondary' size='compact' label={t('groupRecording.pending.useBackup')} isLoading={finalize.isPending} onPress={() => finalize.mutate(clip)} />
+    <Button
+      variant='secondary'
+      size='compact'
+      label={t('groupRecording.pending.useBackup')}
+      isLoading={finalize.isPending}
+      onPress={() => finalize.mutate(clip)}
+    />
   )
   return (
     <ListRow
       title={clip.name}
-      description={hasBackup ? t('groupRecording.statuses.backedUp', { time: formatDuration(backupMs) }) : t('groupRecording.pending.noBackup')}
+      description={hasBackup
+        ? t('groupRecording.statuses.backedUp', { time: formatDuration(backupMs) })
+        : t('groupRecording.pending.noBackup')}
       trailing={isOwner && hasBackup ? button : null}
       style={styles.row}
     />

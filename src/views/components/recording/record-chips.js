@@ -29,10 +29,22 @@ export function RecordChips () {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller} contentContainerStyle={styles.row}>
       {canPunch && (
-        <Chip role='switch' aria-checked={isPunchEnabled} isSelected={isPunchEnabled} icon='ray-start-end' label={t('recording.punch')} onPress={() => dispatch(punchToggled())} />
+        <Chip
+          role='switch'
+          aria-checked={isPunchEnabled}
+          isSelected={isPunchEnabled}
+          icon='ray-start-end'
+          label={t('recording.punch')}
+          onPress={() => dispatch(punchToggled())}
+        />
       )}
       {effects.map((effect) => <Chip key={effect.id} label={t(`effects.names.${effect.type}`)} onPress={openEffects} />)}
-      <Chip icon='tune-variant' label={t(effects.length > 0 ? 'recording.editEffects' : 'recording.addEffects')} disabled={trackId === null} onPress={openEffects} />
+      <Chip
+        icon='tune-variant'
+        label={t(effects.length > 0 ? 'recording.editEffects' : 'recording.addEffects')}
+        disabled={trackId === null}
+        onPress={openEffects}
+      />
     </ScrollView>
   )
 }

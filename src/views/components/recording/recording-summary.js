@@ -20,7 +20,9 @@ export function RecordingSummary () {
   const subject = isGroupRecording ? t('groupRecording.voiceCount', { count: Math.max(1, voiceCount) }) : take.name
   return (
     <Text variant='caption' color='textSecondary' numberOfLines={1}>
-      {t(width < MIN_WIDTH_FOR_SUBJECT ? 'recording.timeLeft' : 'recording.summary', { subject, timeLeft: formatDuration(secondsLeft * 1000) })}
+      {t(width < MIN_WIDTH_FOR_SUBJECT
+        ? 'recording.timeLeft'
+        : 'recording.summary', { subject, timeLeft: formatDuration(secondsLeft * 1000) })}
     </Text>
   )
 }

@@ -39,13 +39,45 @@ export function RecoveredTakeCard ({ take }) {
         leading={<Icon name={take.noteClip ? 'piano' : 'microphone'} color='accent' />}
         title={take.name}
         description={details.filter(Boolean).join(' · ')}
-        trailing={<IconButton icon='delete-outline' color='textSecondary' label={t('recording.recovered.discardNamed', { name: take.name })} disabled={isBusy} onPress={() => setOverlay('discard')} style={styles.discard} />}
+        trailing={(
+          <IconButton
+            icon='delete-outline'
+            color='textSecondary'
+            label={t('recording.recovered.discardNamed', { name: take.name })}
+            disabled={isBusy}
+            onPress={() => setOverlay('discard')}
+            style={styles.discard}
+          />
+        )}
       />
       <View style={styles.actions}>
-        <Button size='compact' label={t('recording.recovered.place')} disabled={saving.isPending} isLoading={placement.isPending} onPress={() => setOverlay('projects')} style={styles.action} />
-        {!take.noteClip && <Button variant='secondary' size='compact' label={t('recording.recovered.save')} disabled={placement.isPending} isLoading={saving.isPending} onPress={() => saving.mutate()} style={styles.action} />}
+        <Button
+          size='compact'
+          label={t('recording.recovered.place')}
+          disabled={saving.isPending}
+          isLoading={placement.isPending}
+          onPress={() => setOverlay('projects')}
+          style={styles.action}
+        />
+        {!take.noteClip && (
+          <Button
+            variant='secondary'
+            size='compact'
+            label={t('recording.recovered.save')}
+            disabled={placement.isPending}
+            isLoading={saving.isPending}
+            onPress={() => saving.mutate()}
+            style={styles.action}
+          />
+        )}
       </View>
-      {overlay === 'projects' && <Menu title={t('recording.recovered.place')} items={projectItems.length > 0 ? projectItems : [noProjectItem]} onClose={closeOverlay} />}
+      {overlay === 'projects' && (
+        <Menu
+          title={t('recording.recovered.place')}
+          items={projectItems.length > 0 ? projectItems : [noProjectItem]}
+          onClose={closeOverlay}
+        />
+      )}
       {overlay === 'discard' && (
         <ConfirmDialog
           title={t('recording.recovered.discardTitle', { name: take.name })}
@@ -61,7 +93,14 @@ export function RecoveredTakeCard ({ take }) {
 }
 
 const createStyles = ({ colors }) => ({
-  card: { gap: spacing.xs, padding: spacing.md, paddingTop: spacing.xs, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  card: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    paddingTop: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised
+  },
   discard: { marginRight: -spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 }

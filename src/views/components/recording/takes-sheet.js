@@ -25,10 +25,14 @@ export function TakesSheet () {
 
   return (
     <Sheet title={t('recording.takes.title')} onClose={closeSheet} isModal={false} heightRatio={0.6} footer={<SheetTransport />}>
-      {passes.length === 0 && <EmptyState icon='layers-outline' title={t('recording.takes.emptyTitle')} message={t('recording.takes.emptyMessage')} />}
+      {passes.length === 0 && (
+        <EmptyState icon='layers-outline' title={t('recording.takes.emptyTitle')} message={t('recording.takes.emptyMessage')} />
+      )}
       {passes.length > 0 && (
         <View role='radiogroup' aria-label={t('recording.takes.title')} style={styles.list}>
-          {passes.map(({ clip, isChosen }) => <PassRow key={clip.id} clip={clip} isChosen={isChosen} onPress={() => dispatch(choosePass(clip))} />)}
+          {passes.map(({ clip, isChosen }) => (
+            <PassRow key={clip.id} clip={clip} isChosen={isChosen} onPress={() => dispatch(choosePass(clip))} />
+          ))}
         </View>
       )}
       {passes.length > 1 && <Button variant='secondary' label={t('recording.takes.deleteOthers')} onPress={keepChosenPass} />}
