@@ -133,3 +133,14 @@ test('a take that is refused just before a sign-out is recovered at the next lau
 
   assert.equal(relaunchedPhone.select(selectRecoveredTakes).length, 1)
 })
+
+test('a rejected take that storage refuses is kept once there is space', async (context) => {
+  const phone = await openStudio()
+  const operation = { type: 'addClip', clip: buildNoteClip(), isTake: true }
+  context.mock.method(phone.services.storage, 'setItem', () => Promise.reject(new Error('The disk is full')), { times: 1 })
+  await phone.act(operationRejected({ projectId: phone.projectId, operation, reason: 'clipLimit' }))
+
+  await phone.advance(1000)
+
+  assert.equal(phone.select(selectRecoveredTakes).length, 1)
+})
