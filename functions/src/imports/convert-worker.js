@@ -27,13 +27,19 @@ function getDownmixFilter (channelCount) {
   return `aformat=sample_fmts=flt,pan=stereo|c0=${left}|c1=${right}`
 }
 
+function getFilters ({ isMp4, channelCount }) {
+  // An MP4 from a recorder that dropped buffers has gaps between its timestamps, which play as silence.
+  const timingFilter = isMp4 ? 'aresample=async=1:min_hard_comp=0.02' : 'anull'
+  return channelCount > 2 ? [timingFilter, getDownmixFilter(channelCount), 'alimiter=limit=1:level=0:latency=1'] : [timingFilter]
+}
+
 // FFmpeg leaves the final padding of AAC in place and trims too much of a short Vorbis file, so both are cut at the container's length.
-function getDecodeArguments ({ codecName, channelCount, sampleRate, exactSeconds }) {
+function getDecodeArguments (description) {
+  const { codecName, sampleRate, exactSeconds } = description
   const isCutAtLength = exactSeconds !== null && ['aac', 'vorbis'].includes(codecName)
-  const filterArguments = channelCount > 2 ? ['-af', `${getDownmixFilter(channelCount)},alimiter=limit=1:level=0:latency=1`] : []
   return {
     inputArguments: isCutAtLength && codecName === 'vorbis' ? ['-flags2', '+skip_manual'] : [],
-    outputArguments: [...filterArguments, '-ar', String(sampleRate), '-t', String(isCutAtLength ? exactSeconds : MAX_SOURCE_SECONDS)]
+    outputArguments: ['-af', getFilters(description).join(','), '-ar', String(sampleRate), '-t', String(isCutAtLength ? exactSeconds : MAX_SOURCE_SECONDS)]
   }
 }
 

@@ -45,6 +45,7 @@ export function inspectSource (ffmpeg, source) {
     sampleRate,
     channelCount: probe.stream.channels,
     is16Bit: /^(u8|s16)/.test(probe.stream.sample_fmt),
+    isMp4: probe.format.format_name.startsWith('mov'),
     exactSeconds,
     declaredSeconds,
     durationMs: Math.round(1000 * (exactSeconds ?? measuredSeconds))

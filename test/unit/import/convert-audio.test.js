@@ -49,6 +49,14 @@ test('16-bit audio at 48 kHz is imported bit-exactly', async () => {
   assert.deepEqual(await decodeSegment(asset), (await decodeFile(bytes)).channels)
 })
 
+test('a gap in the timestamps of an M4A becomes silence', async () => {
+  const asset = await importBytes(await synthesizeFile(describeTone({ seconds: 2 }), '-af asetpts=PTS+gte(T\\,1)/2/TB -c:a aac -f ipod'))
+
+  const [samples] = await decodeSegment(asset)
+  assertNear(asset.frameCount, 2.5 * 48000, 1024)
+  assert.equal(getPeakDb(sliceSeconds(samples, 1.1, 1.4)), -Infinity)
+})
+
 test('cover art is ignored', async () => {
   const graph = `${describeTone()}[out0];color=size=16x16:rate=1:duration=1[out1]`
 
