@@ -78,7 +78,7 @@ test('calibration and microphone test', async ({ openDevice }) => {
   const { owner } = await createStudioProject()
   const page = await openDevice({ user: owner })
   await openSettingsPage(page, /^Calibrate/)
-  await saveWhenShown(page, 'Your phone\'s estimate', 'calibration')
+  await saveWhenShown(page, 'Your phone’s estimate', 'calibration')
   await getButton(page, 'Calibrate').click()
   await saveWhenShown(page, /try again/i, 'calibration-failed')
   await getButton(page, 'Back').click()

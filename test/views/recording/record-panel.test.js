@@ -99,6 +99,15 @@ test('an interruption offers to continue', async () => {
   expect(screen.getByRole('button', { name: 'Continue recording' })).toBeOnTheScreen()
 })
 
+test('a clip can be edited while the microphone is on', async () => {
+  const clip = buildClip({ trackId: TRACK.id })
+  const { store } = await renderOpenPanel({}, { clips: [clip] })
+
+  await act(async () => store.dispatch(clipSelected({ clipId: clip.id, trackId: TRACK.id })))
+
+  expect(screen.getByRole('button', { name: 'Split' })).toBeOnTheScreen()
+})
+
 test('the takes sheet changes which pass is heard', async () => {
   const clips = [1, 2].map((number) => buildClip({ id: `pass-${number}`, trackId: TRACK.id, name: `Take 1.${number}`, offsetMs: 4000 * number, stackOrder: number, takeGroupId: 'group' }))
   await renderWithActions([clipSelected({ clipId: 'pass-2', trackId: TRACK.id })], { clips })
@@ -118,6 +127,16 @@ test('declining an invitation closes it', async () => {
   expect(screen.queryByText('Test Guest wants to record together')).toBeNull()
 })
 
+test('Stop for everyone is busy until the server answers', async () => {
+  const { store, backend } = await renderLobby()
+  backend.callFunction = () => new Promise(() => {})
+  await act(async () => store.dispatch(dialogShown('stopGroup')))
+
+  await pressControl('Stop for everyone')
+
+  expect(await screen.findByRole('button', { name: 'Stop for everyone', busy: true })).toBeOnTheScreen()
+})
+
 test('a group on the speaker is asked for headphones', async () => {
   await renderLobby({ output: SPEAKER })
 
@@ -129,5 +148,5 @@ test('the group panel says when talkback cannot reach a peer', async () => {
 
   await act(async () => store.dispatch(talkbackPeerChanged({ userId: GUEST.userId, state: 'failed', slot: 0 })))
 
-  expect(screen.getByText('You can\'t hear each other')).toBeOnTheScreen()
+  expect(screen.getByText('You can’t hear each other')).toBeOnTheScreen()
 })

@@ -96,6 +96,15 @@ test('a note that is added elsewhere appears in the open editor', async () => {
   expect(getSlider(/^D4/)).toBeOnTheScreen()
 })
 
+test('Tall rows makes each key a 44-point target', async () => {
+  await openEditor()
+  await pressControl(/^Zoom and snap/)
+
+  await pressControl('Tall rows')
+
+  expect(screen.getByRole('button', { name: 'C4' })).toHaveStyle({ height: 44 })
+})
+
 test('a kit names its rows, and a screen reader adds a hit from one', async () => {
   const { listValues } = await openEditor({ instrumentId: 'studio-kit', notes: [] })
 

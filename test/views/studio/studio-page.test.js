@@ -73,6 +73,14 @@ describe('the ruler', () => {
 })
 
 describe('clips', () => {
+  test('Done returns from the tools of a clip to those of the project', async () => {
+    await renderWithSelectedClip()
+
+    await pressControl('Done')
+
+    expect(screen.getByRole('button', { name: 'Loops' })).toBeOnTheScreen()
+  })
+
   test('a clip far outside the view is not mounted', async () => {
     await renderStudio(buildProject({ clips: [buildClip(), buildClip({ id: 'far', startMs: 600000 })] }))
 

@@ -12,7 +12,7 @@ import { useServices } from '#views/hooks/use-services.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 
 const DISPLAY_DURATION_MS = { info: 5000, success: 3000, error: 7000 }
-const HEADER_CLEARANCE = 84
+const HEADER_CLEARANCE = 54
 
 export function NoticeToast () {
   const { t } = useTranslation()

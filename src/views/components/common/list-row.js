@@ -6,14 +6,14 @@ import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
 /** A row with `onPress` shows a chevron unless `trailing` replaces it. */
-export function ListRow ({ title, titleColor = 'text', description, value, valueColor = 'textSecondary', leading, trailing, onPress, isDestructive = false, style, ...props }) {
+export function ListRow ({ title, titleColor = 'text', titleLineCount = 2, description, value, valueColor = 'textSecondary', leading, trailing, onPress, isDestructive = false, style, ...props }) {
   const Container = onPress ? Touchable : View
   const chevron = onPress && <Icon name='chevron-right' size={20} color='textSecondary' />
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
       {leading}
       <View style={styles.text}>
-        <Text color={isDestructive ? 'accent' : titleColor} numberOfLines={2}>{title}</Text>
+        <Text color={isDestructive ? 'accent' : titleColor} numberOfLines={titleLineCount}>{title}</Text>
         {description && <Text variant='caption' color='textSecondary'>{description}</Text>}
       </View>
       {value && <Text variant='caption' color={valueColor} style={styles.value}>{value}</Text>}

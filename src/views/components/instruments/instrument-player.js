@@ -1,16 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
 import { isDrumKit } from '@roomtone/domain/catalog/drum-map.js'
 
 import { PAD_BANKS } from '#core/instruments/key-layout.js'
-import { selectIsRecordingNotes } from '#core/instruments/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { useDownloadState } from '#views/components/catalog/use-download-state.js'
 import { ChipRow } from '#views/components/common/chip-row.js'
 import { SheetTransport } from '#views/components/studio/sheet-transport.js'
-import { CountIn } from './count-in.js'
 import { DrumPads } from './drum-pads.js'
 import { InstrumentCard } from './instrument-card.js'
 import { KeyboardControls } from './keyboard-controls.js'
@@ -21,7 +18,6 @@ export function InstrumentPlayer ({ trackId, instrument, isLandscape, onStep, on
   const { t } = useTranslation()
   const [bankId, setBankId] = useState('kit')
   const download = useDownloadState('instrument', instrument.id)
-  const isRecording = useSelector(selectIsRecordingNotes)
   const isEnabled = download.status === 'downloaded'
   const isKit = isDrumKit(instrument.id)
   const bankOptions = Object.keys(PAD_BANKS).map((value) => ({ value, label: t(`instruments.banks.${value}`) }))
@@ -43,7 +39,7 @@ export function InstrumentPlayer ({ trackId, instrument, isLandscape, onStep, on
       {isKit
         ? <DrumPads trackId={trackId} bankId={bankId} isEnabled={isEnabled} />
         : <Keyboard trackId={trackId} category={instrument.category} isEnabled={isEnabled} />}
-      <SheetTransport>{isRecording && <CountIn />}</SheetTransport>
+      <SheetTransport />
     </View>
   )
 }

@@ -54,6 +54,7 @@ function PendingInviteRow ({ invite }) {
     <ListRow
       title={invite.email}
       titleColor='textSecondary'
+      titleLineCount={1}
       value={t('members.pending')}
       leading={<View style={styles.placeholder}><Icon name='email-outline' size={16} color='textSecondary' /></View>}
       trailing={(

@@ -1,9 +1,11 @@
-import { useMemo } from 'react'
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectProject } from '#core/project/selectors.js'
 import { getMeter } from '#core/studio/grid.js'
+import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 import { RULER_HEIGHT } from '#views/components/timeline/dimensions.js'
 import { TimelineProvider } from '#views/components/timeline/timeline-provider.js'
 import { useMeasuredSize } from '#views/components/timeline/use-measured-size.js'
@@ -13,15 +15,20 @@ import { NoteTools, VelocityRow } from './note-tools.js'
 import { PianoRoll } from './piano-roll.js'
 import { useNoteEditing } from './use-note-editing.js'
 
-const KEY_LAYOUT = { headerWidth: 64, rowHeight: 28, centerPitch: 60 }
-const DRUM_LAYOUT = { headerWidth: 92, rowHeight: 36, centerPitch: 36 }
+const KEY_LAYOUT = { headerWidth: 64, centerPitch: 60 }
+const DRUM_LAYOUT = { headerWidth: 92, centerPitch: 36 }
+const COMPACT_ROW_HEIGHT = 28
 // Every visible note is a view, so zooming out stops here.
 const MAX_VISIBLE_BAR_COUNT = 16
 
 function SizedPianoRoll ({ editing, size }) {
+  const { t } = useTranslation()
   const { notes, rowPitches, isKit, timebase: { bounds } } = editing
   const { barMs } = getMeter(useSelector(selectProject))
-  const { headerWidth, rowHeight, centerPitch } = isKit ? DRUM_LAYOUT : KEY_LAYOUT
+  const { headerWidth, centerPitch } = isKit ? DRUM_LAYOUT : KEY_LAYOUT
+  // Keys start in compact rows so that a chord fits on the screen.
+  const [hasTallRows, setHasTallRows] = useState(isKit)
+  const rowHeight = hasTallRows ? TOUCH_TARGET_SIZE : COMPACT_ROW_HEIGHT
 
   const frame = useMemo(() => ({
     width: size.width - headerWidth,
@@ -37,7 +44,14 @@ function SizedPianoRoll ({ editing, size }) {
   const centerRowIndex = rowPitches.indexOf(pitches[Math.floor(pitches.length / 2)] ?? centerPitch)
   const initialView = { pixelsPerMs: frame.width / barMs, startMs: bounds.startMs, scrollY: centerRowIndex * rowHeight - frame.height / 2 }
 
-  return <TimelineProvider frame={frame} initialView={initialView}><PianoRoll editing={editing} /></TimelineProvider>
+  const tallRowsItem = { label: t('notes.tallRows'), icon: 'arrow-expand-vertical', isSelected: hasTallRows, onPress: () => setHasTallRows(!hasTallRows) }
+
+  // The key applies `initialView` again, which centers the notes at the new row height.
+  return (
+    <TimelineProvider key={rowHeight} frame={frame} initialView={initialView}>
+      <PianoRoll editing={editing} extraZoomItems={[tallRowsItem]} />
+    </TimelineProvider>
+  )
 }
 
 export function NoteEditor ({ clip, track }) {

@@ -34,7 +34,7 @@ function useAppendedTimeReveal (endMs) {
 }
 
 /** A tap on an empty cell adds a note. Notes are selected, moved and resized as clips are. Belongs in a TimelineProvider. */
-export function PianoRoll ({ editing }) {
+export function PianoRoll ({ editing, extraZoomItems }) {
   const dispatch = useDispatch()
   const { track, notes, timebase, rowPitches, selectedNote, snapIntervalMs, selectNote, addNote, replaceNote } = editing
   const color = useTheme().trackColors[track.colorIndex]
@@ -69,7 +69,7 @@ export function PianoRoll ({ editing }) {
 
   return (
     <TimelineSurface
-      corner={<GridButton snapId={editing.gridId} snapIds={GRID_IDS} onSnapChange={editing.setGridId} />}
+      corner={<GridButton snapId={editing.gridId} snapIds={GRID_IDS} onSnapChange={editing.setGridId} extraZoomItems={extraZoomItems} />}
       ruler={<Ruler controls={controls} snapIntervalMs={snapIntervalMs} />}
       rowHeaders={<PitchHeaders editing={editing} />}
       laneGesture={laneGesture}

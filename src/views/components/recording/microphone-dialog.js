@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { groupLeft } from '#core/group-recording/slice.js'
-import { stopGroupRecording } from '#core/group-recording/thunks.js'
 import { selectRecordingDialog } from '#core/recording/selectors.js'
 import { dialogDismissed, monitoringChanged } from '#core/recording/slice.js'
 import { continueRecording } from '#core/recording/thunks.js'
@@ -17,15 +15,14 @@ const DIALOGS = {
   speaker: { icon: 'headphones', actions: { confirm: () => monitoringChanged(true) } },
   interrupted: { icon: 'phone-in-talk-outline', actions: { continue: continueRecording } },
   noStorage: { icon: 'harddisk', actions: {} },
-  storageFull: { icon: 'harddisk', actions: {} },
-  stopGroup: { icon: 'account-multiple-outline', actions: { stop: stopGroupRecording, leave: groupLeft } }
+  storageFull: { icon: 'harddisk', actions: {} }
 }
 
 export function MicrophoneDialog () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const name = useSelector(selectRecordingDialog)
-  if (!name) return null
+  if (!DIALOGS[name]) return null
 
   const translate = (key) => t(`recording.dialogs.${name}.${key}`)
   const close = () => dispatch(dialogDismissed())

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
+import { selectIsGroupRecording, selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { selectIsRecordPanelOpen } from '#core/recording/selectors.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
@@ -15,7 +15,8 @@ export function RecordPanel () {
   const { height } = useWindowDimensions()
   const isOpen = useSelector(selectIsRecordPanelOpen)
   const isInGroup = useSelector(selectJoinedRecordingId) !== null
-  if (!isOpen) return null
+  const isSavingGroupTake = useSelector(selectIsGroupRecording) && !isInGroup
+  if (!isOpen || isSavingGroupTake) return null
   return (
     <View style={[styles.panel, { maxHeight: height * MAX_HEIGHT_RATIO }]}>
       {isInGroup ? <GroupControls /> : <SoloControls />}

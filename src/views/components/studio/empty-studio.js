@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, View, useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { importAudioFile } from '#core/imports/thunks.js'
@@ -13,6 +13,7 @@ import { Touchable } from '#views/components/common/touchable.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 
+const MIN_OFFER_WIDTH = 130
 const OFFERS = {
   record: { icon: 'microphone', colorIndex: 0 },
   instrument: { icon: 'piano', colorIndex: 2 },
@@ -25,8 +26,9 @@ function Offer ({ name, onPress }) {
   const { t } = useTranslation()
   const { trackColors } = useTheme()
   const styles = useStyles(createStyles)
+  const { fontScale } = useWindowDimensions()
   return (
-    <Touchable aria-label={t(`studio.empty.${name}`)} onPress={onPress} style={styles.offer}>
+    <Touchable aria-label={t(`studio.empty.${name}`)} onPress={onPress} style={[styles.offer, { flexBasis: MIN_OFFER_WIDTH * fontScale }]}>
       <Icon name={OFFERS[name].icon} size={22} color={trackColors[OFFERS[name].colorIndex]} />
       <Text variant='smallStrong' style={styles.offerLabel}>{t(`studio.empty.${name}`)}</Text>
     </Touchable>
@@ -64,7 +66,6 @@ const createStyles = ({ colors }) => ({
   content: { ...centeredContent, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   offers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   offer: {
-    flexBasis: 130,
     flexGrow: 1,
     minHeight: 56,
     flexDirection: 'row',

@@ -5,16 +5,17 @@ import { selectIsPodcast } from '#core/studio/selectors.js'
 import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
 import { RecordButton } from '#views/components/recording/record-button.js'
 
-import { MetronomeButton, PlayButton, PlayheadTime } from './transport-parts.js'
+import { PlayheadTime } from './playhead-time.js'
+import { GoToStartButton, MetronomeButton, PlayButton } from './transport-parts.js'
 
-/** The transport for a sheet that covers the Studio's own. `children` go between the time and the buttons. */
-export function SheetTransport ({ children }) {
+/** The transport for a sheet that covers the Studio's own. */
+export function SheetTransport () {
   const isPodcast = useSelector(selectIsPodcast)
   return (
     <View style={styles.row}>
       <PlayheadTime variant='title' />
-      <View style={styles.middle}>{children}</View>
       {!isPodcast && <MetronomeButton />}
+      <GoToStartButton />
       <PlayButton size={24} />
       <RecordButton size={TOUCH_TARGET_SIZE} />
     </View>
@@ -22,6 +23,5 @@ export function SheetTransport ({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  middle: { flex: 1 }
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs }
 })

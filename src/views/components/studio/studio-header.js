@@ -84,7 +84,7 @@ export function StudioHeader () {
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, flexDirection: 'row', alignItems: 'center' },
-  titleBlock: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  titleBlock: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: spacing.xs, paddingRight: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   statusText: { flexShrink: 1 },
   dot: { width: 6, height: 6, borderRadius: 3 }

@@ -8,7 +8,7 @@ import { openInput } from '#core/recording/thunks.js'
 import { duplicateClip, splitClipAtPlayhead } from '#core/studio/clip-thunks.js'
 import { moveRangeEdgeToPlayhead, rippleDeleteRanges, startRangeSelection } from '#core/studio/range-thunks.js'
 import { selectIsPodcast, selectSelectedClip, selectSelectedRange, selectSelectedTrack } from '#core/studio/selectors.js'
-import { rangeCleared } from '#core/studio/slice.js'
+import { rangeCleared, trackSelected } from '#core/studio/slice.js'
 import { retryUpload } from '#core/uploads/thunks.js'
 import { Menu } from '#views/components/common/menu.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
@@ -32,6 +32,7 @@ function ClipTools ({ clip, isVertical }) {
   const { createActionTool, createSheetTool } = useToolFactories()
   const hasUploadFailed = useSelector((state) => clip.assetId !== null && selectAssetStatus(state, clip.assetId).state === 'failed')
   const tools = [
+    createActionTool('done', 'check', trackSelected({ trackId: clip.trackId })),
     hasUploadFailed && { ...createActionTool('retry', 'cloud-refresh-outline', retryUpload(clip.assetId)), color: 'accent' },
     clip.notes && createSheetTool('notes', 'music-note-eighth', 'note-editor'),
     clip.takeGroupId && createSheetTool('takes', 'layers-triple-outline'),

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { selectIsRecordPanelOpen } from '#core/recording/selectors.js'
-import { selectProjectLengthMs } from '#core/studio/selectors.js'
+import { selectProjectLengthMs, selectSelectedClip } from '#core/studio/selectors.js'
 import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { ImportBanner } from '#views/components/imports/import-banner.js'
 import { RecordPanel } from '#views/components/recording/record-panel.js'
@@ -25,6 +25,7 @@ export function StudioWorkspace () {
   const { bottom: bottomInset } = useSafeAreaInsets()
   const isRecordPanelOpen = useSelector(selectIsRecordPanelOpen)
   const isEmpty = useSelector((state) => selectProjectLengthMs(state) === 0 && !selectIsTransportLocked(state))
+  const canEditClip = useSelector((state) => selectSelectedClip(state) !== null && !selectIsTransportLocked(state))
   const isLandscape = width > height
 
   return (
@@ -36,9 +37,8 @@ export function StudioWorkspace () {
           <Timeline />
           {isEmpty && !isRecordPanelOpen && <EmptyStudio />}
         </View>
-        {isRecordPanelOpen
-          ? <ScrollView style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}><RecordPanel /></ScrollView>
-          : <View style={[styles.tools, isLandscape && styles.sideTools]}><StudioTools isVertical={isLandscape} /></View>}
+        {(!isRecordPanelOpen || canEditClip) && <View style={[styles.tools, isLandscape && styles.sideTools]}><StudioTools isVertical={isLandscape} /></View>}
+        {isRecordPanelOpen && <ScrollView style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}><RecordPanel /></ScrollView>}
       </View>
       <View style={[styles.transport, { paddingBottom: bottomInset }]}>
         <Transport isSingleRow={isLandscape || width >= MIN_SINGLE_ROW_WIDTH} />

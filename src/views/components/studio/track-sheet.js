@@ -112,7 +112,7 @@ export function TrackSheet () {
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -10 },
-  swatchTarget: { flex: 1, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  swatchTarget: { flex: 1, minWidth: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   swatch: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center' },
   moveButtons: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
   moveButton: { flex: 1 }

@@ -1,35 +1,19 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { useDerivedValue } from 'react-native-reanimated'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsMetronomeEnabled, selectIsPlaying } from '#core/playback/selectors.js'
 import { metronomeToggled } from '#core/playback/slice.js'
-import { togglePlayback } from '#core/playback/thunks.js'
+import { seekPlayback, togglePlayback } from '#core/playback/thunks.js'
 import { selectCanRedo, selectCanUndo } from '#core/project/selectors.js'
 import { redoEdit, undoEdit } from '#core/project/thunks.js'
-import { selectIsPodcast } from '#core/studio/selectors.js'
 import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
-import { formatTime } from '#core/studio/time-format.js'
 import { IconButton } from '#views/components/common/icon-button.js'
-import { LiveText } from '#views/components/common/live-text.js'
-import { usePlayheadMs } from '#views/hooks/use-engine-status.js'
 
-export function PlayheadTime ({ variant }) {
+export function GoToStartButton () {
   const { t } = useTranslation()
-  const playheadMs = usePlayheadMs()
-  const fractionDigitCount = useSelector(selectIsPodcast) ? 1 : 2
-  const isRecording = useSelector(selectIsTransportLocked)
-  const text = useDerivedValue(() => formatTime(playheadMs.value, fractionDigitCount))
-  return (
-    <LiveText
-      text={text}
-      label={t('studio.transport.position')}
-      variant={variant}
-      color={isRecording ? 'accent' : 'text'}
-      style={styles[variant]}
-    />
-  )
+  const dispatch = useDispatch()
+  const isLocked = useSelector(selectIsTransportLocked)
+  return <IconButton icon='skip-previous' label={t('studio.transport.goToStart')} disabled={isLocked} onPress={() => dispatch(seekPlayback(0))} />
 }
 
 export function PlayButton ({ size, style }) {
@@ -77,8 +61,3 @@ export function RedoButton () {
   const canRedo = useSelector((state) => selectCanRedo(state) && !selectIsTransportLocked(state))
   return <IconButton icon='redo' label={t('studio.transport.redo')} disabled={!canRedo} onPress={() => dispatch(redoEdit())} />
 }
-
-const styles = StyleSheet.create({
-  number: { width: 140 },
-  title: { width: 100 }
-})

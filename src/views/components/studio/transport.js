@@ -4,7 +4,6 @@ import { useDerivedValue } from 'react-native-reanimated'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsLoopEnabled } from '#core/playback/selectors.js'
-import { seekPlayback } from '#core/playback/thunks.js'
 import { selectProject } from '#core/project/selectors.js'
 import { selectIsRecording } from '#core/recording/selectors.js'
 import { getMeter } from '#core/studio/grid.js'
@@ -21,7 +20,8 @@ import { RecordingSummary } from '#views/components/recording/recording-summary.
 import { usePlayheadMs } from '#views/hooks/use-engine-status.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
-import { MetronomeButton, PlayButton, PlayheadTime, RedoButton, UndoButton } from './transport-parts.js'
+import { PlayheadTime } from './playhead-time.js'
+import { GoToStartButton, MetronomeButton, PlayButton, RedoButton, UndoButton } from './transport-parts.js'
 import { useAddMarker } from './use-add-marker.js'
 
 const MIN_REGULAR_WIDTH = 360
@@ -84,12 +84,7 @@ export function Transport ({ isSingleRow }) {
       </View>
       <View style={[styles.buttons, isSingleRow && styles.spaced, !isNarrow && styles.inset]}>
         <UndoButton />
-        <IconButton
-          icon='skip-previous'
-          label={t('studio.transport.goToStart')}
-          disabled={isLocked}
-          onPress={() => dispatch(seekPlayback(0))}
-        />
+        <GoToStartButton />
         <PlayButton size={30} style={[styles.play, { width: sizes.play, height: sizes.play }]} />
         <RecordButton size={sizes.record} />
         <IconButton

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProject, selectTracks } from '#core/project/selectors.js'
 import { SNAP_IDS } from '#core/studio/grid.js'
-import { selectMarkers, selectSelectedClip, selectSelectedTrack, selectSnapId } from '#core/studio/selectors.js'
+import { selectSelectedClip, selectSelectedTrack, selectSnapId } from '#core/studio/selectors.js'
 import { snapChanged } from '#core/studio/slice.js'
 import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
 import { Icon } from '#views/components/common/icon.js'
@@ -36,7 +36,7 @@ function AddTrackButton ({ top }) {
   return (
     <Touchable aria-label={t('studio.addTrack.title')} onPress={() => openSheet('add-track')} style={[styles.addTrack, { top }]}>
       <Icon name='plus' size={16} color='textSecondary' />
-      <Text variant='label' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('studio.addTrack.title')}</Text>
+      <Text variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('studio.addTrack.title')}</Text>
     </Touchable>
   )
 }
@@ -55,7 +55,6 @@ export function Arrangement () {
   const tracks = useSelector(selectTracks)
   const selectedTrack = useSelector(selectSelectedTrack)
   const selectedClip = useSelector(selectSelectedClip)
-  const hasMarkers = useSelector((state) => selectMarkers(state).length > 0)
   const { startRowIndex, endRowIndex } = useRenderWindow()
   const { controls, activeDrag, laneGesture, clipBlock, rangeBlock, loopBlock, snapIntervalMs } = useArrangementEditing()
   useSelectionReveal()
@@ -63,7 +62,7 @@ export function Arrangement () {
   const rows = tracks.map((track, rowIndex) => ({ track, rowIndex })).slice(startRowIndex, endRowIndex)
 
   const ruler = (
-    <Ruler controls={controls} spanBlock={rangeBlock ?? loopBlock} snapIntervalMs={snapIntervalMs} hasFlags={hasMarkers}>
+    <Ruler controls={controls} spanBlock={rangeBlock ?? loopBlock} snapIntervalMs={snapIntervalMs}>
       {loopBlock && <LoopRegion region={loopBlock} />}
       <TimeLayer><MarkerFlags /></TimeLayer>
       {rangeBlock && <SelectedRange range={rangeBlock} handleHeight={0} />}

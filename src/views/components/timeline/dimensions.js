@@ -1,4 +1,6 @@
-export const RULER_HEIGHT = 32
+import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+
+export const RULER_HEIGHT = TOUCH_TARGET_SIZE
 export const LANE_HEIGHT = 74
 export const ADD_TRACK_HEIGHT = 56
 

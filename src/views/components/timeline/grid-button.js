@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { scheduleOnUI } from 'react-native-worklets'
 
-import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
+import { spacing } from '#styles/spacing.js'
 import { Icon } from '#views/components/common/icon.js'
 import { Menu } from '#views/components/common/menu.js'
 import { Text } from '#views/components/common/text.js'
@@ -36,7 +36,7 @@ function zoomToFit (viewport, frame) {
 }
 
 /** The ruler's corner. Its menu sets the snap grid, and zooms for people who cannot pinch. */
-export function GridButton ({ snapId, snapIds, onSnapChange }) {
+export function GridButton ({ snapId, snapIds, onSnapChange, extraZoomItems = [] }) {
   const { t } = useTranslation()
   const viewport = useViewport()
   const frame = useFrame()
@@ -48,6 +48,7 @@ export function GridButton ({ snapId, snapIds, onSnapChange }) {
     { label: t('studio.zoom.in'), icon: 'magnify-plus-outline', onPress: () => zoom(ZOOM_STEP_RATIO) },
     { label: t('studio.zoom.out'), icon: 'magnify-minus-outline', onPress: () => zoom(1 / ZOOM_STEP_RATIO) },
     { label: t('studio.zoom.fit'), icon: 'arrow-expand-horizontal', onPress: () => scheduleOnUI(zoomToFit, viewport, frame) },
+    ...extraZoomItems,
     ...snapIds.map((id) => ({
       label: t(`studio.snap.options.${id}`),
       icon: id === 'off' ? 'cancel' : 'magnet',
@@ -59,12 +60,7 @@ export function GridButton ({ snapId, snapIds, onSnapChange }) {
   const shortName = t(`studio.snap.short.${snapId}`)
   return (
     <>
-      <Touchable
-        aria-label={t('studio.snap.button', { value: shortName })}
-        hitSlop={(TOUCH_TARGET_SIZE - RULER_HEIGHT) / 2}
-        onPress={() => setIsMenuOpen(true)}
-        style={styles.button}
-      >
+      <Touchable aria-label={t('studio.snap.button', { value: shortName })} onPress={() => setIsMenuOpen(true)} style={styles.button}>
         <Icon name='magnet' size={15} color='textSecondary' />
         <Text variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{shortName}</Text>
       </Touchable>
@@ -74,5 +70,5 @@ export function GridButton ({ snapId, snapIds, onSnapChange }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: spacing.sm }
+  button: { height: RULER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: spacing.sm }
 })

@@ -69,8 +69,7 @@ function useRulerGesture ({ controls, spanBlock, snapIntervalMs }) {
   }, [dispatch, viewport, frame, controls, spanBlock, snapIntervalMs, origin])
 }
 
-/** `hasFlags` lowers the labels to leave the top of the ruler to marker flags. */
-export function Ruler ({ controls, spanBlock = null, snapIntervalMs, hasFlags = false, children }) {
+export function Ruler ({ controls, spanBlock = null, snapIntervalMs, children }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
@@ -100,7 +99,7 @@ export function Ruler ({ controls, spanBlock = null, snapIntervalMs, hasFlags = 
         <View style={styles.drawing}>
           <TimeLayer>
             {listRulerTicks(project, renderWindow).map(({ timeMs, label }) => (
-              <View key={timeMs} style={[styles.tick, hasFlags && styles.loweredTick, { left: timeMs * renderWindow.pixelsPerMs }]}>
+              <View key={timeMs} style={[styles.tick, { left: timeMs * renderWindow.pixelsPerMs }]}>
                 <Text variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} numberOfLines={1}>{label}</Text>
               </View>
             ))}
@@ -115,6 +114,5 @@ export function Ruler ({ controls, spanBlock = null, snapIntervalMs, hasFlags = 
 const createStyles = ({ colors }) => ({
   ruler: { height: RULER_HEIGHT, overflow: 'hidden', borderBottomWidth: 1, borderColor: colors.border },
   drawing: { flex: 1, pointerEvents: 'none' },
-  tick: { position: 'absolute', top: 8, bottom: 0, width: LABEL_WIDTH, paddingLeft: 4, borderLeftWidth: 1, borderColor: colors.border },
-  loweredTick: { top: 14 }
+  tick: { position: 'absolute', top: 14, bottom: 0, width: LABEL_WIDTH, paddingLeft: 4, borderLeftWidth: 1, borderColor: colors.border }
 })

@@ -72,7 +72,7 @@ export function TimelineSurface ({ corner, ruler, rowHeaders, laneGesture, lanes
 const createStyles = ({ colors }) => ({
   surface: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   fill: { flex: 1 },
-  corner: { height: RULER_HEIGHT, zIndex: 1, borderBottomWidth: 1, borderColor: colors.border },
+  corner: { height: RULER_HEIGHT, borderBottomWidth: 1, borderColor: colors.border },
   clipped: { flex: 1, overflow: 'hidden' },
   // The lanes find what was touched by its time and row, so their views take no touches.
   drawing: { flex: 1, pointerEvents: 'none' },
