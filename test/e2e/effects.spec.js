@@ -3,7 +3,7 @@ import { listTrackEffects } from '@roomtone/domain/project-state.js'
 
 import { readProjectState } from '#functions/sync/project-store.js'
 import { adminFirestore, closeClients } from '#test/integration/emulator-client.js'
-import { measurePeakDb } from '#test/unit/effects/support/measurements.js'
+import { measurePeakDb } from '#test/support/measurements.js'
 
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { openCleanUpSheet, openEffectsSheet } from './support/effects.js'

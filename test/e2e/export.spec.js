@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises'
 import { addTestMember, closeClients, createTestUser } from '#test/integration/emulator-client.js'
 import { addTestClip, createTestAsset, encodeTake } from '#test/support/emulator-media.js'
 import { decodeFile, describeTone, measureEbur128, synthesizeFile } from '#test/support/ffmpeg.js'
-import { getFrequencyHz, getPeakDb, sliceSeconds } from '#test/support/samples.js'
+import { measureFrequencyHz, measurePeakDb } from '#test/support/measurements.js'
+import { sliceSeconds } from '#test/support/signals.js'
 
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { getDeviceEvents } from './support/device.js'
@@ -42,7 +43,7 @@ test('an MP3 export downloads, decodes to the mix and opens the share sheet', as
   const { channels: [left] } = await decodeFile(bytes)
   expect(fileName).toBe('Night Bus.mp3')
   expect(left.length / 48000).toBeCloseTo(3.05, 1)
-  expect(getFrequencyHz(sliceSeconds(left, 1, 2))).toBeCloseTo(440, 0)
+  expect(measureFrequencyHz(sliceSeconds(left, 1, 2))).toBeCloseTo(440, 0)
   expect((await measureEbur128(bytes)).integratedLufs).toBeCloseTo(-14, 0)
   await expect(page.getByRole('dialog', { name: 'Share sheet' })).toBeVisible()
   expect(await getDeviceEvents(page, 'share')).toMatchObject([{ fileName, mimeType: 'audio/mpeg', sizeBytes: bytes.length }])
@@ -60,7 +61,7 @@ test('a recorded take plays on a second device', async ({ openDevice }) => {
 
   await expect.poll(async () => {
     const samples = await measureOutput(secondPage, 200)
-    return getPeakDb(samples) > -12 && getFrequencyHz(samples)
+    return measurePeakDb(samples) > -12 && measureFrequencyHz(samples)
   }, { intervals: [0] }).toBeCloseTo(660, -1)
 })
 

@@ -7,7 +7,7 @@ import { buildLoopClip, buildNoteClip, buildTrack } from '#test/builders.js'
 import { createTestProject, createTestUser, submitTestOperations } from '#test/integration/helpers.js'
 import { serverMediaStore, waitForDocument } from '#test/support/emulator-media.js'
 import { decodeFile } from '#test/support/ffmpeg.js'
-import { getPeakDb } from '#test/support/samples.js'
+import { measurePeakDb } from '#test/support/measurements.js'
 
 const owner = await createTestUser()
 
@@ -18,7 +18,7 @@ async function measureExportPeakDb (trackFields, clip) {
   await owner.backend.callFunction('createExport', { ...ids, format: 'wav' })
   const { storageKey } = await waitForDocument(`projects/${ids.projectId}/exports/${ids.exportId}`, (value) => !isExportActive(value))
   const { channels } = await decodeFile(await serverMediaStore.get(storageKey))
-  return getPeakDb(channels[0])
+  return measurePeakDb(channels[0])
 }
 
 test('the server renders notes with their catalog instrument', async () => {

@@ -7,9 +7,9 @@ import { DAY_MS } from '@roomtone/domain/limits.js'
 import { deleteExport, resumeProjectExports } from '#functions/exports/export-requests.js'
 import { renderExport } from '#functions/exports/export-task.js'
 import { addTestMember, adminFirestore, createTestProject, createTestUser } from '#test/integration/helpers.js'
+import { assertNear } from '#test/support/assertions.js'
 import { addTestClip, createTestAsset, encodeTake, readDocument, serverMediaStore, waitForDocument } from '#test/support/emulator-media.js'
 import { decodeFile, measureEbur128 } from '#test/support/ffmpeg.js'
-import { assertNear } from '#test/support/samples.js'
 import { engineModule } from '#test/support/scratch-store.js'
 
 const take = encodeTake(2)

@@ -7,7 +7,7 @@ import { renderNotes } from '#cli/catalog/audio/render-notes.js'
 import { encodeSampleSet } from '#cli/catalog/instruments/sample-set-format.js'
 import { findPreset, loadSoundBank } from '#cli/catalog/instruments/sound-banks.js'
 import { extractZones } from '#cli/catalog/instruments/soundfont-zones.js'
-import { assertNear } from '#test/support/samples.js'
+import { assertNear } from '#test/support/assertions.js'
 
 const NOTE_MS = 1200
 const FRAME_COUNT = 2 * SAMPLE_RATE

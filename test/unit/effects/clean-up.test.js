@@ -14,13 +14,13 @@ import { undoEdit } from '#core/project/thunks.js'
 import { buildClip, buildEffect, buildProject, buildTrack } from '#test/builders.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { startSession } from '#test/fakes/start-session.js'
+import { assertNear } from '#test/support/assertions.js'
 import { openProjectState } from '#test/support/open-project-state.js'
+import { concatenateSignals, createSilence, createSpeech, scaleSignal } from '#test/support/signals.js'
 import { createMediaLibrary } from '#test/unit/engine/support/media-library.js'
 import { renderOffline } from '#test/unit/engine/support/render.js'
 
-import { assertNear } from './support/measurements.js'
 import { measureLoudness } from './support/render-effect.js'
-import { concatenateSignals, createSilence, createSpeech, scaleSignal } from './support/signals.js'
 
 const SECONDS = 5
 const lowSpeech = createSpeech({ pitch: 45, phraseCount: 2 })

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { assertNear } from '#test/support/assertions.js'
+import { findPeakFrame, measureSpectrumDb } from '#test/support/measurements.js'
+import { convertSecondsToFrames, createImpulse, sliceSeconds } from '#test/support/signals.js'
 
-import { assertNear, findPeakFrame, measureSpectrumDb } from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
-import { convertSecondsToFrames, createImpulse, sliceSeconds } from './support/signals.js'
 
 function renderEchoes (params, tempoBpm) {
   return renderEffect({ type: 'delay', params: { wetRatio: 1, ...params }, input: createImpulse(3.1), tempoBpm })

@@ -1,16 +1,9 @@
 import { test } from 'node:test'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measureDifferenceDb, measurePeakDb, measureRmsDb, measureToneDb } from '#test/support/measurements.js'
+import { createSine, sliceSeconds } from '#test/support/signals.js'
 
-import {
-  assertAbove,
-  assertBelow,
-  assertNear,
-  measureDifferenceDb,
-  measurePeakDb,
-  measureRmsDb,
-  measureToneDb
-} from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
-import { createSine, sliceSeconds } from './support/signals.js'
 
 function distortTone (params, { frequencyHz = 1000, peakDb = -6 } = {}) {
   const input = createSine({ frequencyHz, peakDb, seconds: 0.6 })

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measurePeakDb, measureToneDb } from '#test/support/measurements.js'
+import { addSignals, concatenateSignals, createNoise, createSilence, createSine, sliceSeconds } from '#test/support/signals.js'
 
-import { assertAbove, assertBelow, assertNear, measurePeakDb, measureToneDb } from './support/measurements.js'
 import { createProcessor, measureLoudness, processSignal, renderEffect } from './support/render-effect.js'
-import { addSignals, concatenateSignals, createNoise, createSilence, createSine, sliceSeconds } from './support/signals.js'
 
 function createTone (peakDb, seconds = 1, frequencyHz = 1000) {
   return createSine({ frequencyHz, peakDb, seconds })

@@ -4,10 +4,11 @@ import { test } from 'node:test'
 import { designFilterSection, getResponseDb } from '@roomtone/domain/effects/filter-sections.js'
 import { createEqBand } from '@roomtone/domain/effects/tone-effects.js'
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
+import { assertAbove, assertNear } from '#test/support/assertions.js'
+import { measureSpectrumDb } from '#test/support/measurements.js'
+import { createImpulse, createNoise } from '#test/support/signals.js'
 
-import { assertAbove, assertNear, measureSpectrumDb } from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
-import { createImpulse, createNoise } from './support/signals.js'
 
 const TEST_FREQUENCIES_HZ = [30, 80, 200, 500, 1000, 2500, 6000, 12000, 18000]
 

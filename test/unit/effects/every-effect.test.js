@@ -3,12 +3,11 @@ import { describe, test } from 'node:test'
 
 import { EFFECT_DEFINITIONS, getDefaultEffectParams } from '@roomtone/domain/effects/definitions.js'
 import { createEqBand, EQ_BAND_PARAMS } from '@roomtone/domain/effects/tone-effects.js'
+import { assertBelow } from '#test/support/assertions.js'
+import { measureDifferenceDb, measurePeakDb } from '#test/support/measurements.js'
+import { addSignals, concatenateSignals, createNoise, createRandom, createSignal, createSilence, createSine, createVoice, sliceSeconds } from '#test/support/signals.js'
 
-import { assertBelow, measureDifferenceDb, measurePeakDb } from './support/measurements.js'
 import { createProcessor, processSignal, renderEffect } from './support/render-effect.js'
-import {
-  addSignals, concatenateSignals, createNoise, createRandom, createSignal, createSilence, createSine, createVoice, sliceSeconds
-} from './support/signals.js'
 
 function listExtremeValues (descriptor) {
   if (descriptor.kind === 'number') return [descriptor.min, descriptor.max]

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { assertNear } from '#test/support/assertions.js'
 import { decodeFile, measureEbur128, synthesizeFile } from '#test/support/ffmpeg.js'
+import { concatenateSignals, createSignal, createSilence, createSine } from '#test/support/signals.js'
 
-import { assertNear } from './support/measurements.js'
 import { measureLoudness } from './support/render-effect.js'
-import { concatenateSignals, createSignal, createSilence, createSine } from './support/signals.js'
 
 function createTone (peakDb, seconds) {
   return createSine({ frequencyHz: 1000, peakDb, seconds })

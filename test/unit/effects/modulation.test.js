@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measureCorrelation, measurePeakDb, measureRmsDb, measureSpectrumDb, splitIntoWindows } from '#test/support/measurements.js'
+import { createImpulse, createNoise, createSignal, createSine, sliceSeconds } from '#test/support/signals.js'
 
-import {
-  assertAbove, assertBelow, assertNear, measureCorrelation, measurePeakDb, measureRmsDb, measureSpectrumDb, splitIntoWindows
-} from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
-import { createImpulse, createNoise, createSignal, createSine, sliceSeconds } from './support/signals.js'
 
 const constantSignal = createSignal(1, () => 1)
 

@@ -1,11 +1,9 @@
 import { test } from 'node:test'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measureDifferenceDb, measureRmsDb } from '#test/support/measurements.js'
+import { addSignals, applyResonator, concatenateSignals, createNoise, createSilence, createSine, createSpeech, createVoice, normalizePeak, PAUSE_SECONDS, PHRASE_SECONDS, sliceSeconds } from '#test/support/signals.js'
 
-import { assertAbove, assertBelow, assertNear, measureDifferenceDb, measureRmsDb } from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
-import {
-  addSignals, applyResonator, concatenateSignals, createNoise, createSilence, createSine, createSpeech, createVoice,
-  normalizePeak, PAUSE_SECONDS, PHRASE_SECONDS, sliceSeconds
-} from './support/signals.js'
 
 const PHRASE_COUNT = 3
 const TOTAL_SECONDS = PHRASE_COUNT * (PHRASE_SECONDS + PAUSE_SECONDS)

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measureCorrelation, measureDecaySeconds, measurePeakDb, measureRmsDb } from '#test/support/measurements.js'
+import { applyResonator, createImpulse, createNoise, sliceSeconds } from '#test/support/signals.js'
 
-import {
-  assertAbove, assertBelow, assertNear, measureCorrelation, measureDecaySeconds, measurePeakDb, measureRmsDb
-} from './support/measurements.js'
 import { renderEffect } from './support/render-effect.js'
-import { applyResonator, createImpulse, createNoise, sliceSeconds } from './support/signals.js'
 
 const MODES = ['room', 'plate', 'hall']
 

@@ -2,14 +2,12 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { convertFramesToMs } from '@roomtone/domain/time.js'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measureDifferenceDb, measureRmsDb, measureSpectrumDb } from '#test/support/measurements.js'
+import { addSignals, applyResonator, concatenateSignals, convertPitchToHz, createNoise, createVoice, normalizePeak, sliceSeconds, VOWEL_FORMANTS } from '#test/support/signals.js'
+import { getMedian } from '#test/support/statistics.js'
 
-import {
-  assertAbove, assertBelow, assertNear, getMedian, measureDifferenceDb, measureRmsDb, measureSpectrumDb
-} from './support/measurements.js'
 import { createProcessor, processSignal, renderEffect } from './support/render-effect.js'
-import {
-  addSignals, applyResonator, concatenateSignals, convertPitchToHz, createNoise, createVoice, normalizePeak, sliceSeconds, VOWEL_FORMANTS
-} from './support/signals.js'
 import { getNoteErrorsCents, trackPitch } from './support/track-pitch.js'
 
 function renderTuned (input, params, options) {

@@ -3,10 +3,9 @@ import { test } from 'node:test'
 import { compileRenderPlan } from '@roomtone/domain/render-plan/compile-render-plan.js'
 import { createOfflineRenderer } from '@roomtone/native-audio/offline-renderer.js'
 import { buildClip, buildEffect, buildProject, buildTrack } from '#test/builders.js'
-import {
-  assertAbove, assertBelow, assertNear, findPeakFrame, measureDifferenceDb, measurePeakDb, measureToneDb
-} from '#test/unit/effects/support/measurements.js'
-import { createImpulse, createNoise, createSine, createVoice, scaleSignal, sliceSeconds } from '#test/unit/effects/support/signals.js'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { findPeakFrame, measureDifferenceDb, measurePeakDb, measureToneDb } from '#test/support/measurements.js'
+import { createImpulse, createNoise, createSine, createVoice, scaleSignal, sliceSeconds } from '#test/support/signals.js'
 import { createMediaLibrary, engineModule } from './support/media-library.js'
 import { measureLargestStep, renderOffline } from './support/render.js'
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { buildClip, buildProject } from '#test/builders.js'
 import { decodeFile, synthesizeFile } from '#test/support/ffmpeg.js'
-import { sliceSeconds } from '#test/unit/effects/support/signals.js'
+import { sliceSeconds } from '#test/support/signals.js'
 import { createMediaLibrary } from './support/media-library.js'
 import { renderOffline } from './support/render.js'
 

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { STATUS_INDEX } from '@roomtone/native-audio/status.js'
 import { buildClip, buildEffect, buildProject, buildTrack } from '#test/builders.js'
-import {
-  assertAbove, assertBelow, assertNear, measureDifferenceDb, measurePeakDb, measureToneDb
-} from '#test/unit/effects/support/measurements.js'
-import { concatenateSignals, createNoise, createSine, sliceSeconds } from '#test/unit/effects/support/signals.js'
+import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
+import { measureDifferenceDb, measurePeakDb, measureToneDb } from '#test/support/measurements.js'
+import { concatenateSignals, createNoise, createSine, sliceSeconds } from '#test/support/signals.js'
 import { createMediaLibrary } from './support/media-library.js'
 import { createLivePlayer, findOnsetFrame, measureLargestStep } from './support/render.js'
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { buildNote, buildNoteClip, buildProject, buildTrack } from '#test/builders.js'
-import { assertAbove, assertNear, measurePeakDb, measureToneDb } from '#test/unit/effects/support/measurements.js'
-import { sliceSeconds } from '#test/unit/effects/support/signals.js'
+import { assertAbove, assertNear } from '#test/support/assertions.js'
+import { measurePeakDb, measureToneDb } from '#test/support/measurements.js'
+import { sliceSeconds } from '#test/support/signals.js'
 import { createMediaLibrary, INSTRUMENT_ROOT_HZ } from './support/media-library.js'
 import { createLivePlayer, findOnsetFrame } from './support/render.js'
 

@@ -11,7 +11,7 @@ import { getInstrumentKeys } from '#functions/exports/project-snapshot.js'
 import { getSegmentKeys } from '#functions/exports/render-source.js'
 import { buildClip, buildEffect, buildLoopClip, buildNoteClip, buildProject, buildTrack } from '#test/builders.js'
 import { decodeFile, synthesizeFile } from '#test/support/ffmpeg.js'
-import { getPeakDb } from '#test/support/samples.js'
+import { measurePeakDb } from '#test/support/measurements.js'
 import { engineModule, importBytes, scratchStore } from '#test/support/scratch-store.js'
 import { loadSource, renderSource } from './render-helpers.js'
 
@@ -71,7 +71,7 @@ for (const workerCount of [1, 3, 7]) {
     const { bytes } = await renderSource(source, { workerCount })
 
     sliceFromOnset((await decodeFile(bytes)).channels).forEach((samples, channel) => {
-      const differenceDb = getPeakDb(samples.map((sample, frame) => sample - liveChannels[channel][frame]))
+      const differenceDb = measurePeakDb(samples.map((sample, frame) => sample - liveChannels[channel][frame]))
       assert.equal(samples.length, COMPARED_FRAME_COUNT)
       assert.ok(differenceDb < -90, `channel ${channel} differs by ${differenceDb} dBFS`)
     })

@@ -5,9 +5,11 @@ import { test } from 'node:test'
 import { unzipSync } from 'fflate'
 import { renderStems, requireStemsWithinLimit } from '#functions/exports/render-stems.js'
 import { buildClip, buildEffect, buildProject, buildTrack } from '#test/builders.js'
+import { assertNear } from '#test/support/assertions.js'
 import { decodeFile, describeTone, synthesizeFile } from '#test/support/ffmpeg.js'
-import { assertNear, getPeakDb, getSineAmplitude, sliceSeconds } from '#test/support/samples.js'
+import { measurePeakDb, measureSineAmplitude } from '#test/support/measurements.js'
 import { importBytes, scratchDirectory } from '#test/support/scratch-store.js'
+import { sliceSeconds } from '#test/support/signals.js'
 import { loadSource, renderSource } from './render-helpers.js'
 
 const assets = [await importBytes(await synthesizeFile(describeTone({ seconds: 2 })), { id: 'asset-1' })]
@@ -29,7 +31,7 @@ for (const [format, type] of [['wav', 'music'], ['mp3', 'music'], ['mp3', 'podca
   test(`a ${type} ${format} export without normalization keeps the level`, async () => {
     const { channels } = await renderProject({ type }, { format })
 
-    assertNear(getSineAmplitude(sliceSeconds(channels[0], 0.5, 1.5)), 0.25, 0.002)
+    assertNear(measureSineAmplitude(sliceSeconds(channels[0], 0.5, 1.5)), 0.25, 0.002)
   })
 }
 
@@ -57,8 +59,8 @@ test('a podcast with a panned voice exports a stereo MP3', async () => {
 test('a reverb tail rings out until it is inaudible', async () => {
   const { channels: [left] } = await renderProject({ effects: [buildEffect({ params: { wetRatio: 0.5, decaySeconds: 2 } })] })
 
-  assert.ok(getPeakDb(sliceSeconds(left, 2.4, 2.6)) > -60)
-  assert.ok(getPeakDb(left.subarray(-2400)) < -70)
+  assert.ok(measurePeakDb(sliceSeconds(left, 2.4, 2.6)) > -60)
+  assert.ok(measurePeakDb(left.subarray(-2400)) < -70)
 })
 
 test('an echo after a long gap is kept', async () => {
@@ -67,7 +69,7 @@ test('an echo after a long gap is kept', async () => {
     effects: [buildEffect({ type: 'delay', params: { division: 'free', timeMs: 2000, wetRatio: 0.5, feedback: 0 } })]
   })
 
-  assert.ok(getPeakDb(sliceSeconds(left, 2, 2.1)) > -30)
+  assert.ok(measurePeakDb(sliceSeconds(left, 2, 2.1)) > -30)
 })
 
 test('a muted track does not lengthen the export', async () => {
@@ -85,7 +87,7 @@ test('a solo leaves the other tracks out', async () => {
     clips: [toneClip, buildClip({ id: 'late', trackId: 'solo', startMs: 2000, lengthMs: 1000 })]
   })
 
-  assert.equal(getPeakDb(sliceSeconds(left, 0, 1.9)), -Infinity)
+  assert.equal(measurePeakDb(sliceSeconds(left, 0, 1.9)), -Infinity)
 })
 
 test('a clip whose recording was removed does not lengthen the export', async () => {
@@ -127,8 +129,8 @@ test('stems have safe names, the length of the mix and only their own track', as
   const { channels: [lead] } = await decodeFile(entries['01 Lead.wav'])
   assert.deepEqual(Object.keys(entries), ['01 Lead.wav', '02 Хор.wav'])
   assert.equal(lead.length, 96000)
-  assertNear(getSineAmplitude(sliceSeconds(lead, 0.1, 0.9)), 0.25, 0.002)
-  assert.equal(getPeakDb(sliceSeconds(lead, 1.1, 2)), -Infinity)
+  assertNear(measureSineAmplitude(sliceSeconds(lead, 0.1, 0.9)), 0.25, 0.002)
+  assert.equal(measurePeakDb(sliceSeconds(lead, 1.1, 2)), -Infinity)
 })
 
 test('stems over 2 GiB are refused before rendering', () => {

@@ -5,9 +5,11 @@ import path from 'node:path'
 import { test } from 'node:test'
 import { execaNode } from 'execa'
 import { renderProjectFile } from '#cli/render/render-project-file.js'
+import { assertNear } from '#test/support/assertions.js'
 import { decodeFile, describeTone, measureEbur128, synthesizeFile } from '#test/support/ffmpeg.js'
-import { assertNear, getFrequencyHz, getSineAmplitude, sliceSeconds } from '#test/support/samples.js'
+import { measureFrequencyHz, measureSineAmplitude } from '#test/support/measurements.js'
 import { scratchDirectory } from '#test/support/scratch-store.js'
+import { sliceSeconds } from '#test/support/signals.js'
 
 const MINIMAL_PROJECT = {
   tracks: [{ id: 'voice' }],
@@ -54,7 +56,7 @@ test('omitted fields play the whole asset at its own level', async () => {
   const samples = await renderLeftChannel({})
 
   assert.equal(samples.length, 96000)
-  assertNear(getSineAmplitude(sliceSeconds(samples, 0.5, 1.5)), 0.25, 0.002)
+  assertNear(measureSineAmplitude(sliceSeconds(samples, 0.5, 1.5)), 0.25, 0.002)
 })
 
 test('export.targetLufs normalizes the output', async () => {
@@ -71,13 +73,13 @@ test('a loop is stretched to the project tempo at its own pitch', async () => {
   })
 
   assert.equal(samples.length, 72000)
-  assertNear(getFrequencyHz(sliceSeconds(samples, 0.3, 1.2)), 450, 2)
+  assertNear(measureFrequencyHz(sliceSeconds(samples, 0.3, 1.2)), 450, 2)
 })
 
 test('clips are tuned by default', async () => {
   const samples = await renderLeftChannel({ effects: [{ trackId: 'voice', type: 'vocalTuner' }] })
 
-  assertNear(getFrequencyHz(sliceSeconds(samples, 1, 1.8)), 440, 2)
+  assertNear(measureFrequencyHz(sliceSeconds(samples, 1, 1.8)), 440, 2)
 })
 
 test('an unknown field is reported', async () => {

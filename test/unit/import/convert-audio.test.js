@@ -3,9 +3,11 @@ import { describe, test } from 'node:test'
 import { getPeaksKey, getSegmentKey } from '@roomtone/domain/assets/keys.js'
 import { SEGMENT_FRAME_COUNT } from '@roomtone/domain/assets/layout.js'
 import { parsePeaks } from '@roomtone/domain/assets/peaks.js'
+import { assertNear } from '#test/support/assertions.js'
 import { decodeFile, describeTone, synthesizeFile } from '#test/support/ffmpeg.js'
-import { assertNear, getFrequencyHz, getPeakDb, getSineAmplitude, sliceSeconds } from '#test/support/samples.js'
+import { measureFrequencyHz, measurePeakDb, measureSineAmplitude } from '#test/support/measurements.js'
 import { importBytes, scratchStore } from '#test/support/scratch-store.js'
+import { sliceSeconds } from '#test/support/signals.js'
 
 const TONE = '0.25*sin(2*PI*440*t)'
 
@@ -35,8 +37,8 @@ describe('an import keeps the length, pitch and level of', () => {
 
       const [samples] = await decodeSegment(asset)
       assertNear(asset.frameCount, 48000, 48)
-      assertNear(getFrequencyHz(sliceSeconds(samples, 0.1, 0.9)), 440, 0.1)
-      assertNear(getSineAmplitude(sliceSeconds(samples, 0.1, 0.9)), 0.25, 0.005)
+      assertNear(measureFrequencyHz(sliceSeconds(samples, 0.1, 0.9)), 440, 0.1)
+      assertNear(measureSineAmplitude(sliceSeconds(samples, 0.1, 0.9)), 0.25, 0.005)
     })
   }
 })
@@ -54,7 +56,7 @@ test('a gap in the timestamps of an M4A becomes silence', async () => {
 
   const [samples] = await decodeSegment(asset)
   assertNear(asset.frameCount, 2.5 * 48000, 1024)
-  assert.equal(getPeakDb(sliceSeconds(samples, 1.1, 1.4)), -Infinity)
+  assert.equal(measurePeakDb(sliceSeconds(samples, 1.1, 1.4)), -Infinity)
 })
 
 test('cover art is ignored', async () => {
@@ -68,15 +70,15 @@ test('cover art is ignored', async () => {
 test('the center channel of 5.1 audio goes to both sides at equal power', async () => {
   const asset = await importBytes(await synthesizeFile(`aevalsrc=0|0|${TONE}|0|0|0:c=5.1:s=48000:d=1`))
 
-  for (const samples of await decodeSegment(asset)) assertNear(getSineAmplitude(samples), 0.25 * Math.SQRT1_2, 0.005)
+  for (const samples of await decodeSegment(asset)) assertNear(measureSineAmplitude(samples), 0.25 * Math.SQRT1_2, 0.005)
 })
 
 test('a ten-channel recording keeps its last channel', async () => {
   const asset = await importBytes(await synthesizeFile(`aevalsrc=${'0|'.repeat(9)}${TONE}:c=0x3FF:s=48000:d=1`))
 
   const [left, right] = await decodeSegment(asset)
-  assert.equal(getPeakDb(left), -Infinity)
-  assertNear(getSineAmplitude(right), 0.25, 0.005)
+  assert.equal(measurePeakDb(left), -Infinity)
+  assertNear(measureSineAmplitude(right), 0.25, 0.005)
 })
 
 test('a long file becomes 30-second segments with peaks for its whole length', async () => {

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { getMaxOffsetMs, simulateGroupTake } from '#cli/benchmarks/recording/simulate-group-take.js'
 import { loadEngineModule } from '#cli/build-engine.js'
 import { convertToServerMs, estimateClock } from '#core/group-recording/clock-estimate.js'
-import { assertNear } from '#test/support/samples.js'
+import { assertNear } from '#test/support/assertions.js'
 
 const module = await loadEngineModule()
 const STEADY_PHONE = { seed: 1, clockOffsetMs: 0, clockPpm: 0, samplePpm: 0 }

@@ -7,8 +7,9 @@ import { createAssetEncoder } from '@roomtone/native-audio/asset-encoder.js'
 
 import { loadEngineModule } from '#cli/build-engine.js'
 import { renderTestSignal } from '#dev/browser/services/test-signals.js'
+import { assertNear } from '#test/support/assertions.js'
 import { decodeFile, synthesizeFile } from '#test/support/ffmpeg.js'
-import { assertNear, getFrequencyHz } from '#test/support/samples.js'
+import { measureFrequencyHz } from '#test/support/measurements.js'
 
 const module = await loadEngineModule()
 
@@ -106,7 +107,7 @@ test('44.1 kHz audio keeps its length and pitch', async () => {
 
   const { channels: [samples] } = await decodeFile(segments[0])
   assert.equal(samples.length, 48000)
-  assertNear(getFrequencyHz(samples.subarray(100, -100)), 1000, 0.05)
+  assertNear(measureFrequencyHz(samples.subarray(100, -100)), 1000, 0.05)
 })
 
 test('the peaks file holds the largest amplitude of each 10 ms', () => {

@@ -11,7 +11,7 @@ import { seekPlayback } from '#core/playback/thunks.js'
 import { BLUETOOTH_HEADSET } from '#test/fakes/audio-ports.js'
 import { ROUND_TRIP_MS } from '#test/fakes/create-simulated-audio.js'
 import { flushTasks } from '#test/fakes/start-session.js'
-import { assertNear } from '#test/support/samples.js'
+import { assertNear } from '#test/support/assertions.js'
 
 import { createToneInput, openStudio } from './support/phone.js'
 

@@ -15,7 +15,8 @@ import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectUploads } from '#core/uploads/selectors.js'
 import { BLUETOOTH_HEADSET, SPEAKER } from '#test/fakes/audio-ports.js'
 import { flushTasks } from '#test/fakes/start-session.js'
-import { assertNear, getPeakDb } from '#test/support/samples.js'
+import { assertNear } from '#test/support/assertions.js'
+import { measurePeakDb } from '#test/support/measurements.js'
 
 import { createToneInput, openStudio } from './support/phone.js'
 
@@ -38,7 +39,7 @@ async function relaunchInStudio (phone) {
 
 async function measureOutputDb (phone) {
   let peakDb
-  phone.audio.onOutput = (samples) => { peakDb = getPeakDb(samples) }
+  phone.audio.onOutput = (samples) => { peakDb = measurePeakDb(samples) }
   await phone.advance(200)
   return peakDb
 }

@@ -13,8 +13,9 @@ import { userSignedOut } from '#core/session/slice.js'
 import { loseAccess } from '#core/sync/thunks.js'
 import { selectUploads } from '#core/uploads/selectors.js'
 import { buildNoteClip } from '#test/builders.js'
+import { assertNear } from '#test/support/assertions.js'
 import { decodeFile } from '#test/support/ffmpeg.js'
-import { assertNear, getFrequencyHz } from '#test/support/samples.js'
+import { measureFrequencyHz } from '#test/support/measurements.js'
 
 import { openStudio } from './support/phone.js'
 
@@ -44,7 +45,7 @@ test('a removed user can save an unsent take of two segments to their device', a
 
   const { channels: [samples] } = await decodeFile(phone.disk.savedFiles[0].bytes)
   assertNear(samples.length / 48, 31000, 10)
-  assertNear(getFrequencyHz(samples), 400, 0.01)
+  assertNear(measureFrequencyHz(samples), 400, 0.01)
 })
 
 test('a take that is under way when the user is removed is recovered whole', async () => {

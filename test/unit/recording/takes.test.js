@@ -16,7 +16,7 @@ import { openInput, toggleRecording } from '#core/recording/thunks.js'
 import { selectUploads } from '#core/uploads/selectors.js'
 import { BLUETOOTH_HEADSET } from '#test/fakes/audio-ports.js'
 import { ROUND_TRIP_MS } from '#test/fakes/create-simulated-audio.js'
-import { assertNear } from '#test/support/samples.js'
+import { assertNear } from '#test/support/assertions.js'
 
 import { openStudio } from './support/phone.js'
 

@@ -4,8 +4,7 @@ import { createNodeFiles } from '@roomtone/native-audio/node-files.js'
 import { createWasmInstance } from '@roomtone/native-audio/wasm-instance.js'
 
 import { loadEngineModule } from '#cli/build-engine.js'
-
-import { concatenateSignals } from './signals.js'
+import { concatenateSignals } from '#test/support/signals.js'
 
 export const engineModule = await loadEngineModule()
 export const instance = createWasmInstance({ module: engineModule, files: createNodeFiles() })

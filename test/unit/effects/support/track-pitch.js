@@ -1,6 +1,5 @@
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
-
-import { splitIntoWindows } from './measurements.js'
+import { splitIntoWindows } from '#test/support/measurements.js'
 
 const MIN_LAG = 36
 const MAX_LAG = 800

@@ -3,7 +3,7 @@ import { FILE_MISSING } from '@roomtone/native-audio/wasm-instance.js'
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
 import { loadEngineModule } from '#cli/build-engine.js'
 import { createZone, encodeSampleSet, LOOP_MODES } from '#cli/catalog/instruments/sample-set-format.js'
-import { createSine } from '#test/unit/effects/support/signals.js'
+import { createSine } from '#test/support/signals.js'
 
 export const engineModule = await loadEngineModule()
 

@@ -2,7 +2,7 @@ import { compileRenderPlan } from '@roomtone/domain/render-plan/compile-render-p
 import { createAudioEngine } from '@roomtone/native-audio/audio-engine.js'
 import { createOfflineRenderer } from '@roomtone/native-audio/offline-renderer.js'
 import { createWasmEngine } from '@roomtone/native-audio/wasm-engine.js'
-import { concatenateSignals, convertSecondsToFrames } from '#test/unit/effects/support/signals.js'
+import { concatenateSignals, convertSecondsToFrames } from '#test/support/signals.js'
 import { engineModule } from './media-library.js'
 
 const DEVICE_BLOCK_FRAMES = 128

@@ -1,5 +1,6 @@
 import { convertDbToGain } from '@roomtone/domain/decibels.js'
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
+import { measurePeakDb } from './measurements.js'
 
 export function convertSecondsToFrames (seconds) {
   return Math.round(seconds * SAMPLE_RATE)
@@ -49,10 +50,11 @@ export function createNoise ({ rmsDb, seconds, seed = 1 }) {
 
 export function concatenateSignals (...signals) {
   const samples = new Float32Array(signals.reduce((frameCount, signal) => frameCount + signal.length, 0))
-  signals.reduce((offset, signal) => {
+  let offset = 0
+  for (const signal of signals) {
     samples.set(signal, offset)
-    return offset + signal.length
-  }, 0)
+    offset += signal.length
+  }
   return samples
 }
 
@@ -83,8 +85,7 @@ export function applyResonator (samples, { frequencyHz, bandwidthHz }) {
 }
 
 export function normalizePeak (samples, peakDb) {
-  const peak = samples.reduce((largest, sample) => Math.max(largest, Math.abs(sample)), 0)
-  return scaleSignal(samples, peakDb - 20 * Math.log10(peak))
+  return scaleSignal(samples, peakDb - measurePeakDb(samples))
 }
 
 export const VOWEL_FORMANTS = [
