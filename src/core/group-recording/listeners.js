@@ -73,9 +73,6 @@ async function runParticipantSession (scope, { recordingId }) {
     dispatch(talkbackLeft())
     dispatch(releaseMicrophone())
   })
-  scope.fork(() => trackServerClock(scope))
-  scope.fork(() => publishParticipant(scope, { projectId, recordingId }))
-  scope.fork(() => followMute(scope))
 
   const take = recordGroupTake(scope)
   await scope.pause(Promise.race([take, waitForStop(scope), waitUntil(scope, (state) => !selectIsInputOpen(state))]))
@@ -84,5 +81,7 @@ async function runParticipantSession (scope, { recordingId }) {
 
 export function registerGroupRecordingListeners (startListening) {
   runWhileProjectOpen(startListening, watchGroupRecordings)
-  runBetween(startListening, { start: groupJoined, ends: [groupLeft, projectClosed, userSignedOut] }, runParticipantSession)
+  for (const task of [runParticipantSession, trackServerClock, publishParticipant, followMute]) {
+    runBetween(startListening, { start: groupJoined, ends: [groupLeft, projectClosed, userSignedOut] }, task)
+  }
 }

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { delayScope } from '#core/lifecycle/delay.js'
 import { forEachValue } from '#core/lifecycle/watch-state.js'
+import { selectOpenProjectId } from '#core/project/selectors.js'
 import { selectTake } from '#core/recording/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 
@@ -16,8 +17,9 @@ const selectOwnFields = createSelector(
 )
 
 /** Keeps the user's participant document current until `scope` is cancelled. */
-export function publishParticipant (scope, { projectId, recordingId }) {
+export function publishParticipant (scope, { recordingId }) {
   const { backend } = scope.extra
+  const projectId = selectOpenProjectId(scope.getState())
   const path = `projects/${projectId}/groupParticipants/${selectUserId(scope.getState())}`
 
   // Not awaited: offline, a write never settles. It is refused only once the user has lost the project.

@@ -34,7 +34,8 @@ function submitTake (take, { clips, frameCount }) {
   return async (dispatch) => {
     const { projectId } = take
     const upload = dispatch(queueTakeUpload(take, { segmentCount: getSegmentCount(frameCount), frameCount }))
-    const operations = clips.map((clip) => ({ type: 'addClip', clip, isTake: true }))
+    const pendingClipId = take.groupRecordingId ? getPendingClipId(take.assetId) : undefined
+    const operations = clips.map((clip) => ({ type: 'addClip', clip, isTake: true, pendingClipId }))
     // In this order every version of the project has a clip of the take, for which an export waits.
     dispatch(submitOperation({ type: 'batch', operations }, { projectId }))
     dispatch(removePendingClip(take))

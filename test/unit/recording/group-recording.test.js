@@ -26,6 +26,7 @@ import { openStudio } from './support/phone.js'
 const STEP_MS = 100
 const POSITION_MS = 60000
 const HOST = { userId: 'host', displayName: 'Test Host', colorIndex: 1, role: 'owner' }
+const SIX_PARTICIPANTS = Array.from({ length: 6 }, (_, index) => ({ id: `guest-${index}`, recordingId: 'recording', state: 'ready' }))
 
 /** Returns a guest's phone in a project whose host has opened a group recording. */
 async function receiveInvitation ({ type = 'podcast' } = {}) {
@@ -242,16 +243,30 @@ test('a starter who drops out shows as reconnecting while the take goes on', asy
 
 test('a seventh person cannot join', async () => {
   const phone = await receiveInvitation()
-  await phone.act(participantsReceived(Array.from({ length: 6 }, (_, index) => ({
-    id: `guest-${index}`,
-    recordingId: 'recording',
-    state: 'ready'
-  }))))
+  await phone.act(participantsReceived(SIX_PARTICIPANTS))
 
   await phone.join()
 
   assert.equal(phone.select(selectNotice).messageKey, 'groupRecording.notices.full')
   assert.equal(phone.audio.isInputOpen, false)
+})
+
+test('a seventh person who joined at the same moment as the sixth gets their take', async () => {
+  const phone = await startGroupTake(500)
+  await phone.act(participantsReceived(SIX_PARTICIPANTS))
+  await phone.run(500)
+
+  await phone.act(stopGroupRecording())
+
+  assertNear(phone.listClips()[0].lengthMs, 1000, 5)
+})
+
+test('a group take stays within Node\'s limit of listeners on one abort signal', async (context) => {
+  const emitWarning = context.mock.method(process, 'emitWarning')
+
+  await startGroupTake(500)
+
+  assert.equal(emitWarning.mock.callCount(), 0)
 })
 
 test('finalizing an absent guest\'s take gives it the length of their backup', async () => {
@@ -262,4 +277,36 @@ test('finalizing an absent guest\'s take gives it the length of their backup', a
   await phone.act(finalizePendingTake(phone.select(selectPendingTakes)[0].clip))
 
   assert.deepEqual(phone.listClips().map(getSpan), [{ startMs: POSITION_MS, lengthMs: 90000 }])
+})
+
+async function stopTakeAfterBackupIsUsed () {
+  const phone = await startGroupTake(2000)
+  await phone.act(finalizePendingTake(phone.listClips()[0]))
+  const [backupClip] = phone.listClips()
+  await phone.act(stopGroupRecording())
+  return { phone, backupClip }
+}
+
+test('a take that arrives after its backup was used leaves the backup\'s track as it is', async () => {
+  const { phone, backupClip } = await stopTakeAfterBackupIsUsed()
+
+  assert.deepEqual(phone.listClips().filter(({ trackId }) => trackId === backupClip.trackId), [backupClip])
+})
+
+test('a take that arrives after its backup was used is kept whole on a muted track', async () => {
+  const { phone } = await stopTakeAfterBackupIsUsed()
+
+  const lateClip = phone.listClips().at(-1)
+  assertNear(lateClip.lengthMs, 2000, 5)
+  assert.equal(phone.select(selectTracks).find(({ id }) => id === lateClip.trackId).muted, true)
+})
+
+test('a take that arrives after its track was deleted is back on that track', async () => {
+  const phone = await startGroupTake(1000)
+  const [{ trackId }] = phone.listClips()
+  await phone.act(submitOperation({ type: 'deleteTrack', trackId }))
+
+  await phone.act(stopGroupRecording())
+
+  assert.deepEqual(phone.listClips().map((clip) => clip.trackId), [trackId])
 })

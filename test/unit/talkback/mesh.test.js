@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { TALKBACK_PACKET_BYTES } from '@roomtone/native-audio/talkback-client.js'
+import { TALKBACK_PACKET_BYTES, TALKBACK_PEER_SLOT_COUNT } from '@roomtone/native-audio/talkback-client.js'
 import { createMesh } from '#core/talkback/mesh.js'
 import { createFakeClock } from '#test/fakes/create-fake-clock.js'
 import { createFakePeerNetwork } from '#test/fakes/create-fake-peer-network.js'
@@ -46,6 +46,25 @@ test('each of three people hears the other two on separate slots', async () => {
   for (const { mesh } of participants) mesh.sendPacket(PACKET)
 
   for (const { packets } of participants) assert.deepEqual(packets.map((packet) => packet.peerSlot).sort(), [0, 1])
+})
+
+/** Returns how many packets each of `participantCount` people receives when all of them send one. */
+async function countReceivedPackets (participantCount) {
+  const { join } = createCall()
+  const participants = []
+  for (let index = 0; index < participantCount; index++) participants.push(await join(`guest-${index}`))
+  for (const { mesh } of participants) mesh.sendPacket(PACKET)
+  return participants.map(({ packets }) => packets.length)
+}
+
+test('a seventh person hears the other six and is heard by them', async () => {
+  assert.deepEqual(await countReceivedPackets(7), Array(7).fill(6))
+})
+
+test('a person for whom no slot is free does not disturb the others', async () => {
+  const packetCounts = await countReceivedPackets(TALKBACK_PEER_SLOT_COUNT + 2)
+
+  assert.deepEqual(packetCounts, [...Array(TALKBACK_PEER_SLOT_COUNT + 1).fill(TALKBACK_PEER_SLOT_COUNT), 0])
 })
 
 test('channels are unordered and never retransmit', async () => {

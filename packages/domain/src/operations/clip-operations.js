@@ -8,7 +8,7 @@ import { AUDIO_PLACEMENT_FIELDS, CLIP_FIELDS, TICK_PLACEMENT_FIELDS, createField
 import { applyNoteEdit, sortNotes } from './notes.js'
 import { OperationError } from './operation-error.js'
 import { deleteEntities, getNextValue, insertEntities, putEntities, requireEntity, updateEntity } from './state-edits.js'
-import { restoreTrackOfTake } from './takes.js'
+import { prepareTrackOfTake } from './takes.js'
 
 const placementShape = createFieldsSchema(clipSchema, [...AUDIO_PLACEMENT_FIELDS, ...TICK_PLACEMENT_FIELDS]).shape
 
@@ -16,10 +16,11 @@ function getNextStackOrder (state) {
   return getNextValue(Object.values(state.clips), 'stackOrder')
 }
 
-function addClip (state, { clip, isTake }) {
-  const stateWithTrack = isTake ? restoreTrackOfTake(state, clip.trackId) : state
+function addClip (state, { clip, isTake, pendingClipId }) {
+  const { stateWithTrack, trackId } = isTake ? prepareTrackOfTake(state, clip, pendingClipId) : { stateWithTrack: state, trackId: clip.trackId }
   const fields = {
     ...clip,
+    trackId,
     notes: clip.notes ? sortNotes(clip.notes) : null,
     stackOrder: getNextStackOrder(stateWithTrack),
     isTuned: false
@@ -72,6 +73,8 @@ export const clipOperations = {
     shape: {
       clip: clipSchema.partial().extend({ id: idSchema, trackId: idSchema }),
       isTake: z.boolean().optional(),
+      // The clip that stood in for a group take while it was recorded.
+      pendingClipId: idSchema.optional(),
       // Read only when a take of notes is refused, by which time its track may be gone from the device.
       instrumentId: idSchema.nullish()
     },

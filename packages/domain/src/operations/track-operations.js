@@ -6,7 +6,7 @@ import { listTrackClips, listTrackEffects, listTracks } from '../project-state.j
 import { TRACK_FIELDS, createFieldsSchema } from './fields.js'
 import { deleteEntities, getNextValue, insertEntities, reorderEntities, updateEntity } from './state-edits.js'
 
-function addTrack (state, { track }) {
+export function addTrack (state, { track }) {
   const order = getNextValue(listTracks(state), 'order')
   return insertEntities(state, 'tracks', [createTrack({ colorIndex: order % COLOR_COUNT, ...track, order })])
 }
