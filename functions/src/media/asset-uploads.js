@@ -5,14 +5,21 @@ import { createRefusal } from '#functions/common/refusal.js'
 import { createAssetDocument, getAssetReference, getUploadedFields, isAssetComplete, requireOwnAsset, updateAsset } from './asset-store.js'
 import { createIfAbsent } from './create-if-absent.js'
 
-/** Idempotent for the asset's owner. */
-export async function createAsset ({ firestore, clock }, { projectId, assetId, channelCount, userId }) {
-  await requireMember(firestore, { projectId, userId })
+/** Creates the asset's document, owned by `userId`. Resolves with 'created', 'exists' or 'assetLimit'. */
+export async function registerAsset ({ firestore, clock }, { projectId, assetId, channelCount, userId }) {
   const reference = getAssetReference(firestore, { projectId, assetId })
   const { count } = (await reference.parent.count().get()).data()
-  if (count >= MAX_ASSET_COUNT) throw createRefusal('permission-denied', 'assetLimit', `A project holds at most ${MAX_ASSET_COUNT} assets`)
+  if (count >= MAX_ASSET_COUNT) return (await reference.get()).exists ? 'exists' : 'assetLimit'
   const asset = createAssetDocument({ projectId, assetId, ownerId: userId, channelCount, createdAt: clock.getTimeMs() })
-  if (!await createIfAbsent(reference, asset)) await requireOwnAsset(firestore, { projectId, assetId, userId })
+  return await createIfAbsent(reference, asset) ? 'created' : 'exists'
+}
+
+/** Idempotent for the asset's owner. */
+export async function createAsset (dependencies, request) {
+  await requireMember(dependencies.firestore, request)
+  const outcome = await registerAsset(dependencies, request)
+  if (outcome === 'assetLimit') throw createRefusal('permission-denied', 'assetLimit', `A project holds at most ${MAX_ASSET_COUNT} assets`)
+  if (outcome === 'exists') await requireOwnAsset(dependencies.firestore, request)
   return {}
 }
 

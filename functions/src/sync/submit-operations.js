@@ -11,6 +11,7 @@ import { createRefusal } from '#functions/common/refusal.js'
 import { commitVersion, readStateForCommit, retryOnConflict } from './commit.js'
 import { getCursorReference, readCursor } from './cursors.js'
 import { getNextCallDelayMs, updateEditorActivity } from './pacing.js'
+import { registerTakeAssets } from './register-take-assets.js'
 import { loadTombstones } from './tombstones.js'
 
 const MAX_REJECTION_MESSAGE_LENGTH = 300
@@ -85,6 +86,7 @@ export function submitOperations ({ firestore, clock }, { userId, projectId, cli
     const rejections = [...earlierRejections, ...newRejections]
     if (newEntries.length === 0) return { rejections, version: previousState.project.version, nextCallDelayMs: 0 }
 
+    await registerTakeAssets({ firestore, clock }, { projectId, userId, previousState, editedState })
     const { sequenceNumber } = newEntries.at(-1)
     const editorActivity = updateEditorActivity(projectSnapshot.get('editorActivity'), { userId, nowMs })
     const batch = firestore.batch().set(cursorReference, { userId, sequenceNumber, rejections })
