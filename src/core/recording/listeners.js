@@ -13,6 +13,7 @@ import { selectAreQueuesLoaded } from '#core/sync/selectors.js'
 import { applyRoute, closeMicrophone, refreshRoute } from './input-thunks.js'
 import { loadRecoveredTakes, resumeKeepingTakes } from './recovered-list.js'
 import { registerRefusalListeners } from './refusal-listeners.js'
+import { resumeAwaitedUploads } from './resume-uploads.js'
 import { interruptTake, stopTake } from './run-take.js'
 import { restoreUnfinishedTakes } from './save-take.js'
 import { selectIsInputOpen, selectIsRecording } from './selectors.js'
@@ -59,7 +60,8 @@ async function restoreTakes (scope) {
   await scope.pause(scope.dispatch(loadRecoveredTakes()))
   await waitUntil(scope, selectAreQueuesLoaded)
   await scope.pause(scope.dispatch(restoreUnfinishedTakes()))
-  await scope.dispatch(resumeKeepingTakes())
+  await scope.pause(scope.dispatch(resumeKeepingTakes()))
+  await resumeAwaitedUploads(scope)
 }
 
 function hasChanged (selectValue, state, previousState) {
