@@ -1,14 +1,18 @@
 import { getAssetStorageKey, getImportSourceKey } from '@roomtone/domain/assets/keys.js'
 import { callFunction } from '#core/connection/call-function.js'
+import { selectIsOffline } from '#core/connection/slice.js'
+import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
+import { waitUntil } from '#core/lifecycle/watch-state.js'
 import { runWithStallTimeout } from '#core/media/stall-timeout.js'
 import { waitForDocument } from '#core/media/wait-for-document.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { waitForProjectOnServer } from '#core/sync/wait-for-project.js'
+import { unfinishedImportStorage } from './import-storage.js'
 import { placeImport } from './place-import.js'
-import { importChanged, importEnded, importStarted, selectImports } from './slice.js'
-import { reportImportFailure } from './thunks.js'
+import { importChanged, importStarted, selectImports } from './slice.js'
+import { endImport, reportImportFailure } from './thunks.js'
 
-async function uploadSource (fileImport, { dispatch, extra: { mediaStore, clock } }) {
+async function uploadSource (fileImport, { dispatch, getState, extra: { mediaStore, clock } }) {
   const { projectId, assetId, path } = fileImport
   const key = getImportSourceKey(getAssetStorageKey(fileImport))
   const onProgress = progress => dispatch(importChanged({ assetId, progress }))
@@ -17,7 +21,8 @@ async function uploadSource (fileImport, { dispatch, extra: { mediaStore, clock 
   await runWithStallTimeout({ clock, onProgress }, reportProgress => mediaStore.put(key, path, reportProgress)).catch(error => {
     if (error.reason !== 'alreadyConfirmed') throw error
   })
-  await dispatch(callFunction('startImport', { projectId, assetId }))
+  // An import that was canceled during its upload must not be stored.
+  if (assetId in selectImports(getState())) await dispatch(unfinishedImportStorage.write(assetId, { ...fileImport, isUploaded: true }))
 }
 
 /** Adds the clip once the server has checked the file, and takes it away if the conversion then fails. */
@@ -31,14 +36,16 @@ async function followConversion (fileImport, listenerApi) {
     onChange: ({ confirmedSegmentCount, durationMs }) => {
       if (confirmedSegmentCount === 0 || !(assetId in selectImports(getState()))) return
       removal = dispatch(placeImport(fileImport, durationMs))
-      dispatch(importEnded({ assetId }))
+      // If storage fails, the next launch submits the clip again, and its id is refused as a duplicate.
+      Promise.allSettled([dispatch(endImport(fileImport))])
     }
   })
 
-  dispatch(importEnded({ assetId }))
-  if (asset?.uploadState !== 'failed') return
-  if (removal !== null) dispatch(submitOperation(removal, { projectId, isUndoable: false }))
-  dispatch(reportImportFailure(fileImport, asset.failureReason))
+  if (asset?.uploadState === 'failed') {
+    if (removal !== null) dispatch(submitOperation(removal, { projectId, isUndoable: false }))
+    dispatch(reportImportFailure(fileImport, asset.failureReason))
+  }
+  await dispatch(endImport(fileImport))
 }
 
 async function runImport ({ payload: fileImport }, listenerApi) {
@@ -46,7 +53,8 @@ async function runImport ({ payload: fileImport }, listenerApi) {
   const { projectId, assetId, path } = fileImport
   try {
     await waitForProjectOnServer(listenerApi, projectId)
-    await uploadSource(fileImport, listenerApi)
+    if (!fileImport.isUploaded) await uploadSource(fileImport, listenerApi)
+    await dispatch(callFunction('startImport', { projectId, assetId }))
   } catch {
     dispatch(importChanged({ assetId, phase: 'failed' }))
     return
@@ -55,6 +63,13 @@ async function runImport ({ payload: fileImport }, listenerApi) {
   await Promise.all([fileSystem.remove(path), followConversion(fileImport, listenerApi)])
 }
 
+async function resumeImports (scope) {
+  const fileImports = await scope.pause(scope.dispatch(unfinishedImportStorage.readAll()))
+  await waitUntil(scope, state => !selectIsOffline(state))
+  for (const fileImport of fileImports) scope.dispatch(importStarted(fileImport))
+}
+
 export function registerImportsListeners (startListening) {
+  runWhileSignedIn(startListening, resumeImports)
   startListening({ actionCreator: importStarted, effect: runImport })
 }

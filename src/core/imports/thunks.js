@@ -4,7 +4,9 @@ import { MAX_NAME_LENGTH } from '@roomtone/domain/limits.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
-import { importEnded, importStarted } from './slice.js'
+import { persistQueue } from '#core/sync/thunks.js'
+import { unfinishedImportStorage } from './import-storage.js'
+import { importEnded, importStarted, selectImports } from './slice.js'
 
 export function reportImportFailure ({ fileName }, reason) {
   return noticeShown({ messageKey: `imports.failures.${reason}`, values: { fileName }, tone: 'error' })
@@ -40,10 +42,23 @@ export function retryImport (fileImport) {
   return importStarted(fileImport)
 }
 
+/** Removes the stored import once any clip of it is stored. After a sign-out it does nothing, so the import resumes. */
+export function endImport ({ projectId, assetId }) {
+  return async (dispatch, getState) => {
+    if (!(assetId in selectImports(getState()))) return
+    dispatch(importEnded({ assetId }))
+    await dispatch(persistQueue(projectId))
+    await dispatch(unfinishedImportStorage.remove(assetId))
+  }
+}
+
 export function cancelImport (fileImport) {
   return async (dispatch, getState, { fileSystem, mediaStore }) => {
-    dispatch(importEnded(fileImport))
     // The purge deletes an unreferenced asset too, so the request may fail.
-    await Promise.allSettled([fileSystem.remove(fileImport.path), mediaStore.delete(getAssetStorageKey(fileImport))])
+    await Promise.allSettled([
+      dispatch(endImport(fileImport)),
+      fileSystem.remove(fileImport.path),
+      mediaStore.delete(getAssetStorageKey(fileImport))
+    ])
   }
 }

@@ -15,11 +15,16 @@ const openStores = []
 
 afterEach(() => openStores.splice(0).forEach(store => store.dispatch(closeProject())))
 
-async function startImport ({ name = 'Memo.M4A', sizeBytes = 10, handlePut, ...target } = {}) {
+async function launchStudio ({ handlePut, ...serviceOverrides }) {
   const backend = createProjectBackend({ tracks: [buildTrack()], functions: { startImport: () => ({}) } })
-  const { store, services } = await startSession({ backend, mediaStore: createScriptedMediaStore(handlePut) })
+  const { store, services } = await startSession({ ...serviceOverrides, backend, mediaStore: createScriptedMediaStore(handlePut) })
   openStores.push(store)
   store.dispatch(openProject(PROJECT_ID))
+  return { store, services, backend }
+}
+
+async function startImport ({ name = 'Memo.M4A', sizeBytes = 10, handlePut, ...target } = {}) {
+  const { store, services, backend } = await launchStudio({ handlePut })
   await services.fileSystem.writeBytes(FILE_PATH, new Uint8Array(sizeBytes))
   services.filePicker.setFile({ path: FILE_PATH, name })
   await services.clock.advance(0)
@@ -112,4 +117,48 @@ test('a canceled import adds no clip', async () => {
   await app.publishAsset()
 
   assert.deepEqual(app.getClips(), [])
+})
+
+/** Launches the app again on the same storage, after the server has converted the file. */
+async function relaunchAfterConversion ({ storage }, assetId) {
+  const { store, services, backend } = await launchStudio({ storage })
+  backend.emit(`projects/${PROJECT_ID}/assets/${assetId}`, buildAsset({ id: assetId }))
+  await services.clock.advance(0)
+  return { ...services, clips: Object.values(selectProjectState(store.getState()).clips) }
+}
+
+test('an import whose app is killed during the conversion gets its clip at the next launch', async () => {
+  const app = await startImport({ startMs: 500 })
+
+  const { clips } = await relaunchAfterConversion(app, app.getImport().assetId)
+
+  assert.deepEqual(clips.map(({ name, startMs }) => ({ name, startMs })), [{ name: 'Memo', startMs: 500 }])
+})
+
+test('a resumed import does not upload its file again', async () => {
+  const app = await startImport()
+
+  const { mediaStore } = await relaunchAfterConversion(app, app.getImport().assetId)
+
+  assert.deepEqual(mediaStore.attemptedFileNames, [])
+})
+
+test('an import that has its clip is not resumed', async () => {
+  const app = await startImport()
+  const { assetId } = app.getImport()
+  await app.publishAsset()
+
+  const { backend } = await relaunchAfterConversion(app, assetId)
+
+  assert.ok(backend.calls.every(({ name }) => name !== 'startImport'))
+})
+
+test('a canceled import is not resumed', async () => {
+  const app = await startImport()
+  const fileImport = app.getImport()
+  await app.store.dispatch(cancelImport(fileImport))
+
+  const { clips } = await relaunchAfterConversion(app, fileImport.assetId)
+
+  assert.deepEqual(clips, [])
 })
