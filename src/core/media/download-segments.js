@@ -18,7 +18,7 @@ function scanAsset (assetId) {
     if (assetId in segmentStates) return
     const entries = await fileSystem.listDirectory(`${assetsDirectory}/${assetId}`)
     const segmentIndexes = entries.map(entry => parseSegmentIndex(entry.name)).filter(segmentIndex => segmentIndex !== null)
-    dispatch(assetScanned({ assetId, segmentIndexes }))
+    dispatch(assetScanned({ assetsDirectory, assetId, segmentIndexes }))
   }
 }
 
@@ -36,7 +36,7 @@ function requireDiskSpace () {
 
 function startDownloads (segments) {
   return (dispatch, getState, { mediaStore }) => {
-    const { projectId } = getState().media
+    const { projectId, assetsDirectory } = getState().media
     const urlsPromise = dispatch(requireDiskSpace()).then(() => mediaStore.getUrls(segments.map(segment => segment.key)))
     segments.forEach(({ assetId, segmentIndex, path }, index) => {
       const download = urlsPromise
@@ -44,7 +44,7 @@ function startDownloads (segments) {
         .then(() => segmentDownloaded, () => segmentDownloadFailed)
         .then(createAction => {
           downloadsByPath.delete(path)
-          dispatch(createAction({ assetId, segmentIndex }))
+          dispatch(createAction({ assetsDirectory, assetId, segmentIndex }))
         })
       downloadsByPath.set(path, download)
     })
@@ -58,7 +58,7 @@ export function downloadSegments (segments) {
     const assets = selectAssets(getState())
     const assetIds = [...new Set(segments.map(segment => segment.assetId))]
     await Promise.all(assetIds.map(assetId => dispatch(scanAsset(assetId))))
-    if (selectIsOffline(getState())) return
+    if (selectIsOffline(getState()) || getState().media.assetsDirectory !== assetsDirectory) return
 
     const missingSegments = new Map()
     for (const { assetId, segmentIndex } of segments) {

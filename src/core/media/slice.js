@@ -15,9 +15,10 @@ const initialState = {
   hasReportedLowDisk: false
 }
 
+// A scan or a download can end after another user has opened the project, whose assetsDirectory differs.
 function setSegmentState (segmentState) {
-  return (state, { payload: { assetId, segmentIndex } }) => {
-    if (assetId in state.segmentStates) state.segmentStates[assetId][segmentIndex] = segmentState
+  return (state, { payload: { assetsDirectory, assetId, segmentIndex } }) => {
+    if (assetsDirectory === state.assetsDirectory && assetId in state.segmentStates) state.segmentStates[assetId][segmentIndex] = segmentState
   }
 }
 
@@ -30,7 +31,8 @@ export const mediaSlice = createSlice({
       state.assets = Object.fromEntries(assets.map(asset => [asset.id, asset]))
       state.isLoaded = true
     },
-    assetScanned (state, { payload: { assetId, segmentIndexes } }) {
+    assetScanned (state, { payload: { assetsDirectory, assetId, segmentIndexes } }) {
+      if (assetsDirectory !== state.assetsDirectory) return
       state.segmentStates[assetId] ??= {}
       for (const segmentIndex of segmentIndexes) state.segmentStates[assetId][segmentIndex] = 'local'
     },

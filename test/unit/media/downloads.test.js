@@ -4,6 +4,7 @@ import { selectAssetStatus, selectPlaybackAssets } from '#core/media/selectors.j
 import { clearDownloads, getDownloadedBytes, prepareAudioAt } from '#core/media/thunks.js'
 import { projectAccessLost } from '#core/project/events.js'
 import { closeProject, openProject } from '#core/project/thunks.js'
+import { userSignedIn, userSignedOut } from '#core/session/slice.js'
 import { uploadProgressed } from '#core/uploads/slice.js'
 import { queueAssetUpload } from '#core/uploads/thunks.js'
 import { buildClip } from '#test/builders.js'
@@ -158,4 +159,25 @@ test('losing access to a project deletes its downloads', async () => {
   await clock.advance(0)
 
   assert.equal(await fileSystem.exists(getLocalPath(fileSystem, '0.flac')), false)
+})
+
+test('a download that ends after an account switch does not count as the next user\'s', async () => {
+  const studio = await openStudio({ clips: [buildClip({ lengthMs: 60000 })], assets: [] })
+  const { store, fileSystem, clock } = studio
+  let endFirstUserTransfer
+  const firstUserTransfer = new Promise(resolve => { endFirstUserTransfer = resolve })
+  fileSystem.download = () => firstUserTransfer
+  studio.backend.emit(`projects/${PROJECT_ID}/assets`, [buildAsset({ segmentCount: 2 })])
+  await clock.advance(0)
+  const secondUserUrls = scriptDownloads(fileSystem)
+  store.dispatch(userSignedOut())
+  store.dispatch(userSignedIn({ uid: 'guest', email: 'guest@example.test', displayName: 'Test Guest' }))
+  store.dispatch(openProject(PROJECT_ID))
+  await clock.advance(0)
+  await store.dispatch(prepareAudioAt(0))
+
+  endFirstUserTransfer()
+  await clock.advance(0)
+
+  assert.deepEqual(secondUserUrls, [getSegmentUrl(0), getSegmentUrl(1)])
 })
