@@ -7,7 +7,11 @@ import { selectIsDeletingAccount } from './slice.js'
 import { deleteAccount } from './thunks.js'
 
 function waitForProfileDenial (scope, userId) {
-  return scope.pause(new Promise((resolve) => scope.addCleanup(scope.dispatch(watchDocument(`users/${userId}`, () => {}, resolve)))))
+  const denial = new Promise((resolve) => {
+    const unsubscribe = scope.dispatch(watchDocument(`users/${userId}`, () => {}, resolve))
+    scope.addCleanup(unsubscribe)
+  })
+  return scope.pause(denial)
 }
 
 /** Completes a deletion that another phone started, or whose answer this one never received. */

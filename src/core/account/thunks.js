@@ -1,6 +1,8 @@
 import { callFunction } from '#core/connection/call-function.js'
+import { listStorageKeys } from '#core/lifecycle/storage-entries.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { getUserDirectory, getUserStorageKey } from '#core/session/user-paths.js'
 import { deletionFailed, deletionStarted } from './slice.js'
 
 export const DELETE_CONFIRMATION = 'DELETE'
@@ -9,10 +11,9 @@ export const DELETE_CONFIRMATION = 'DELETE'
 const DELETION_TIMEOUT_MS = 540000
 
 async function deleteLocalUserData ({ storage, fileSystem }, userId) {
-  const keys = await storage.getAllKeys()
-  await storage.multiRemove(keys.filter((key) => key.startsWith(`users/${userId}/`)))
-  await fileSystem.remove(`${fileSystem.documentsDirectory}/users/${userId}`)
-  await fileSystem.remove(`${fileSystem.cachesDirectory}/users/${userId}`)
+  await storage.multiRemove(await listStorageKeys(storage, getUserStorageKey(userId, '')))
+  await fileSystem.remove(getUserDirectory(fileSystem.documentsDirectory, userId))
+  await fileSystem.remove(getUserDirectory(fileSystem.cachesDirectory, userId))
 }
 
 // Signing out first stops every task that could write the user's files again.

@@ -1,4 +1,5 @@
 import { noticeShown } from '#core/notices/slice.js'
+import { getUserStorageKey } from '#core/session/user-paths.js'
 import { runWhileSignedIn } from './scopes.js'
 import { forEachValue } from './watch-state.js'
 
@@ -11,10 +12,11 @@ const FORMAT_VERSION = 1
 export function persistForUser (startListening, { name, select, restored, defaultValue }) {
   runWhileSignedIn(startListening, async (scope, { uid }) => {
     const { storage } = scope.extra
-    const key = `users/${uid}/${name}`
+    const key = getUserStorageKey(uid, name)
     const text = await scope.pause(storage.getItem(key))
     scope.dispatch(restored(text === null ? defaultValue : JSON.parse(text).value))
     const reportFailure = () => scope.dispatch(noticeShown({ messageKey: 'sync.storageFailed', tone: 'error' }))
-    await forEachValue(scope, select, (value) => storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })).catch(reportFailure))
+    const writeValue = (value) => storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })).catch(reportFailure)
+    await forEachValue(scope, select, writeValue)
   })
 }

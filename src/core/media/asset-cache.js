@@ -1,4 +1,4 @@
-import { readCacheFile, writeCacheFile } from '#core/sync/user-files.js'
+import { readCacheFile, writeCacheFile } from '#core/sync/cache-files.js'
 import { getAssetsDirectory } from './paths.js'
 
 const MARKER_FILE_NAME = 'cache.json'

@@ -1,4 +1,4 @@
-import { getUserPath } from '#core/sync/user-files.js'
+import { getUserDirectory, getUserPath } from '#core/session/user-paths.js'
 
 export function getAssetsDirectory ({ fileSystem, userId }) {
   return getUserPath(fileSystem, userId, 'assets')
@@ -13,5 +13,5 @@ export function getAssetListPath ({ fileSystem, userId, projectId }) {
 }
 
 export function getExportsDirectory ({ fileSystem, userId }) {
-  return `${fileSystem.cachesDirectory}/users/${userId}/exports`
+  return `${getUserDirectory(fileSystem.cachesDirectory, userId)}/exports`
 }

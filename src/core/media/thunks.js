@@ -1,6 +1,7 @@
 import { getPeaksKey } from '@roomtone/domain/assets/keys.js'
 import { getPeaksFileName } from '@roomtone/domain/assets/layout.js'
 import { parsePeaks } from '@roomtone/domain/assets/peaks.js'
+import { waitForState } from '#core/lifecycle/wait-for-state.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { selectUpload } from '#core/uploads/selectors.js'
 import { listCachedAssets } from './asset-cache.js'
@@ -10,7 +11,6 @@ import { selectIsAwaitingAssetList, selectMissingSegments } from './download-sel
 import { getAssetDirectory, getExportsDirectory } from './paths.js'
 import { selectAssets, selectPeaksVersion } from './selectors.js'
 import { downloadPositionChanged, downloadsCleared } from './slice.js'
-import { waitForState } from './wait-for-state.js'
 
 const PRELOAD_DURATION_MS = 3000
 

@@ -1,6 +1,6 @@
 import { watchQuery } from '#core/connection/subscriptions.js'
 import { selectUserId } from '#core/session/selectors.js'
-import { readCacheFile, writeCacheFile } from '#core/sync/user-files.js'
+import { readCacheFile, writeCacheFile } from '#core/sync/cache-files.js'
 import { waitForProjectOnServer } from '#core/sync/wait-for-project.js'
 import { listCachedAssets } from './asset-cache.js'
 import { getAssetListPath, getAssetsDirectory } from './paths.js'

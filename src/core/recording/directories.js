@@ -1,6 +1,6 @@
 import { getAssetDirectory } from '#core/media/paths.js'
 import { selectUserId } from '#core/session/selectors.js'
-import { getUserPath } from '#core/sync/user-files.js'
+import { getUserPath } from '#core/session/user-paths.js'
 
 export function getTakeDirectory (assetId) {
   return (dispatch, getState, { fileSystem }) => getAssetDirectory({ fileSystem, userId: selectUserId(getState()), assetId })

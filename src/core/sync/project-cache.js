@@ -5,11 +5,12 @@ import { getConfirmedSequenceNumber } from '#core/project/rebase.js'
 import { selectConfirmed, selectOpenProjectId } from '#core/project/selectors.js'
 import { projectCached } from '#core/projects/slice.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { getUserPath } from '#core/session/user-paths.js'
 
+import { readCacheFile, writeCacheFile } from './cache-files.js'
 import { fetchSnapshot } from './fetch-snapshot.js'
 import { selectQueue } from './selectors.js'
 import { operationsCached } from './slice.js'
-import { getUserPath, readCacheFile, writeCacheFile } from './user-files.js'
 
 const DIRECTORY_NAME = 'project-cache'
 const FILE_EXTENSION = '.json'

@@ -1,16 +1,15 @@
+import { readStorageEntries } from '#core/lifecycle/storage-entries.js'
+import { getUserStorageKey } from '#core/session/user-paths.js'
+
 const FORMAT_VERSION = 1
 
 function getKeyPrefix (userId) {
-  return `users/${userId}/operation-queues/`
+  return getUserStorageKey(userId, 'operation-queues/')
 }
 
 export async function readQueues (storage, userId) {
-  const prefix = getKeyPrefix(userId)
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))
-  const records = (await storage.multiGet(keys)).map(([key, json]) => [key.slice(prefix.length), JSON.parse(json)])
-  return Object.fromEntries(records
-    .filter(([, record]) => record?.formatVersion === FORMAT_VERSION)
-    .map(([projectId, record]) => [projectId, record.queue]))
+  const entries = await readStorageEntries(storage, { keyPrefix: getKeyPrefix(userId), formatVersion: FORMAT_VERSION })
+  return Object.fromEntries(entries.map(({ id, entry }) => [id, entry.queue]))
 }
 
 /** An undefined `queue` removes the stored one. */

@@ -1,6 +1,7 @@
 import { MAX_OPERATIONS_PER_CALL } from '@roomtone/domain/limits.js'
 
 import { waitForRetry } from '#core/connection/backoff.js'
+import { waitForDuration } from '#core/lifecycle/delay.js'
 import { projectCreated } from '#core/project/events.js'
 
 import { callForQueue } from './call-for-queue.js'
@@ -36,7 +37,7 @@ function sendEntries (projectId, clientId, entries) {
     }
     // The server spaces out the calls of many simultaneous editors. A full call means a backlog, which does not wait.
     if (result.nextCallDelayMs > 0 && entries.length < MAX_OPERATIONS_PER_CALL) {
-      await new Promise((resolve) => clock.setTimeout(resolve, result.nextCallDelayMs))
+      await waitForDuration(clock, result.nextCallDelayMs)
     }
     return true
   }

@@ -1,6 +1,6 @@
 import { OperationError } from '@roomtone/domain/operations/operation-error.js'
-import { addListener } from '@reduxjs/toolkit'
 
+import { waitForState } from '#core/lifecycle/wait-for-state.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { operationRejected, projectAccessLost, projectClosed } from '#core/project/events.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
@@ -8,7 +8,7 @@ import { selectUserId } from '#core/session/selectors.js'
 
 import { writeQueue } from './queue-storage.js'
 import { selectAreQueuesLoaded, selectQueue } from './selectors.js'
-import { listUnsentEntries, operationQueued, queueCreated, queuesLoaded } from './slice.js'
+import { listUnsentEntries, operationQueued, queueCreated } from './slice.js'
 
 // Android cannot read back an AsyncStorage entry of more than about 2 MB.
 const MAX_QUEUE_JSON_LENGTH = 1800000
@@ -35,24 +35,12 @@ export function enqueueOperation ({ projectId, operation, baseVersion }) {
   }
 }
 
-function waitForStoredQueues () {
-  return (dispatch) => new Promise((resolve) => {
-    const removeListener = dispatch(addListener({
-      actionCreator: queuesLoaded,
-      effect: () => {
-        removeListener()
-        resolve()
-      }
-    }))
-  })
-}
-
 /** Resolves when the operations submitted so far are in storage. */
 export function persistQueue (projectId) {
   return async (dispatch, getState, { storage }) => {
     const userId = selectUserId(getState())
     // Writing before the stored queue is read would overwrite it.
-    if (!selectAreQueuesLoaded(getState())) await dispatch(waitForStoredQueues())
+    if (!selectAreQueuesLoaded(getState())) await dispatch(waitForState(selectAreQueuesLoaded))
     if (selectUserId(getState()) !== userId) return
     await writeQueue(storage, { userId, projectId, queue: selectQueue(getState(), projectId) })
   }

@@ -1,7 +1,10 @@
+import { readStorageEntries } from '#core/lifecycle/storage-entries.js'
+import { getUserStorageKey } from '#core/session/user-paths.js'
+
 const FORMAT_VERSION = 1
 
 function getKeyPrefix (userId) {
-  return `users/${userId}/uploads/`
+  return getUserStorageKey(userId, 'uploads/')
 }
 
 export function writeUpload ({ storage, userId, upload }) {
@@ -13,10 +16,6 @@ export function deleteUpload ({ storage, userId, assetId }) {
 }
 
 export async function readUploads ({ storage, userId }) {
-  const keys = await storage.getAllKeys()
-  const entries = await storage.multiGet(keys.filter(key => key.startsWith(getKeyPrefix(userId))))
-  return entries
-    .map(([, text]) => JSON.parse(text))
-    .filter(record => record.formatVersion === FORMAT_VERSION)
-    .map(record => record.upload)
+  const entries = await readStorageEntries(storage, { keyPrefix: getKeyPrefix(userId), formatVersion: FORMAT_VERSION })
+  return entries.map(({ entry }) => entry.upload)
 }

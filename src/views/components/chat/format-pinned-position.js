@@ -1,8 +1,7 @@
 import { getBarPosition } from '@roomtone/domain/time.js'
-
-import { formatDuration } from '#views/format/duration.js'
+import { formatTime } from '#core/studio/time-format.js'
 
 export function formatPinnedPosition ({ positionMs, project }, t) {
-  const time = formatDuration(positionMs)
+  const time = formatTime(positionMs)
   return project.type === 'music' ? t('chat.barPosition', { time, bar: getBarPosition(positionMs, project).bar }) : time
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { isExportActive } from '@roomtone/domain/exports/options.js'
 import { getMixFile, getStemsFile } from '#core/exports/export-list.js'
+import { formatTime } from '#core/studio/time-format.js'
 import { spacing } from '#styles/spacing.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
 import { IconButton } from '#views/components/common/icon-button.js'
@@ -11,7 +12,6 @@ import { ProgressBar } from '#views/components/common/progress-bar.js'
 import { Text } from '#views/components/common/text.js'
 import { formatAge } from '#views/format/age.js'
 import { formatBytes } from '#views/format/bytes.js'
-import { formatDuration } from '#views/format/duration.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { DeleteExportButton } from './delete-export-button.js'
 import { ExportWaveform } from './export-waveform.js'
@@ -51,7 +51,7 @@ function ReadyExport ({ exportDocument }) {
   const { colors } = useTheme()
   const { storageKey, durationMs, sizeBytes, createdAt, waveform } = exportDocument
   const { isPlaying, positionMs, togglePreview } = useExportPreview(storageKey)
-  const description = t('exports.details', { duration: formatDuration(durationMs), size: formatBytes(sizeBytes), age: formatAge(createdAt, t) })
+  const description = t('exports.details', { duration: formatTime(durationMs), size: formatBytes(sizeBytes), age: formatAge(createdAt, t) })
   const playButton = (
     <IconButton
       icon={isPlaying ? 'stop' : 'play'}

@@ -2,12 +2,12 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { formatTime } from '#core/studio/time-format.js'
 import { spacing } from '#styles/spacing.js'
 import { AvatarStack } from '#views/components/common/avatar-stack.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { Text } from '#views/components/common/text.js'
 import { Touchable } from '#views/components/common/touchable.js'
-import { formatDuration } from '#views/format/duration.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { ProjectActivity } from './project-activity.js'
 import { ProjectCover } from './project-cover.js'
@@ -16,7 +16,7 @@ function formatDetails (project, t) {
   return [
     t(`projectList.types.${project.type}`),
     project.type === 'music' && t('projectList.tempo', { tempoBpm: project.tempoBpm }),
-    project.durationMs > 0 && formatDuration(project.durationMs)
+    project.durationMs > 0 && formatTime(project.durationMs)
   ].filter(Boolean).join(' · ')
 }
 

@@ -8,10 +8,10 @@ import { selectCountdownSeconds, selectGroupPhase, selectIsMuted } from '#core/g
 import { selectMembers } from '#core/project/selectors.js'
 import { selectIsSpeakerOutput } from '#core/recording/selectors.js'
 import { selectUser } from '#core/session/selectors.js'
+import { formatTime } from '#core/studio/time-format.js'
 import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Text } from '#views/components/common/text.js'
-import { formatDuration } from '#views/format/duration.js'
 import { useInputLevel, useTalkbackLevel } from '#views/hooks/use-engine-status.js'
 
 import { GroupActions } from './group-actions.js'
@@ -48,7 +48,7 @@ function OwnRow () {
 function PeerRow ({ peer }) {
   const { t } = useTranslation()
   const level = useTalkbackLevel(peer.userId)
-  const status = t(`groupRecording.statuses.${peer.status}`, { time: formatDuration(peer.backupMs) })
+  const status = t(`groupRecording.statuses.${peer.status}`, { time: formatTime(peer.backupMs) })
   return (
     <ParticipantRow
       member={peer}

@@ -1,13 +1,13 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 
+import { formatTime } from '#core/studio/time-format.js'
 import { getBarAmplitudes } from '#core/studio/waveform-bars.js'
 import { spacing } from '#styles/spacing.js'
 import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
 import { Touchable } from '#views/components/common/touchable.js'
 import { Waveform } from '#views/components/common/waveform.js'
-import { formatDuration } from '#views/format/duration.js'
 import { usePeaks } from '#views/hooks/use-peaks.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 
@@ -36,7 +36,7 @@ export function PassRow ({ clip, isChosen, onPress }) {
       <Icon name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'} size={20} color={color} />
       <View style={styles.labels}>
         <Text variant='smallStrong' numberOfLines={1}>{clip.name}</Text>
-        <Text variant='micro' color='textSecondary'>{formatDuration(clip.lengthMs)}</Text>
+        <Text variant='micro' color='textSecondary'>{formatTime(clip.lengthMs)}</Text>
       </View>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.waveform}>
         {source && width > 0 && (

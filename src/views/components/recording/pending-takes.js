@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux'
 import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { finalizePendingTake } from '#core/group-recording/thunks.js'
 import { selectIsOwner } from '#core/project/selectors.js'
+import { formatTime } from '#core/studio/time-format.js'
 import { Button } from '#views/components/common/button.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
 import { ListRow } from '#views/components/common/list-row.js'
-import { formatDuration } from '#views/format/duration.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 
 function PendingTakeRow ({ clip, backupMs }) {
@@ -29,7 +29,7 @@ function PendingTakeRow ({ clip, backupMs }) {
     <ListRow
       title={clip.name}
       description={hasBackup
-        ? t('groupRecording.statuses.backedUp', { time: formatDuration(backupMs) })
+        ? t('groupRecording.statuses.backedUp', { time: formatTime(backupMs) })
         : t('groupRecording.pending.noBackup')}
       trailing={isOwner && hasBackup ? button : null}
       style={styles.row}

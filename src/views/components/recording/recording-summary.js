@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux'
 
 import { selectIsGroupRecording, selectParticipants } from '#core/group-recording/selectors.js'
 import { selectSecondsLeft, selectTake } from '#core/recording/selectors.js'
+import { formatTime } from '#core/studio/time-format.js'
 import { Text } from '#views/components/common/text.js'
-import { formatDuration } from '#views/format/duration.js'
 
 const MIN_WIDTH_FOR_SUBJECT = 360
 
@@ -22,7 +22,7 @@ export function RecordingSummary () {
     <Text variant='caption' color='textSecondary' numberOfLines={1}>
       {t(width < MIN_WIDTH_FOR_SUBJECT
         ? 'recording.timeLeft'
-        : 'recording.summary', { subject, timeLeft: formatDuration(secondsLeft * 1000) })}
+        : 'recording.summary', { subject, timeLeft: formatTime(secondsLeft * 1000) })}
     </Text>
   )
 }

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux'
 import { selectProjects } from '#core/projects/selectors.js'
 import { discardRecoveredTake } from '#core/recording/recovered-list.js'
 import { placeRecoveredTake, saveRecoveredTakeToDevice } from '#core/recording/recovered-thunks.js'
+import { formatTime } from '#core/studio/time-format.js'
 import { spacing } from '#styles/spacing.js'
 import { Button } from '#views/components/common/button.js'
 import { ConfirmDialog } from '#views/components/common/confirm-dialog.js'
@@ -14,7 +15,6 @@ import { Icon } from '#views/components/common/icon.js'
 import { ListRow } from '#views/components/common/list-row.js'
 import { Menu } from '#views/components/common/menu.js'
 import { formatAge } from '#views/format/age.js'
-import { formatDuration } from '#views/format/duration.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
@@ -29,7 +29,7 @@ export function RecoveredTakeCard ({ take }) {
   const isBusy = placement.isPending || saving.isPending
 
   const closeOverlay = () => setOverlay(null)
-  const details = [take.durationMs && formatDuration(take.durationMs), formatAge(take.recoveredAt, t)]
+  const details = [take.durationMs && formatTime(take.durationMs), formatAge(take.recoveredAt, t)]
   const projectItems = projects.map((project) => ({ key: project.id, label: project.title, onPress: () => placement.mutate(project) }))
   const noProjectItem = { label: t('recording.recovered.noProjects'), disabled: true }
 

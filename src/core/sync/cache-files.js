@@ -2,10 +2,6 @@ const FORMAT_VERSION = 1
 
 // Everything in these files is a copy of what the server has, so a file that cannot be read or written is not an error.
 
-export function getUserPath (fileSystem, userId, relativePath) {
-  return `${fileSystem.documentsDirectory}/users/${userId}/${relativePath}`
-}
-
 /** Resolves null if the file is missing, damaged or in another format. */
 export async function readCacheFile (fileSystem, path) {
   try {
