@@ -70,6 +70,8 @@ test('group recording', async ({ openDevice }) => {
   await getButton(hostPage, 'Stop recording').click()
   await saveWhenShown(hostPage, 'Stop recording?', 'group-stop')
   await getButton(hostPage, 'Stop for everyone').click()
+  await expect(hostPage.getByTestId('awaited-clip')).toHaveCount(1)
+  await saveScreenshot(hostPage, 'group-awaited-take')
   await getButton(hostPage, 'Together').click()
   await saveWhenShown(hostPage, 'Use backup', 'group-absent-guest')
 })

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { SEGMENT_DURATION_MS } from '@roomtone/domain/assets/layout.js'
+import { getGroupPositionMs } from '@roomtone/domain/group-recording.js'
 
 import { selectIsOffline } from '#core/connection/slice.js'
 import { selectAssets } from '#core/media/selectors.js'
@@ -8,7 +9,7 @@ import { getPendingClipId, isPendingClip } from '#core/recording/pending-clip.js
 import { selectUserId } from '#core/session/selectors.js'
 import { selectTalkbackPeers } from '#core/talkback/selectors.js'
 
-import { selectClockEstimate, selectParticipants } from './selectors.js'
+import { selectClockEstimate, selectParticipants, selectRecordings } from './selectors.js'
 
 // Two and a half heartbeats.
 const CONNECTION_TIMEOUT_MS = 25000
@@ -52,3 +53,11 @@ export const selectPendingTakes = createSelector([selectClips, selectAssets, sel
     .filter((clip) => isPendingClip(clip) && assets[clip.assetId]?.ownerId !== userId)
     .map((clip) => ({ clip, backupMs: getBackupMs(assets[clip.assetId]) }))
 })
+
+/** Returns `{ clip, endMs }` for a stopped group take that has not arrived on a track, or undefined. */
+export function selectAwaitedTake (state, trackId) {
+  const clip = selectPendingTakes(state).find((take) => take.clip.trackId === trackId)?.clip
+  // A clip does not name its recording, so this takes the newest one that began at or before it.
+  const recording = clip && selectRecordings(state).find(({ positionMs }) => positionMs <= clip.startMs)
+  return recording?.stoppedAt ? { clip, endMs: getGroupPositionMs(recording, recording.stoppedAt) } : undefined
+}

@@ -10,6 +10,7 @@ export const selectClockEstimate = (state) => state.groupRecording.clockEstimate
 export const selectCountdownSeconds = (state) => state.groupRecording.countdownSeconds
 export const selectIsMuted = (state) => state.groupRecording.isMuted
 export const selectIsGroupRecording = (state) => Boolean(selectTake(state)?.groupRecordingId)
+export const selectRecordings = (state) => state.groupRecording.recordings
 
 const selectLatestRecording = (state) => state.groupRecording.recordings[0] ?? null
 const selectAllParticipants = (state) => state.groupRecording.participants

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 
 import { clockEstimated, groupJoined, participantsReceived, recordingsReceived } from '#core/group-recording/slice.js'
 import { membersReceived } from '#core/project/slice.js'
+import { createPendingClip } from '#core/recording/pending-clip.js'
 import { selectIsMonitoring } from '#core/recording/selectors.js'
 import { dialogShown, inputOpened, routeChanged, takeStarted } from '#core/recording/slice.js'
 import { clipSelected } from '#core/studio/slice.js'
@@ -135,6 +136,16 @@ test('Stop for everyone is busy until the server answers', async () => {
   await pressControl('Stop for everyone')
 
   expect(await screen.findByRole('button', { name: 'Stop for everyone', busy: true })).toBeOnTheScreen()
+})
+
+test('a take that has not arrived is drawn up to where its group stopped', async () => {
+  const recording = { id: 'recording', starterId: GUEST.userId, positionMs: 0, createdAt: 0, startsAt: 1000, stoppedAt: 5000 }
+  const clip = buildClip(createPendingClip({ assetId: 'take', trackId: TRACK.id, name: GUEST.displayName, startMs: 0 }))
+
+  await renderWithActions([recordingsReceived([recording])], { clips: [clip] })
+
+  // 4 s are two bars of 64 points.
+  expect(screen.getByTestId('awaited-clip')).toHaveStyle({ width: 128 })
 })
 
 test('a group on the speaker is asked for headphones', async () => {

@@ -1,6 +1,6 @@
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectTrackPeer } from '#core/group-recording/participant-selectors.js'
+import { selectAwaitedTake, selectTrackPeer } from '#core/group-recording/participant-selectors.js'
 import { selectIsGroupRecording } from '#core/group-recording/selectors.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { selectLivePass } from '#core/recording/live-peaks.js'
@@ -8,6 +8,7 @@ import { selectTake } from '#core/recording/selectors.js'
 import { LiveClip } from '#views/components/timeline/live-clip.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
+import { AwaitedClip } from './awaited-clip.js'
 import { PEER_PEAKS_PER_SECOND, usePeerPeaks } from './use-peer-peaks.js'
 
 function useTrackColor (trackId) {
@@ -28,10 +29,13 @@ function PeerClip ({ userId, clip }) {
   return <LiveClip startMs={clip.startMs} title={clip.name} color={color} peaks={peaks} peaksPerSecond={PEER_PEAKS_PER_SECOND} />
 }
 
-/** The take that is being recorded onto a track, by the user or by someone in their group. */
+/** The take that is being recorded onto a track, by the user or by someone in their group, or that has yet to arrive. */
 export function RecordingClip ({ trackId }) {
   const isOwnTrack = useSelector((state) => selectTake(state)?.trackId === trackId)
   const peer = useSelector((state) => selectIsGroupRecording(state) ? selectTrackPeer(state, trackId) : undefined, shallowEqual)
+  const awaitedTake = useSelector((state) => selectAwaitedTake(state, trackId), shallowEqual)
+  const color = useTrackColor(trackId)
   if (isOwnTrack) return <OwnClip trackId={trackId} />
+  if (awaitedTake) return <AwaitedClip {...awaitedTake} color={color} />
   return peer ? <PeerClip key={peer.clip.id} userId={peer.userId} clip={peer.clip} /> : null
 }

@@ -7,7 +7,7 @@ import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-import { CLIP_CONTENT_HEIGHT, CLIP_HEIGHT, CLIP_INSET, CLIP_TITLE_HEIGHT } from './dimensions.js'
+import { CLIP_CONTENT_HEIGHT, CLIP_HEIGHT, CLIP_INSET, CLIP_TITLE_HEIGHT, MAX_TIMELINE_FONT_SCALE } from './dimensions.js'
 import { useViewport } from './timeline-context.js'
 
 const TINT_OPACITY = 0.17
@@ -33,6 +33,10 @@ export function ClipTitle ({ title, icon, color = 'onTrack' }) {
   )
 }
 
+export function ClipExplanation ({ text }) {
+  return <Text variant='micro' numberOfLines={2} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={clipStyles.explanation}>{text}</Text>
+}
+
 /** Keeps `children` at the left edge of the lanes after the clip's start, at `startMs`, has scrolled past it. */
 export function StickyLabel ({ startMs, clipWidth = MAX_LABEL_WIDTH, children }) {
   const { scrollMs, layoutPixelsPerMs } = useViewport()
@@ -51,5 +55,6 @@ export const clipStyles = StyleSheet.create({
   tint: { flex: 1 },
   label: { position: 'absolute', top: 0, left: 0 },
   title: { height: CLIP_TITLE_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 5 },
+  explanation: { padding: 5 },
   titleText: { flexShrink: 1, fontFamily: fontFamilies.monoBold }
 })

@@ -6,12 +6,10 @@ import { useDispatch } from 'react-redux'
 import { markClipSelected, nudgeClip } from '#core/studio/clip-thunks.js'
 import { formatTime } from '#core/studio/time-format.js'
 import { withOpacity } from '#styles/opacity.js'
-import { Text } from '#views/components/common/text.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 import { ClipContent, ClipFades } from './clip-content.js'
-import { ClipBackground, ClipTitle, StickyLabel, clipStyles } from './clip-parts.js'
-import { MAX_TIMELINE_FONT_SCALE } from './dimensions.js'
+import { ClipBackground, ClipExplanation, ClipTitle, StickyLabel, clipStyles } from './clip-parts.js'
 import { useClipStatus } from './use-clip-status.js'
 
 const MIN_CONTENT_WIDTH = 16
@@ -65,11 +63,7 @@ export const Clip = memo(function Clip ({ clip, trackName, color, isAudible, act
           {clipWidth >= MIN_TITLE_WIDTH && (
             <StickyLabel startMs={clip.startMs} clipWidth={clipWidth}>
               <ClipTitle title={status.title} icon={status.icon} color={isDimmed ? 'text' : 'onTrack'} />
-              {status.isExplained && (
-                <Text variant='micro' numberOfLines={2} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={styles.explanation}>
-                  {status.description}
-                </Text>
-              )}
+              {status.isExplained && <ClipExplanation text={status.description} />}
             </StickyLabel>
           )}
         </View>
@@ -79,6 +73,5 @@ export const Clip = memo(function Clip ({ clip, trackName, color, isAudible, act
 })
 
 const styles = StyleSheet.create({
-  explainedContent: { opacity: DIMMED_OPACITY },
-  explanation: { padding: 5 }
+  explainedContent: { opacity: DIMMED_OPACITY }
 })
