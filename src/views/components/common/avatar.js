@@ -8,10 +8,12 @@ export function Avatar ({ name, colorIndex = 0, size = 28, style }) {
   const { colors, trackColors } = useTheme()
   // Destructuring iterates code points, so an emoji is not split.
   const [initial = ''] = name.trim()
-  const backgroundColor = colorIndex === null ? colors.textSecondary : trackColors[colorIndex % trackColors.length]
+  const isNeutral = colorIndex === null
+  const textColor = isNeutral ? 'background' : 'onTrack'
+  const backgroundColor = isNeutral ? colors.textSecondary : trackColors[colorIndex % trackColors.length]
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }, style]}>
-      <Text variant='strong' color='onTrack' allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.7 }}>
+      <Text variant='strong' color={textColor} allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.7 }}>
         {initial.toUpperCase()}
       </Text>
     </View>

@@ -7,6 +7,8 @@ import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
 const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', ghost: 'textSecondary', danger: 'accent' }
+// A compact button shares its row, so its label grows less with the system font size.
+const LABEL_PROPS = { compact: { maxFontSizeMultiplier: 1.3 } }
 
 export function Button ({ label, onPress, variant = 'primary', size = 'regular', icon, isLoading = false, style, ...props }) {
   const { colors } = useTheme()
@@ -22,7 +24,7 @@ export function Button ({ label, onPress, variant = 'primary', size = 'regular',
     >
       {isLoading && <ActivityIndicator aria-hidden size='small' color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant='smallStrong' color={color} style={styles.label}>{label}</Text>
+      <Text variant='smallStrong' color={color} style={styles.label} {...LABEL_PROPS[size]}>{label}</Text>
     </Touchable>
   )
 }

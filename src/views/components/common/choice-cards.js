@@ -25,7 +25,7 @@ function ChoiceCard ({ option, isSelected, onPress }) {
       {option.icon && <Icon name={option.icon} size={26} color={color} style={styles.icon} />}
       <Text variant='strong' color={color}>{option.label}</Text>
       <Text variant='caption' color='textSecondary'>{option.description}</Text>
-      {option.badge && <Text variant='label' color='accent' style={styles.badge}>{option.badge}</Text>}
+      {option.badge && <Text variant='label' color='accent' maxFontSizeMultiplier={1.3} style={styles.badge}>{option.badge}</Text>}
     </Touchable>
   )
 }

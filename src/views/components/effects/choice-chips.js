@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native'
 
-import { spacing } from '#styles/spacing.js'
 import { RadioChips } from '#views/components/common/radio-chips.js'
 
 const MAX_SINGLE_ROW_COUNT = 5
+const CHIP_PADDING = 3
 
 /** A single choice in one or two even rows. It wraps instead of scrolling, so the selected option is always in view. */
 export function ChoiceChips ({ options, value, onChange, ...props }) {
@@ -21,6 +21,6 @@ export function ChoiceChips ({ options, value, onChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs / 2 },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.xs / 2 }
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CHIP_PADDING },
+  chip: { flexGrow: 1, paddingHorizontal: CHIP_PADDING }
 })

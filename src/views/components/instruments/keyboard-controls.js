@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { PROJECT_KEYS } from '@roomtone/domain/entities.js'
 
@@ -8,13 +8,14 @@ import { MAX_OCTAVE, MIN_OCTAVE } from '#core/instruments/key-layout.js'
 import { NO_SCALE_ID } from '#core/instruments/scales.js'
 import { selectHighlightedKey, selectOctave } from '#core/instruments/selectors.js'
 import { octaveChanged, scaleChanged } from '#core/instruments/slice.js'
-import { spacing } from '#styles/spacing.js'
 import { formatKey } from '#views/components/catalog/format-key.js'
 import { Chip } from '#views/components/common/chip.js'
 import { Menu } from '#views/components/common/menu.js'
 import { Stepper } from '#views/components/common/stepper.js'
 import { Text } from '#views/components/common/text.js'
 import { useServices } from '#views/hooks/use-services.js'
+
+const MIN_WIDTH_FOR_FULL_LABEL = 360
 
 function SustainChip ({ trackId }) {
   const { t } = useTranslation()
@@ -69,6 +70,8 @@ export function KeyboardControls ({ trackId, category }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const octave = useSelector((state) => selectOctave(state, category))
+  const { width, fontScale } = useWindowDimensions()
+  const octaveKey = width / fontScale < MIN_WIDTH_FOR_FULL_LABEL ? 'instruments.shortOctaveValue' : 'instruments.octaveValue'
   const shiftOctave = (shift) => dispatch(octaveChanged({ category, octave: octave + shift }))
   return (
     <View style={styles.row}>
@@ -80,7 +83,7 @@ export function KeyboardControls ({ trackId, category }) {
         onIncrease={() => shiftOctave(1)}
         style={styles.stepper}
       >
-        <Text aria-live='polite' variant='caption' style={styles.octave}>{t('instruments.octaveValue', { octave })}</Text>
+        <Text aria-live='polite' variant='caption'>{t(octaveKey, { octave })}</Text>
       </Stepper>
       <SustainChip trackId={trackId} />
       <ScaleChip />
@@ -89,7 +92,6 @@ export function KeyboardControls ({ trackId, category }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  stepper: { flexShrink: 1, gap: spacing.xs, marginRight: 'auto' },
-  octave: { textAlign: 'center' }
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  stepper: { gap: 6, marginRight: 'auto' }
 })

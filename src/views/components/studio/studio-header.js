@@ -38,7 +38,7 @@ function Status () {
   return (
     <View style={styles.status}>
       <View style={[styles.dot, { backgroundColor: colors[STATUS_COLORS[status].dot] }]} />
-      <Text variant='micro' color={STATUS_COLORS[status].text} numberOfLines={1} style={styles.statusText}>
+      <Text variant='micro' color={STATUS_COLORS[status].text} numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.statusText}>
         {t(`studio.status.${status}`)}
       </Text>
     </View>
