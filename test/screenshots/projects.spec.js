@@ -1,13 +1,15 @@
 import { buildNote } from '#test/builders.js'
 import { openLink, setAirplaneMode } from '#test/e2e/support/device.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
-import { getButton, getField, openChat, openProjectRow, sendChatMessage } from '#test/e2e/support/navigation.js'
+import { getButton, getField, openChat, openProjectRow, openTab, sendChatMessage, submitSignIn } from '#test/e2e/support/navigation.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
+import { failServiceCalls, stallQuerySubscriptions } from '#test/e2e/support/service-faults.js'
 import { createProjectAndGuest, createSharedProject } from '#test/e2e/support/shared-project.js'
 import { createUser } from '#test/e2e/support/users.js'
 import { createTestProject, submitTestOperations } from '#test/integration/emulator-client.js'
 
 const BAR_TICKS = 3840
+const LONG_TITLE = 'Episode 14: a very long title that cannot fit on one line of any phone'
 
 function createArrangement (barSpansByTrack) {
   return barSpansByTrack.flatMap((barSpans, trackIndex) => {
@@ -34,9 +36,32 @@ test('empty project list', async ({ openDevice }) => {
   await saveScreenshot(page, 'new-project')
 })
 
+test('project list that has never loaded', async ({ openDevice }) => {
+  const page = await openDevice()
+  await stallQuerySubscriptions(page)
+  await submitSignIn(page, await createUser())
+  await expect(getButton(page, 'New')).toBeVisible()
+  await saveScreenshot(page, 'projects-loading')
+  await setAirplaneMode(page, true)
+  await expect(getButton(page, 'Start a project')).toBeVisible()
+  await saveScreenshot(page, 'projects-never-loaded')
+})
+
+test('deleted projects', async ({ openDevice }) => {
+  const { owner, projectId } = await createSharedProject()
+  await submitTestOperations(owner, projectId, createArrangement([[[0, 8], [8, 6]], [[2, 14]]]))
+  const episodeId = await createTestProject(owner, { type: 'podcast', title: LONG_TITLE })
+  for (const id of [projectId, episodeId]) await owner.backend.callFunction('deleteProject', { projectId: id })
+  const page = await openDevice({ user: owner })
+  await openTab(page, 'Settings')
+  await page.getByRole('button', { name: 'Recently deleted' }).click()
+  await expect(getButton(page, 'Restore Demo')).toBeVisible()
+  await saveScreenshot(page, 'recently-deleted')
+})
+
 test('full project list', async ({ openDevice }) => {
   const { owner, projectId } = await createSharedProject()
-  await createTestProject(owner, { type: 'podcast', title: 'Episode 14: a very long title that cannot fit on one line of any phone' })
+  await createTestProject(owner, { type: 'podcast', title: LONG_TITLE })
   await submitTestOperations(owner, await createTestProject(owner, { title: 'Kitchen demo', tempoBpm: 118 }), createArrangement([[[0, 8], [8, 6]], [[2, 14]]]))
   await submitTestOperations(owner, projectId, createArrangement([[[0, 16], [16, 12]], [[8, 8], [16, 16]], [[0, 32]], [[4, 8], [12, 20]]]))
   const page = await openDevice({ user: owner })
@@ -90,4 +115,30 @@ test('chat', async ({ openDevice }) => {
   await setAirplaneMode(ownerPage, true)
   await sendChatMessage(ownerPage, 'Take 1 is in, have a listen')
   await saveScreenshot(ownerPage, 'chat-offline')
+
+  await getButton(guestPage, 'Options for message from Test Host').click()
+  await saveScreenshot(guestPage, 'chat-message-menu')
+  await guestPage.getByRole('button', { name: 'Block Test Host' }).click()
+  await saveScreenshot(guestPage, 'chat-block')
+  await getButton(guestPage, 'Block').click()
+  await getButton(guestPage, 'Close').click()
+  await getButton(guestPage, 'Back to projects').click()
+  await openTab(guestPage, 'Settings')
+  await guestPage.getByRole('button', { name: 'Blocked people' }).click()
+  await expect(getButton(guestPage, 'Unblock Test Host')).toBeVisible()
+  await saveScreenshot(guestPage, 'blocked-people')
+})
+
+test('chat that loads slowly and refuses a message', async ({ openDevice }) => {
+  const { owner } = await createSharedProject()
+  const page = await openDevice({ user: owner })
+  await stallQuerySubscriptions(page, '/messages')
+  await openProjectRow(page, 'Demo')
+  await openChat(page)
+  await expect(page.getByRole('dialog').getByRole('progressbar')).toBeVisible()
+  await saveScreenshot(page, 'chat-loading')
+  await failServiceCalls(page, 'backend', 'addDocument')
+  await sendChatMessage(page, 'Take 1 is in, have a listen')
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'chat-failed')
 })

@@ -1,13 +1,16 @@
 import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 
+import { RETRY_DELAYS_MS } from '#core/uploads/slice.js'
 import { createDemoSong } from '#dev/catalog/demo-song.js'
 import { setAirplaneMode } from '#test/e2e/support/device.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { getButton } from '#test/e2e/support/navigation.js'
+import { recordUntil } from '#test/e2e/support/recording.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
+import { failServiceCalls, skipTimerDelays } from '#test/e2e/support/service-faults.js'
 import { createStudioProject } from '#test/e2e/support/studio-project.js'
 import { dragBy, getClip, getPoint, openStudio, selectClip, tapPoint } from '#test/e2e/support/timeline.js'
-import { addTestMember, closeClients, createTestUser } from '#test/integration/emulator-client.js'
+import { addTestMember, adminFirestore, closeClients, createTestUser } from '#test/integration/emulator-client.js'
 
 const WIDE_VIEWPORTS = [{ width: 844, height: 390 }, { width: 820, height: 1180 }, { width: 1180, height: 820 }]
 const LONG_TEXT = 'The extended late night acoustic rehearsal version with everybody singing along'
@@ -105,7 +108,10 @@ test('the sheets of a song', async ({ openDevice }) => {
   await getButton(page, 'Notes').click()
   await tapPoint(page, await getPoint(page.getByTestId('note').nth(2)))
   await saveScreenshot(page, 'note-editor', WIDE_VIEWPORTS.slice(0, 1))
-  await saveSheet(page, 'note-editor')
+  await saveScreenshot(page, 'note-editor')
+  await page.getByRole('dialog').getByRole('button', { name: 'Zoom and snap' }).click()
+  await getButton(page, 'Tall rows').click()
+  await saveSheet(page, 'note-editor-tall-rows')
 })
 
 test('a drum pattern', async ({ openDevice }) => {
@@ -159,6 +165,35 @@ test('long names, offline, with audio on another phone', async ({ openDevice }) 
   await setAirplaneMode(page, true)
   await expect(page.getByText('Offline', { exact: true })).toBeVisible()
   await saveScreenshot(page, 'studio-long-text-offline')
+})
+
+test('a clip that is being imported', async ({ openDevice }) => {
+  const song = await createSong()
+  await adminFirestore.doc(`projects/${song.projectId}/assets/voice`).update({ uploadState: 'importing', confirmedSegmentCount: 0 })
+  const page = await openSongAtVerse(openDevice, song)
+  await expect(getClip(page, 'Verse, ')).toContainText('Importing')
+  await saveScreenshot(page, 'studio-clip-importing')
+})
+
+test('a take whose upload fails', async ({ openDevice }) => {
+  const page = await openProject(openDevice, await createStudioProject())
+  await failServiceCalls(page, 'fileSystem', 'upload')
+  await skipTimerDelays(page, RETRY_DELAYS_MS)
+  await recordUntil(page, '59:54')
+  await selectClip(page, 'Take 1')
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'studio-clip-upload-failed')
+})
+
+test('a crash while rendering', async ({ openDevice }) => {
+  const { owner, title } = await createStudioProject()
+  const page = await openDevice({ user: owner })
+  await page.evaluate(() => {
+    window.roomtoneDevice.services.audioEngine.getTransportRevision = () => { throw new Error('getTransportRevision failed in a test') }
+  })
+  await getButton(page, title).click()
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'crash')
 })
 
 test('a project that cannot be shown', async ({ openDevice }) => {
