@@ -6,37 +6,16 @@ import { openProject } from '#core/project/thunks.js'
 import { userSignedIn, userSignedOut } from '#core/session/slice.js'
 import { createStore } from '#core/store.js'
 import { selectUnsentOperationCount } from '#core/sync/selectors.js'
+import { createNetworkError } from '#test/fakes/call-errors.js'
 import { createAppServices } from '#test/fakes/create-app-services.js'
 import { createFakeDevice } from '#test/fakes/create-fake-device.js'
+import { waitForState } from '#test/support/wait-for-state.js'
 
-const WAIT_TIMEOUT_MS = 60000
 const CLOCK_STEP_MS = 2000
 const CLOCK_TICK_INTERVAL_MS = 20
 const REQUEST_METHOD_NAMES = ['getDocument', 'getDocuments', 'addDocument', 'setDocument', 'deleteDocument', 'reconnect']
 
 const waitForever = () => new Promise(() => {})
-
-export function createNetworkError () {
-  return Object.assign(new Error('The network is unavailable'), { code: 'unavailable', reason: null })
-}
-
-function waitForState (store, predicate) {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = store.subscribe(check)
-    const timer = setTimeout(() => {
-      unsubscribe()
-      reject(new Error(`The state did not satisfy ${predicate} within ${WAIT_TIMEOUT_MS} ms`))
-    }, WAIT_TIMEOUT_MS)
-    check()
-
-    function check () {
-      if (!predicate(store.getState())) return
-      clearTimeout(timer)
-      unsubscribe()
-      resolve()
-    }
-  })
-}
 
 /** Returns `service` with methods that never settle once `isRunning` is false, as in a killed process. */
 function stopWithProcess (service, isRunning) {

@@ -47,8 +47,8 @@ export const trackSchema = z.strictObject({
 })
 
 export const noteSchema = z.strictObject({
-  pitch: z.int().min(0).max(127),
-  velocity: z.int().min(1).max(127),
+  pitch: z.int().min(limits.MIN_PITCH).max(limits.MAX_PITCH),
+  velocity: z.int().min(limits.MIN_VELOCITY).max(limits.MAX_VELOCITY),
   startTick: tickSchema,
   lengthTicks: tickSchema.min(1)
 })

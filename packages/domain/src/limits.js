@@ -17,6 +17,11 @@ export const MIN_CLIP_GAIN_DB = -60
 export const MAX_CLIP_GAIN_DB = 24
 export const MAX_DUCKING_DB = 40
 
+export const MIN_PITCH = 0
+export const MAX_PITCH = 127
+export const MIN_VELOCITY = 1
+export const MAX_VELOCITY = 127
+
 export const MAX_TRACK_COUNT = 32
 export const MAX_CLIP_COUNT = 6000
 export const MAX_EFFECTS_PER_TRACK = 12

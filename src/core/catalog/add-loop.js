@@ -1,5 +1,5 @@
 import { listTracks } from '@roomtone/domain/project-state.js'
-import { TICKS_PER_QUARTER_NOTE, convertMsToTicks, getStretchRatio, getTicksPerBar, isStretchRatioAllowed } from '@roomtone/domain/time.js'
+import { convertMsToTicks, getStretchRatio, getTicksPerBar, isStretchRatioAllowed, TICKS_PER_LOOP_BAR } from '@roomtone/domain/time.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { selectIsPlaying } from '#core/playback/selectors.js'
@@ -10,9 +10,6 @@ import { snapTime } from '#core/studio/grid.js'
 import { selectSnapIntervalMs } from '#core/studio/selectors.js'
 import { clipSelected } from '#core/studio/slice.js'
 import { loadCatalogItem } from './downloads.js'
-
-// Every loop is in 4/4, whatever the project's time signature.
-const TICKS_PER_LOOP_BAR = 4 * TICKS_PER_QUARTER_NOTE
 
 /** A moving playhead cannot be aimed, so during playback the loop goes to the start of the current bar. */
 function getStartTick (state, playheadMs) {

@@ -2,7 +2,7 @@ import { waitForRetry } from './backoff.js'
 import { reportServerReachability } from './slice.js'
 
 /** Keeps a listener alive: an error sets the offline flag and subscribes again with backoff, unless the rules denied it. */
-function watch ({ subscribe, isEmpty, onNext, onDenied }) {
+function watchWithRetry ({ subscribe, isEmpty, onNext, onDenied }) {
   return (dispatch, getState, { backend }) => {
     let isActive = true
     let failureCount = 0
@@ -39,11 +39,11 @@ function watch ({ subscribe, isEmpty, onNext, onDenied }) {
 /** Dispatching this returns the function that unsubscribes. */
 export function watchDocument (path, onNext, onDenied) {
   const subscribe = (backend, ...handlers) => backend.subscribeToDocument(path, ...handlers)
-  return watch({ subscribe, isEmpty: (value) => value === null, onNext, onDenied })
+  return watchWithRetry({ subscribe, isEmpty: (value) => value === null, onNext, onDenied })
 }
 
 /** `query` may be a function, which is called again for each new subscription. */
 export function watchQuery (query, onNext, onDenied) {
   const subscribe = (backend, ...handlers) => backend.subscribeToQuery(typeof query === 'function' ? query() : query, ...handlers)
-  return watch({ subscribe, isEmpty: (documents) => documents.length === 0, onNext, onDenied })
+  return watchWithRetry({ subscribe, isEmpty: (documents) => documents.length === 0, onNext, onDenied })
 }

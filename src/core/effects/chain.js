@@ -1,15 +1,12 @@
 import { resolveEffectParams } from '@roomtone/domain/effects/definitions.js'
 import { EFFECT_PRESETS } from '@roomtone/domain/effects/presets.js'
+import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 import isEqual from 'fast-deep-equal'
 
 export const EMPTY_PRESET_ID = 'clean'
 
 // Each of these works only on a dry signal, so it goes before every effect that is later in the list or not in it.
 const LEADING_EFFECT_TYPES = ['noiseReduction', 'noiseGate', 'vocalTuner']
-
-export function isTuner (effect) {
-  return effect.type === 'vocalTuner'
-}
 
 function getInsertionIndex (effects, type) {
   const rank = LEADING_EFFECT_TYPES.indexOf(type)

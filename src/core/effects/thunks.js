@@ -1,9 +1,10 @@
 import { createPresetEffects } from '@roomtone/domain/effects/presets.js'
+import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 
 import { selectProject } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 
-import { EMPTY_PRESET_ID, isTuner, listInsertOperations } from './chain.js'
+import { EMPTY_PRESET_ID, listInsertOperations } from './chain.js'
 import { selectTrackEffects } from './selectors.js'
 
 function getInitialParams (type, { key }) {

@@ -1,4 +1,5 @@
 import { DRUM_PITCHES } from '@roomtone/domain/catalog/drum-map.js'
+import { MAX_PITCH } from '@roomtone/domain/limits.js'
 
 // A key is { pitch, x, y, width, height } in points. Later keys lie on top of earlier ones.
 
@@ -39,7 +40,7 @@ export function layOutKeyboard ({ width, height, octave }) {
       height: height * BLACK_KEY_HEIGHT_RATIO,
       isBlack: true
     }))
-  return [...whiteKeys, ...blackKeys].filter((key) => key.pitch <= 127)
+  return [...whiteKeys, ...blackKeys].filter((key) => key.pitch <= MAX_PITCH)
 }
 
 export function layOutPads ({ width, height, bankId }) {

@@ -1,7 +1,7 @@
 import { clamp } from '@roomtone/domain/clamp.js'
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@roomtone/domain/limits.js'
+import { MS_PER_MINUTE } from '@roomtone/domain/time.js'
 
-const MINUTE_MS = 60000
 const MAX_TAP_INTERVAL_MS = 2000
 const MAX_TAP_COUNT = 8
 
@@ -19,5 +19,5 @@ export function appendTap (tapTimesMs, timeMs) {
 export function getTappedTempo (tapTimesMs) {
   if (tapTimesMs.length < 2) return null
   const averageIntervalMs = (tapTimesMs.at(-1) - tapTimesMs[0]) / (tapTimesMs.length - 1)
-  return clampTempo(MINUTE_MS / averageIntervalMs)
+  return clampTempo(MS_PER_MINUTE / averageIntervalMs)
 }

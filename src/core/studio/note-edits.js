@@ -1,12 +1,8 @@
 import { DRUM_ROWS, isDrumKit } from '@roomtone/domain/catalog/drum-map.js'
 import { clamp } from '@roomtone/domain/clamp.js'
+import { MAX_PITCH, MAX_VELOCITY, MIN_PITCH, MIN_VELOCITY } from '@roomtone/domain/limits.js'
 import { convertMsToTicks, convertTicksToMs } from '@roomtone/domain/time.js'
 
-export const MIN_VELOCITY = 1
-export const MAX_VELOCITY = 127
-
-const MIN_PITCH = 0
-const MAX_PITCH = 127
 const MIN_NOTE_LENGTH_TICKS = 30
 
 /** Lists the pitch of each piano roll row, from the top. A kit gets its drums, plus any other pitch that `notes` use. */

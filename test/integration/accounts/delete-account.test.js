@@ -5,19 +5,19 @@ import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 
 import { createTestProject, createTestUser } from '../helpers.js'
 import { createTestServer } from '../test-server.js'
-import { listDocuments, setUp } from './set-up.js'
+import { listDocuments, createAccountFixture } from './set-up.js'
 
 const deleteAccount = (server, user) => server.call(user, 'deleteAccount', { confirmation: 'DELETE' })
 const readField = async (server, path, fieldName) => (await server.firestore.doc(path).get()).get(fieldName)
 
 test('deleteAccount needs the typed confirmation', async () => {
-  const { server, host } = await setUp()
+  const { server, host } = await createAccountFixture()
 
   await assert.rejects(server.call(host, 'deleteAccount', { confirmation: 'delete' }), { reason: 'invalidArgument' })
 })
 
 test('deleteAccount deletes the sign-in', async () => {
-  const { server, host } = await setUp()
+  const { server, host } = await createAccountFixture()
 
   await deleteAccount(server, host)
 
@@ -25,7 +25,7 @@ test('deleteAccount deletes the sign-in', async () => {
 })
 
 test('an owned project is gone for its collaborators', async () => {
-  const { server, host, projectId } = await setUp()
+  const { server, host, projectId } = await createAccountFixture()
 
   await deleteAccount(server, host)
 
@@ -33,7 +33,7 @@ test('an owned project is gone for its collaborators', async () => {
 })
 
 test('the user\'s messages in other projects show "Deleted user"', async () => {
-  const { server, guest, projectId, addMemberActivity } = await setUp()
+  const { server, guest, projectId, addMemberActivity } = await createAccountFixture()
   await addMemberActivity(guest)
 
   await deleteAccount(server, guest)
@@ -42,7 +42,7 @@ test('the user\'s messages in other projects show "Deleted user"', async () => {
 })
 
 test('the user\'s recordings in other projects become unavailable at once', async () => {
-  const { server, guest, projectId, addTake } = await setUp()
+  const { server, guest, projectId, addTake } = await createAccountFixture()
   await addTake(guest, 'take-1')
 
   await deleteAccount(server, guest)
@@ -51,7 +51,7 @@ test('the user\'s recordings in other projects become unavailable at once', asyn
 })
 
 test('a voice track loses the user\'s name, even in a podcast that they have left', async () => {
-  const { server, guest, projectId } = await setUp({ type: 'podcast' })
+  const { server, guest, projectId } = await createAccountFixture({ type: 'podcast' })
   await server.call(guest, 'leaveProject', { projectId })
 
   await deleteAccount(server, guest)
@@ -60,7 +60,7 @@ test('a voice track loses the user\'s name, even in a podcast that they have lef
 })
 
 test('a clip of the user\'s recording loses its name, which in a group recording is theirs', async () => {
-  const { server, guest, projectId, addTake } = await setUp()
+  const { server, guest, projectId, addTake } = await createAccountFixture()
   await addTake(guest, 'take-1')
 
   await deleteAccount(server, guest)
@@ -89,7 +89,7 @@ const failures = [['firestore', 'collectionGroup'], ['firestore', 'recursiveDele
 
 for (const [serviceName, methodName] of failures) {
   test(`a retry completes a deletion that failed in ${serviceName}.${methodName}`, async (context) => {
-    const { server, guest, projectId } = await setUp()
+    const { server, guest, projectId } = await createAccountFixture()
     context.mock.method(server[serviceName], methodName, () => { throw new Error('Service unavailable') })
     await assert.rejects(deleteAccount(server, guest), /Service unavailable/)
     context.mock.restoreAll()
@@ -102,14 +102,14 @@ for (const [serviceName, methodName] of failures) {
 }
 
 test('repeating a finished deletion succeeds', async () => {
-  const { server, host } = await setUp()
+  const { server, host } = await createAccountFixture()
   await deleteAccount(server, host)
 
   await assert.doesNotReject(deleteAccount(server, host))
 })
 
 test('daily purges leave no trace of a deleted account before day 30 ends', async () => {
-  const { server, host, guest, projectId, addAsset, addTake, addExport, addMemberActivity, purgeAfter, listMediaKeys } = await setUp()
+  const { server, host, guest, projectId, addAsset, addTake, addExport, addMemberActivity, purgeAfter, listMediaKeys } = await createAccountFixture()
   const ownProjectId = await createTestProject(guest)
   await Promise.all([
     addTake(host, 'host-take'), addTake(guest, 'guest-take'), addExport(guest), addMemberActivity(guest),

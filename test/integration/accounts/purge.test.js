@@ -7,12 +7,12 @@ import { deleteDocuments } from '#functions/common/for-each-document.js'
 import { buildClip } from '#test/builders.js'
 
 import { createTestProject, submitTestOperations } from '../helpers.js'
-import { listDocuments, setUp } from './set-up.js'
+import { listDocuments, createAccountFixture } from './set-up.js'
 
 const countDocuments = async (query) => (await query.get()).size
 
 test('a deleted project can be restored with its audio after a full 30 days of daily purges', async () => {
-  const { server, host, projectId, addTake, purgeAfter, listMediaKeys } = await setUp()
+  const { server, host, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
   await addTake(host, 'take-1')
   await server.call(host, 'deleteProject', { projectId })
   for (let day = 1; day <= 30; day++) await purgeAfter(1)
@@ -24,7 +24,7 @@ test('a deleted project can be restored with its audio after a full 30 days of d
 })
 
 test('a project cannot be restored once its 30 days are over', async () => {
-  const { server, host, projectId } = await setUp()
+  const { server, host, projectId } = await createAccountFixture()
   await server.call(host, 'deleteProject', { projectId })
   await server.clock.advance(RETENTION_MS + 1)
 
@@ -32,7 +32,7 @@ test('a project cannot be restored once its 30 days are over', async () => {
 })
 
 test('the purge on day 31 leaves nothing of a deleted project', async () => {
-  const { server, host, guest, projectId, addTake, addExport, addMemberActivity, purgeAfter, listMediaKeys } = await setUp()
+  const { server, host, guest, projectId, addTake, addExport, addMemberActivity, purgeAfter, listMediaKeys } = await createAccountFixture()
   await Promise.all([addTake(guest, 'take-1'), addExport(host), addMemberActivity(guest)])
   await server.call(host, 'reportMessage', { projectId, messageId: 'message-1' })
   await server.call(host, 'deleteProject', { projectId })
@@ -43,7 +43,7 @@ test('the purge on day 31 leaves nothing of a deleted project', async () => {
 })
 
 test('a deleted clip and its audio stay for 30 days, and then go', async () => {
-  const { server, host, projectId, addTake, purgeAfter, listMediaKeys } = await setUp()
+  const { server, host, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
   await addTake(host, 'take-1')
   await purgeAfter(100)
   await submitTestOperations(host, projectId, [{ type: 'deleteClip', clipId: 'take-1' }])
@@ -56,7 +56,7 @@ test('a deleted clip and its audio stay for 30 days, and then go', async () => {
 })
 
 test('audio stays while another clip uses it', async () => {
-  const { host, projectId, addTake, purgeAfter, listMediaKeys } = await setUp()
+  const { host, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
   await addTake(host, 'take-1')
   const copy = buildClip({ id: 'copy', trackId: 'vocals', assetId: 'take-1' })
   await submitTestOperations(host, projectId, [{ type: 'addClip', clip: copy }, { type: 'deleteClip', clipId: 'take-1' }])
@@ -67,7 +67,7 @@ test('audio stays while another clip uses it', async () => {
 })
 
 test('an asset that never got a clip goes after 30 days', async () => {
-  const { host, addAsset, purgeAfter, listMediaKeys } = await setUp()
+  const { host, addAsset, purgeAfter, listMediaKeys } = await createAccountFixture()
   await addAsset(host, 'unused')
 
   await purgeAfter(31)
@@ -76,7 +76,7 @@ test('an asset that never got a clip goes after 30 days', async () => {
 })
 
 test('an export goes after 7 days', async () => {
-  const { server, host, addExport, purgeAfter, listMediaKeys } = await setUp()
+  const { server, host, addExport, purgeAfter, listMediaKeys } = await createAccountFixture()
   await addExport(host)
 
   await purgeAfter(8)
@@ -85,7 +85,7 @@ test('an export goes after 7 days', async () => {
 })
 
 test('a project whose media cannot be deleted waits for the next run, and does not stop the others', async (context) => {
-  const { server, host, projectId, purgeAfter } = await setUp()
+  const { server, host, projectId, purgeAfter } = await createAccountFixture()
   for (const id of [projectId, await createTestProject(host)]) await server.call(host, 'deleteProject', { projectId: id })
   context.mock.method(server.mediaStore, 'deletePrefix').mock.mockImplementationOnce(() => Promise.reject(new Error('Store unavailable')))
 
@@ -96,7 +96,7 @@ test('a project whose media cannot be deleted waits for the next run, and does n
 })
 
 test('deleteDocuments goes through more than one page', async () => {
-  const { server: { firestore } } = await setUp()
+  const { server: { firestore } } = await createAccountFixture()
   const batch = firestore.batch()
   for (let createdAt = 0; createdAt < 130; createdAt++) batch.create(firestore.collection('items').doc(), { createdAt })
   await batch.commit()

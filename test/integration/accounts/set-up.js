@@ -18,7 +18,7 @@ export async function listDocuments (parent) {
 }
 
 /** A database of its own, with a project that `host` owns and `guest` edits. */
-export async function setUp ({ type } = {}) {
+export async function createAccountFixture ({ type } = {}) {
   const server = createTestServer({ firestore: createIsolatedFirestore() })
   const [host, guest] = await Promise.all([server.createUser(), server.createUser({ displayName: 'Test Guest' })])
   const projectId = await createTestProject(host, { type })

@@ -23,14 +23,14 @@ const databases = {
   signedOut: environment.unauthenticatedContext().firestore()
 }
 
-function seed (documents) {
+function seedDocuments (documents) {
   return environment.withSecurityRulesDisabled(async (context) => {
     const database = context.firestore()
     await Promise.all(Object.entries(documents).map(([path, data]) => setDoc(doc(database, path), data)))
   })
 }
 
-await seed({
+await seedDocuments({
   'deletedAccounts/deleted': { deletedAt: 1 },
   'projects/live/memberships/owner': { role: 'owner', projectDeletedAt: null },
   'projects/live/memberships/editor': { role: 'editor', projectDeletedAt: null },
@@ -53,21 +53,21 @@ async function listAllowedUsers (request) {
 const listReaders = (path) => listAllowedUsers((database) => getDoc(doc(database, path)))
 const listWriters = (path, data) => listAllowedUsers((database) => setDoc(doc(database, path), data))
 const listDeleters = (path) => listAllowedUsers((database) => deleteDoc(doc(database, path)))
-const inProject = (projectId, names) => names.map((name) => `projects/${projectId}/${name}/document`)
+const listProjectPaths = (projectId, names) => names.map((name) => `projects/${projectId}/${name}/document`)
 
 const SERVER_WRITTEN = ['memberships', 'tracks', 'clips', 'effects', 'markers', 'operations', 'assets', 'exports', 'groupRecordings']
 const MEMBER_WRITTEN = ['messages', 'presence', 'groupParticipants', 'talkbackSignals']
 const CATALOG_PATHS = ['instruments/piano', 'loops/drums', 'catalog/index']
 const PRIVATE_PATHS = [
-  ...inProject('live', ['clientCursors', 'tombstones']),
+  ...listProjectPaths('live', ['clientCursors', 'tombstones']),
   'purchases/key', 'purchaseAccounts/token', 'reports/report', 'deletedAccounts/deleted', 'deletedAccounts/owner'
 ]
 
 const expectedReaders = [
-  [['projects/live', 'projectSummaries/live', ...inProject('live', [...SERVER_WRITTEN, ...MEMBER_WRITTEN])], MEMBERS],
+  [['projects/live', 'projectSummaries/live', ...listProjectPaths('live', [...SERVER_WRITTEN, ...MEMBER_WRITTEN])], MEMBERS],
   [['invites/live', 'users/owner', 'users/owner/blocks/editor', 'subscriptions/owner'], ['owner']],
   [CATALOG_PATHS, SIGNED_IN],
-  [['projects/trashed', 'invites/trashed', ...inProject('trashed', [...SERVER_WRITTEN, ...MEMBER_WRITTEN])], []],
+  [['projects/trashed', 'invites/trashed', ...listProjectPaths('trashed', [...SERVER_WRITTEN, ...MEMBER_WRITTEN])], []],
   [[...PRIVATE_PATHS, 'users/deleted', 'users/deleted/blocks/editor', 'subscriptions/deleted'], []]
 ]
 
@@ -80,7 +80,7 @@ for (const [paths, expected] of expectedReaders) {
 const serverWrittenPaths = [
   'projects/live', 'projects/new', 'projectSummaries/live', 'invites/live', 'subscriptions/owner',
   'projects/live/memberships/editor', 'projects/live/memberships/stranger',
-  ...inProject('live', SERVER_WRITTEN), ...CATALOG_PATHS, ...PRIVATE_PATHS
+  ...listProjectPaths('live', SERVER_WRITTEN), ...CATALOG_PATHS, ...PRIVATE_PATHS
 ]
 
 for (const path of serverWrittenPaths) {
@@ -133,7 +133,7 @@ test('nobody sends a message as someone else', async () => assert.deepEqual(awai
 test('nobody sends a message in a deleted project', async () => assert.deepEqual(await listWriters('projects/trashed/messages/late', message), []))
 
 test('nobody edits or deletes a message', async () => {
-  await seed({ 'projects/live/messages/sent': message })
+  await seedDocuments({ 'projects/live/messages/sent': message })
 
   assert.deepEqual([await listWriters('projects/live/messages/sent', message), await listDeleters('projects/live/messages/sent')], [[], []])
 })

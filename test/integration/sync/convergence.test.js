@@ -7,9 +7,9 @@ import { selectCanRedo, selectCanUndo, selectConfirmed, selectProjectState } fro
 import { redoEdit, submitOperation, undoEdit } from '#core/project/thunks.js'
 import { selectUnsentOperationCount } from '#core/sync/selectors.js'
 import { persistQueue } from '#core/sync/thunks.js'
+import { createNetworkError } from '#test/fakes/call-errors.js'
 
 import { adminFirestore, submitTestOperations } from '../helpers.js'
-import { createNetworkError } from '../test-device.js'
 import { createEdit, editArbitrary } from './random-edits.js'
 import { addClip, createSharedProject, guest, host, openOnDevice } from './set-up.js'
 

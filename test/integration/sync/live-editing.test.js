@@ -9,9 +9,9 @@ import { closeProject, redoEdit, submitOperation, undoEdit } from '#core/project
 import { selectIsProjectCached, selectProjectSummary } from '#core/projects/selectors.js'
 import { selectQueue, selectUnsentOperationCount } from '#core/sync/selectors.js'
 import { readProjectState } from '#functions/sync/project-store.js'
+import { createNetworkError } from '#test/fakes/call-errors.js'
 
 import { adminFirestore, submitTestOperations } from '../helpers.js'
-import { createNetworkError } from '../test-device.js'
 import { addClip, createSharedProject, guest, host, moveClip, openOnDevice, selectClips, server, setGain } from './set-up.js'
 
 const readClips = async (projectId) => (await readProjectState(adminFirestore, projectId)).clips

@@ -25,14 +25,14 @@ async function openAndDisconnect (context, user) {
 }
 
 /** Lets pending writes reach storage, then kills and launches the app. */
-async function restart (device) {
+async function restartDevice (device) {
   await device.clock.advance(0)
   device.restart()
   await device.waitUntil(selectAreQueuesLoaded)
   await device.clock.advance(0)
 }
 
-async function reconnect (device) {
+async function reconnectDevice (device) {
   device.networkStatus.setIsConnected(true)
   await device.waitUntilSaved()
 }
@@ -40,7 +40,7 @@ async function reconnect (device) {
 test('a cold start offline lists the projects', async (context) => {
   const { projectId, device } = await openAndDisconnect(context, host)
 
-  await restart(device)
+  await restartDevice(device)
 
   assert.equal(device.select(selectProjectSummary, projectId).title, 'Demo')
 })
@@ -49,7 +49,7 @@ test('a first start offline does not claim that there are no projects', async (c
   const device = startDevice(context, host)
   device.networkStatus.setIsConnected(false)
 
-  await restart(device)
+  await restartDevice(device)
 
   assert.equal(device.select(selectProjectsStatus), 'loading')
 })
@@ -58,7 +58,7 @@ test('a cold start offline opens a cached project with its unsent edits', async 
   const { projectId, device } = await openAndDisconnect(context, host)
   device.dispatch(submitOperation(setGain(-6)))
 
-  await restart(device)
+  await restartDevice(device)
   await device.open(projectId)
 
   assert.equal(device.select(selectClips)['clip-1'].gainDb, -6)
@@ -71,7 +71,7 @@ test('an edit that was saved just before a kill is still shown offline', async (
   await device.waitUntilSaved()
   device.networkStatus.setIsConnected(false)
 
-  await restart(device)
+  await restartDevice(device)
   await device.open(projectId)
 
   assert.equal(device.select(selectClips)['clip-1'].gainDb, -6)
@@ -91,7 +91,7 @@ test('a project that is not cached is unavailable offline, and opens on reconnec
 
 test('a damaged cache is replaced from the server', async (context) => {
   const { projectId, device } = await openAndDisconnect(context, host)
-  await restart(device)
+  await restartDevice(device)
   await device.fileSystem.writeText(`${device.fileSystem.documentsDirectory}/users/${host.uid}/project-cache/${projectId}.json`, '{"format')
   device.networkStatus.setIsConnected(true)
 
@@ -107,9 +107,9 @@ test('a project created and edited offline survives a restart and reaches the se
   await device.open(projectId)
   device.dispatch(submitOperation(addClip('clip-1')))
 
-  await restart(device)
+  await restartDevice(device)
   assert.equal(device.select(selectProjects)[0].title, 'On the train')
-  await reconnect(device)
+  await reconnectDevice(device)
 
   assert.deepEqual(Object.keys((await readState(projectId)).clips), ['clip-1'])
 })
@@ -118,7 +118,7 @@ test('more offline edits than fit in one call replay in order', async (context) 
   const { projectId, device } = await openAndDisconnect(context, host)
   for (let index = 1; index <= 150; index++) device.dispatch(submitOperation({ type: 'updateProject', fields: { title: `Title ${index}` } }))
 
-  await reconnect(device)
+  await reconnectDevice(device)
 
   assert.equal((await readState(projectId)).project.title, 'Title 150')
 })
@@ -140,7 +140,7 @@ test('the sync status goes from offline through saving to saved', async (context
   const statuses = new Set([device.select(selectSyncStatus)])
   const unsubscribe = device.subscribe(() => statuses.add(device.select(selectSyncStatus)))
 
-  await reconnect(device)
+  await reconnectDevice(device)
   unsubscribe()
 
   assert.deepEqual([...statuses], ['offline', 'saving', 'saved'])
@@ -160,7 +160,7 @@ test('the queue of a closed project empties once its edits are sent and cached',
   device.dispatch(submitOperation(setGain(1)))
   device.dispatch(closeProject())
 
-  await reconnect(device)
+  await reconnectDevice(device)
 
   await device.waitUntil((state) => selectQueue(state, projectId).entries.length === 0)
 })
@@ -170,7 +170,7 @@ test('an offline take brings back a track that someone deleted meanwhile', async
   device.dispatch(submitOperation({ ...addClip('take-1'), isTake: true }))
   await submitTestOperations(guest, projectId, [{ type: 'deleteTrack', trackId: 'vocals' }])
 
-  await reconnect(device)
+  await reconnectDevice(device)
 
   assert.ok((await readState(projectId)).clips['take-1'])
 })

@@ -13,7 +13,7 @@ const addTuner = { type: 'addEffect', effect: buildEffect({ id: 'tuner', trackId
 const listReasons = ({ rejections }) => rejections.map(({ sequenceNumber, reason }) => [sequenceNumber, reason])
 const readDocument = async (path) => (await adminFirestore.doc(path).get()).data()
 
-function submit (projectId, operations, { user = host, firstSequenceNumber } = {}) {
+function submitAsUser (projectId, operations, { user = host, firstSequenceNumber } = {}) {
   return server.call(user, 'submitOperations', { projectId, clientId: 'client-1', operations: numberOperations(operations, firstSequenceNumber) })
 }
 
@@ -21,19 +21,19 @@ test('a repeated call applies its operations once', async () => {
   const projectId = await createSharedProject()
   const operations = [{ type: 'shiftClipGains', trackId: 'vocals', gainDb: 1 }]
 
-  await Promise.all([submit(projectId, operations), submit(projectId, operations)])
+  await Promise.all([submitAsUser(projectId, operations), submitAsUser(projectId, operations)])
 
   assert.equal((await readDocument(`projects/${projectId}/clips/clip-1`)).gainDb, 1)
 })
 
 test('a call that skips a sequence number is refused', async () => {
-  await assert.rejects(submit(await createSharedProject(), [setGain(1)], { firstSequenceNumber: 2 }), { reason: 'sequenceGap' })
+  await assert.rejects(submitAsUser(await createSharedProject(), [setGain(1)], { firstSequenceNumber: 2 }), { reason: 'sequenceGap' })
 })
 
 test('an invalid operation is rejected without blocking the next one', async () => {
   const projectId = await createSharedProject()
 
-  const result = await submit(projectId, ['not an operation', setGain(2)])
+  const result = await submitAsUser(projectId, ['not an operation', setGain(2)])
 
   assert.deepEqual(listReasons(result), [[1, 'invalidOperation']])
   assert.equal((await readDocument(`projects/${projectId}/clips/clip-1`)).gainDb, 2)
@@ -41,16 +41,16 @@ test('an invalid operation is rejected without blocking the next one', async () 
 
 test('a repeated call reports the rejections of the first', async () => {
   const projectId = await createSharedProject()
-  await submit(projectId, [setGain(999)])
+  await submitAsUser(projectId, [setGain(999)])
 
-  assert.deepEqual(listReasons(await submit(projectId, [setGain(999), setGain(1)])), [[1, 'invalidOperation']])
+  assert.deepEqual(listReasons(await submitAsUser(projectId, [setGain(999), setGain(1)])), [[1, 'invalidOperation']])
 })
 
 test('one user cannot advance the cursor of another with the same client id', async () => {
   const projectId = await createSharedProject()
-  await submit(projectId, [setGain(1)], { user: guest })
+  await submitAsUser(projectId, [setGain(1)], { user: guest })
 
-  await submit(projectId, [setGain(2)])
+  await submitAsUser(projectId, [setGain(2)])
 
   assert.equal((await readDocument(`projects/${projectId}/clips/clip-1`)).gainDb, 2)
 })
@@ -67,7 +67,7 @@ test('a take restores a track that an earlier call deleted, with its clips', asy
   const projectId = await createSharedProject()
   await submitTestOperations(guest, projectId, [{ type: 'deleteTrack', trackId: 'vocals' }])
 
-  await submit(projectId, [{ ...addClip('take-1'), isTake: true }])
+  await submitAsUser(projectId, [{ ...addClip('take-1'), isTake: true }])
 
   assert.deepEqual(Object.keys((await readProjectState(adminFirestore, projectId)).clips).sort(), ['clip-1', 'take-1'])
 })
@@ -76,7 +76,7 @@ test('a clip with the most notes allowed is stored', async () => {
   const projectId = await createSharedProject()
   const notes = Array.from({ length: MAX_NOTES_PER_CLIP }, (_, index) => buildNote({ pitch: 127, startTick: 99000000 + index, lengthTicks: 99000000 }))
 
-  await submit(projectId, [{ type: 'addTrack', track: { id: 'keys', kind: 'instrument' } }, { type: 'addClip', clip: buildNoteClip({ trackId: 'keys', notes }) }])
+  await submitAsUser(projectId, [{ type: 'addTrack', track: { id: 'keys', kind: 'instrument' } }, { type: 'addClip', clip: buildNoteClip({ trackId: 'keys', notes }) }])
 
   assert.deepEqual(JSON.parse((await readDocument(`projects/${projectId}/clips/note-clip-1`)).notes), notes)
 })
@@ -92,17 +92,17 @@ for (const { status, remainingMs, expected } of subscriptionCases) {
   test(`a tuner is ${expected.length === 0 ? 'accepted' : 'rejected'} with status ${status} and ${remainingMs} ms left`, async () => {
     await adminFirestore.doc(`subscriptions/${host.uid}`).set({ status, expiresAt: server.clock.getTimeMs() + remainingMs })
 
-    assert.deepEqual(listReasons(await submit(await createSharedProject(), [addTuner])), expected)
+    assert.deepEqual(listReasons(await submitAsUser(await createSharedProject(), [addTuner])), expected)
   })
 }
 
 test('a tuner is rejected without a subscription', async () => {
-  assert.deepEqual(listReasons(await submit(await createSharedProject(), [addTuner], { user: guest })), [[1, 'subscriptionRequired']])
+  assert.deepEqual(listReasons(await submitAsUser(await createSharedProject(), [addTuner], { user: guest })), [[1, 'subscriptionRequired']])
 })
 
 test('the snapshot omits a deleted clip and has the caller\'s cursor', async () => {
   const projectId = await createSharedProject()
-  await submit(projectId, [setGain(1), { type: 'deleteClip', clipId: 'clip-1' }])
+  await submitAsUser(projectId, [setGain(1), { type: 'deleteClip', clipId: 'clip-1' }])
 
   const { clips, sequenceNumber } = await server.call(host, 'getProjectSnapshot', { projectId, clientId: 'client-1' })
 
@@ -112,7 +112,7 @@ test('the snapshot omits a deleted clip and has the caller\'s cursor', async () 
 test('an edit that changes the arrangement updates the summary', async () => {
   const projectId = await createSharedProject()
 
-  await submit(projectId, [addClip('clip-2', { startMs: 6000 })])
+  await submitAsUser(projectId, [addClip('clip-2', { startMs: 6000 })])
 
   assert.equal((await readDocument(`projectSummaries/${projectId}`)).durationMs, 10000)
 })
@@ -122,7 +122,7 @@ test('an edit that the project list does not show leaves a recent summary unwrit
   const expected = await readDocument(`projectSummaries/${projectId}`)
   await server.clock.advance(1000)
 
-  await submit(projectId, [setGain(1)])
+  await submitAsUser(projectId, [setGain(1)])
 
   assert.deepEqual(await readDocument(`projectSummaries/${projectId}`), expected)
 })

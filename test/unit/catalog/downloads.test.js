@@ -7,7 +7,8 @@ import { networkStatusChanged } from '#core/connection/slice.js'
 import { buildTrack } from '#test/builders.js'
 import { FAKE_AUDIO_TEXT, createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
 import { startSession } from '#test/fakes/start-session.js'
-import { openProject, waitForState } from './open-project.js'
+import { waitForState } from '#test/support/wait-for-state.js'
+import { openProject } from './open-project.js'
 
 const LOOP = { kind: 'loop', id: 'funk-bass' }
 const LOOP_PATH = `/documents/${getLoopKey(LOOP.id)}`

@@ -15,6 +15,7 @@ import { userSignedIn, userSignedOut } from '#core/session/slice.js'
 import { addTrack } from '#core/studio/track-thunks.js'
 import { selectQueue } from '#core/sync/selectors.js'
 import { loseAccess } from '#core/sync/thunks.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { createFakeAudioBinding } from '#test/fakes/create-fake-audio-binding.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
@@ -22,7 +23,7 @@ import { createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
 import { flushTasks, startSession } from '#test/fakes/start-session.js'
 
 const PLAYED_NOTE = { pitch: 64, velocity: 90, startTick: 960, lengthTicks: 480 }
-const NOT_MEMBER = Object.assign(new Error('Not a member'), { code: 'permission-denied', reason: 'notMember' })
+const NOT_MEMBER = createCallError({ code: 'permission-denied', reason: 'notMember' })
 
 async function launchPhone (serviceOverrides) {
   const binding = createFakeAudioBinding()

@@ -16,11 +16,3 @@ export async function openProject (projectFields, catalog = createFakeCatalog())
   await flushTasks()
   return { ...app, binding }
 }
-
-export function waitForState (store, predicate) {
-  return new Promise((resolve) => {
-    const checkState = () => predicate(store.getState()) && resolve()
-    store.subscribe(checkState)
-    checkState()
-  })
-}

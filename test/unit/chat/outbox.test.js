@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { messageQueued, messageRetried, selectOutboxMessages } from '#core/chat-outbox/slice.js'
 import { userSignedIn, userSignedOut } from '#core/session/slice.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { flushTasks, startSession } from '#test/fakes/start-session.js'
@@ -81,7 +82,7 @@ test('queued messages survive signing out and in', async () => {
 
 async function failMessage (context) {
   const app = await startSession()
-  context.mock.method(app.services.backend, 'addDocument', () => Promise.reject(Object.assign(new Error('denied'), { code: 'permission-denied' })), { times: 1 })
+  context.mock.method(app.services.backend, 'addDocument', () => Promise.reject(createCallError({ code: 'permission-denied' })), { times: 1 })
   app.store.dispatch(messageQueued(buildMessage('first')))
   await flushTasks()
   return app

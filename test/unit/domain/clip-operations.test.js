@@ -9,8 +9,8 @@ import { buildClip, buildEffect, buildLoopClip, buildNote, buildNoteClip, buildP
 
 import { assertRefusal } from './assert-refusal.js'
 
-const splitAt = (positionMs, clipId = 'clip-1') => ({ type: 'splitClip', clipId, newClipId: 'clip-2', positionMs })
-const place = (fields) => ({ type: 'placeClip', clipId: 'clip-1', trackId: 'track-1', startMs: 0, offsetMs: 0, lengthMs: 4000, ...fields })
+const buildSplitOperation = (positionMs, clipId = 'clip-1') => ({ type: 'splitClip', clipId, newClipId: 'clip-2', positionMs })
+const buildPlaceOperation = (fields) => ({ type: 'placeClip', clipId: 'clip-1', trackId: 'track-1', startMs: 0, offsetMs: 0, lengthMs: 4000, ...fields })
 
 test('addClip stacks the new clip above the existing ones', () => {
   const project = buildProject({ clips: [buildClip({ stackOrder: 7 })] })
@@ -54,7 +54,7 @@ test('a clip that is not a take is refused on a deleted track', () => {
 })
 
 test('a trim and a gain change to one clip both survive', () => {
-  const trimmed = applyOperation(buildProject({ clips: [buildClip()] }), place({ lengthMs: 1000 }))
+  const trimmed = applyOperation(buildProject({ clips: [buildClip()] }), buildPlaceOperation({ lengthMs: 1000 }))
 
   const result = applyOperation(trimmed, { type: 'updateClip', clipId: 'clip-1', fields: { gainDb: -6 } })
 
@@ -62,19 +62,19 @@ test('a trim and a gain change to one clip both survive', () => {
 })
 
 test('placeClip refuses part of a placement', () => {
-  assertRefusal(buildProject({ clips: [buildClip()] }), place({ offsetMs: undefined }), 'invalidOperation')
+  assertRefusal(buildProject({ clips: [buildClip()] }), buildPlaceOperation({ offsetMs: undefined }), 'invalidOperation')
 })
 
 test('placeClip refuses a track of another kind', () => {
   const project = buildProject({ clips: [buildClip(), buildLoopClip()] })
 
-  assertRefusal(project, place({ trackId: 'loop-track-1' }), 'wrongTrackKind')
+  assertRefusal(project, buildPlaceOperation({ trackId: 'loop-track-1' }), 'wrongTrackKind')
 })
 
 test('trimming a clip shortens its fades to fit', () => {
   const project = buildProject({ clips: [buildClip({ fadeInMs: 800, fadeOutMs: 800 })] })
 
-  const { fadeInMs, fadeOutMs } = applyOperation(project, place({ lengthMs: 1000 })).clips['clip-1']
+  const { fadeInMs, fadeOutMs } = applyOperation(project, buildPlaceOperation({ lengthMs: 1000 })).clips['clip-1']
 
   assert.deepEqual({ fadeInMs, fadeOutMs }, { fadeInMs: 800, fadeOutMs: 200 })
 })
@@ -82,26 +82,26 @@ test('trimming a clip shortens its fades to fit', () => {
 test('splitClip continues the audio in the second clip', () => {
   const project = buildProject({ clips: [buildClip({ startMs: 1000, offsetMs: 200, lengthMs: 4000 })] })
 
-  assert.deepEqual(Object.values(applyOperation(project, splitAt(2500)).clips), [
+  assert.deepEqual(Object.values(applyOperation(project, buildSplitOperation(2500)).clips), [
     buildClip({ startMs: 1000, offsetMs: 200, lengthMs: 1500 }),
     buildClip({ id: 'clip-2', startMs: 2500, offsetMs: 1700, lengthMs: 2500 })
   ])
 })
 
 test('splitClip leaves no fade at the cut', () => {
-  const { clips } = applyOperation(buildProject({ clips: [buildClip({ fadeInMs: 100, fadeOutMs: 200 })] }), splitAt(2000))
+  const { clips } = applyOperation(buildProject({ clips: [buildClip({ fadeInMs: 100, fadeOutMs: 200 })] }), buildSplitOperation(2000))
 
   assert.deepEqual(Object.values(clips).map((clip) => [clip.fadeInMs, clip.fadeOutMs]), [[100, 0], [0, 200]])
 })
 
 test('splitClip cuts a loop clip in ticks', () => {
-  const { clips } = applyOperation(buildProject({ clips: [buildLoopClip()] }), splitAt(500, 'loop-clip-1'))
+  const { clips } = applyOperation(buildProject({ clips: [buildLoopClip()] }), buildSplitOperation(500, 'loop-clip-1'))
 
   assert.deepEqual(clips['clip-2'], buildLoopClip({ id: 'clip-2', startTick: 960, offsetTicks: 960, lengthTicks: 6720 }))
 })
 
 test('splitClip refuses a position at the edge of the clip', () => {
-  assertRefusal(buildProject({ clips: [buildClip()] }), splitAt(4000), 'splitOutsideClip')
+  assertRefusal(buildProject({ clips: [buildClip()] }), buildSplitOperation(4000), 'splitOutsideClip')
 })
 
 test('duplicateClip places the copy at the end of the original', () => {
@@ -139,7 +139,7 @@ test('two note edits made from the same state merge, in time order', () => {
 test('an operation keeps the identity of everything that it does not change', () => {
   const project = buildProject({ clips: [buildClip(), buildClip({ id: 'clip-2' })], effects: [buildEffect()] })
 
-  const result = applyOperation(project, place({ startMs: 100 }))
+  const result = applyOperation(project, buildPlaceOperation({ startMs: 100 }))
 
   assert.equal(result.clips['clip-2'], project.clips['clip-2'])
   for (const name of ['project', 'tracks', 'effects', 'markers']) assert.equal(result[name], project[name])

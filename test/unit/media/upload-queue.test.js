@@ -4,6 +4,7 @@ import { selectAssetStatus } from '#core/media/selectors.js'
 import { createProject } from '#core/projects/thunks.js'
 import { selectUnsentTakeCount, selectUpload } from '#core/uploads/selectors.js'
 import { queueAssetUpload, retryUpload } from '#core/uploads/thunks.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { startSession } from '#test/fakes/start-session.js'
 import { buildTake, createProjectBackend, createScriptedMediaStore, getLocalPath, writeTakeFiles } from '#test/support/media-session.js'
@@ -15,7 +16,7 @@ function failUpload () {
 }
 
 function createRefusal (code, reason, details) {
-  return Object.assign(new Error(reason), { code, reason, details })
+  return createCallError({ code, reason, details })
 }
 
 /** Returns a `handlePut` that runs `handleFirstAttempt` for the first attempt at `fileName` only. */

@@ -17,6 +17,7 @@ import { selectTakeProgress } from '#core/recording/selectors.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectQueue } from '#core/sync/selectors.js'
 import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
+import { createNetworkError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { assertNear } from '#test/support/samples.js'
@@ -32,7 +33,7 @@ const SIX_PARTICIPANTS = Array.from({ length: 6 }, (_, index) => ({ id: `guest-$
 async function receiveInvitation ({ type = 'podcast' } = {}) {
   const server = { isReachable: true }
   const createServerFunction = (getResult) => async () => {
-    if (!server.isReachable) throw Object.assign(new Error('The network is unavailable'), { code: 'unavailable', reason: null })
+    if (!server.isReachable) throw createNetworkError()
     return getResult()
   }
   const functions = {

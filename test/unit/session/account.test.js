@@ -7,6 +7,7 @@ import { createProject } from '#core/projects/thunks.js'
 import { signInSchema } from '#core/session/form-schemas.js'
 import { watchSession } from '#core/session/thunks.js'
 import { selectQueues } from '#core/sync/selectors.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { createFakeAuth, TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { flushTasks, startSession } from '#test/fakes/start-session.js'
@@ -96,7 +97,7 @@ async function relaunchWithoutAccess (functions) {
 }
 
 test('a launch wipes the device when the account was deleted meanwhile', async () => {
-  const refusal = Object.assign(new Error('The account is deleted'), { code: 'permission-denied', reason: 'accountDeleted' })
+  const refusal = createCallError({ code: 'permission-denied', reason: 'accountDeleted' })
 
   const isTakeKept = await relaunchWithoutAccess({ getServerTime: () => Promise.reject(refusal), deleteAccount: () => ({}) })
 

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import { selectUser } from '#core/session/selectors.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { createFakeAuth } from '#test/fakes/create-fake-auth.js'
 import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
@@ -8,7 +9,7 @@ import { ResetPasswordPage } from '#views/pages/reset-password-page.js'
 import { SignInPage } from '#views/pages/sign-in-page.js'
 import { SignUpPage } from '#views/pages/sign-up-page.js'
 
-const createRejectingCall = (code) => () => Promise.reject(Object.assign(new Error(code), { code }))
+const createRejectingCall = (code) => () => Promise.reject(createCallError({ code }))
 
 async function submitForm (page, { auth, values, button }) {
   const app = await renderWithApp(page, {

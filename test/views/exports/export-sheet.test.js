@@ -5,6 +5,7 @@ import { selectProjectState } from '#core/project/selectors.js'
 import { closeProject, openProject } from '#core/project/thunks.js'
 import { userSignedIn } from '#core/session/slice.js'
 import { buildClip, buildTrack } from '#test/builders.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { buildAsset, createProjectBackend, createScriptedMediaStore, PROJECT_ID, scriptDownloads } from '#test/support/media-session.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
@@ -144,7 +145,7 @@ test('a failed download is reported', async () => {
 })
 
 test('the limit on running exports is explained', async () => {
-  await renderSheet({ functions: { createExport: () => Promise.reject(Object.assign(new Error('limit'), { reason: 'exportLimit' })) } })
+  await renderSheet({ functions: { createExport: () => Promise.reject(createCallError({ reason: 'exportLimit' })) } })
 
   await userEvent.press(await getButton('Export MP3'))
 

@@ -2,11 +2,12 @@ import { act, screen } from '@testing-library/react-native'
 
 import { seekPlayback } from '#core/playback/thunks.js'
 import { buildClip, buildMarker, buildProject, buildTrack } from '#test/builders.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 
 import { getSlider, pressControl, renderStudio, renderStudioPage, runAction } from './render-studio.js'
 
 const buildSong = () => buildProject({ clips: [buildClip({ name: 'Verse', startMs: 2000, lengthMs: 4000 })] })
-const createRefusal = (code, reason) => () => Promise.reject(Object.assign(new Error(code), { code, reason }))
+const createRefusal = (code, reason) => () => Promise.reject(createCallError({ code, reason }))
 
 async function renderWithSelectedClip () {
   const app = await renderStudio(buildSong())

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../time.js'
 import {
   defineBooleanParam, defineChoiceParam, defineLinearParam, defineLogarithmicParam, definePercentParam
 } from './param-descriptors.js'
@@ -40,7 +41,6 @@ const QUARTER_NOTES_BY_DIVISION = {
   dottedQuarter: 3 / 2,
   half: 2
 }
-const MS_PER_MINUTE = 60000
 
 export const delay = {
   engineTypeId: 1,

@@ -5,7 +5,7 @@ import { deleteEntities, listChangedEntities, putEntities } from './state-edits.
 
 // The policy compares states instead of inspecting operations, so presets, batches and restores cannot bypass it.
 
-function isTuner (effect) {
+export function isTuner (effect) {
   return effect.type === 'vocalTuner'
 }
 

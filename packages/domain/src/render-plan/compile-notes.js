@@ -1,8 +1,7 @@
 import { clamp } from '../clamp.js'
 import { convertDbToGain } from '../decibels.js'
+import { MAX_VELOCITY, MIN_VELOCITY } from '../limits.js'
 import { convertMsToFrames, convertTicksToFrames } from '../time.js'
-
-const MAX_VELOCITY = 127
 
 function getFadeGain (distanceFrames, fadeMs) {
   return fadeMs === 0 ? 1 : Math.min(1, distanceFrames / convertMsToFrames(fadeMs))
@@ -14,7 +13,7 @@ function scaleVelocity ({ clip, clipFrames }, { velocity, startFrame, durationFr
   const gain = convertDbToGain(clip.gainDb) *
     getFadeGain(middleFrame - clipFrames.startFrame, clip.fadeInMs) *
     getFadeGain(clipFrames.endFrame - middleFrame, clip.fadeOutMs)
-  return clamp(Math.round(velocity * Math.sqrt(gain)), 1, MAX_VELOCITY)
+  return clamp(Math.round(velocity * Math.sqrt(gain)), MIN_VELOCITY, MAX_VELOCITY)
 }
 
 function compilePartNotes (part, tempoBpm) {

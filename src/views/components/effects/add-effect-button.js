@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { MAX_EFFECTS_PER_TRACK } from '@roomtone/domain/limits.js'
+import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 
-import { isTuner } from '#core/effects/chain.js'
 import { selectIsEntitled } from '#core/subscription/selectors.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'

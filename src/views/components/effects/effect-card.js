@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { getEffectDefinition } from '@roomtone/domain/effects/definitions.js'
+import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 
-import { isTuner } from '#core/effects/chain.js'
 import { removeEffect, updateEffect } from '#core/effects/thunks.js'
 import { selectIsEntitled } from '#core/subscription/selectors.js'
 import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'

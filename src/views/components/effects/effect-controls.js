@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { getEffectDefinition } from '@roomtone/domain/effects/definitions.js'
+import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 
-import { isTuner } from '#core/effects/chain.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { EqEditor } from './eq-editor.js'
 import { GainReductionMeter } from './gain-reduction-meter.js'

@@ -1,6 +1,5 @@
 import { useState } from 'react'
-
-import { isTuner } from '#core/effects/chain.js'
+import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 
 /**
  * The id of the one open card, or null; the engine meters one effect at a time. At first, and when a preset

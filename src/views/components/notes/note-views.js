@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
+import { MAX_VELOCITY } from '@roomtone/domain/limits.js'
 
 import { selectProject } from '#core/project/selectors.js'
 import { getMeter } from '#core/studio/grid.js'
-import { MAX_VELOCITY, createNoteBlock, placeNote } from '#core/studio/note-edits.js'
+import { createNoteBlock, placeNote } from '#core/studio/note-edits.js'
 import { nudgeBlock } from '#core/studio/nudge.js'
 import { formatBarPosition } from '#core/studio/time-format.js'
 import { getVisibleSpan } from '#core/studio/viewport.js'

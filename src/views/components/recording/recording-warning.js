@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
+import { MS_PER_MINUTE } from '@roomtone/domain/time.js'
 
 import { selectFreeBytes } from '#core/recording/selectors.js'
 import { getStorageTimeLeftMs } from '#core/recording/storage-limits.js'
@@ -8,14 +9,12 @@ import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 
-const MINUTE_MS = 60 * 1000
-
 export function RecordingWarning () {
   const { t } = useTranslation()
   const warning = useSelector(selectRecordingWarning)
   const freeBytes = useSelector(selectFreeBytes)
   if (!warning) return null
-  const minutes = Math.max(1, Math.floor(getStorageTimeLeftMs(freeBytes) / MINUTE_MS))
+  const minutes = Math.max(1, Math.floor(getStorageTimeLeftMs(freeBytes) / MS_PER_MINUTE))
   return <Banner tone='warning' message={t(`recording.warnings.${warning}`, { minutes })} style={styles.banner} />
 }
 

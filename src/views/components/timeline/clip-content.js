@@ -1,4 +1,4 @@
-import { TICKS_PER_QUARTER_NOTE, convertTicksToMs } from '@roomtone/domain/time.js'
+import { convertTicksToMs, TICKS_PER_LOOP_BAR } from '@roomtone/domain/time.js'
 import { getClipKind } from '@roomtone/domain/project-state.js'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -13,8 +13,6 @@ import { useTheme } from '#views/hooks/use-theme.js'
 import { FadeTile, NotesTile, Tiles, WaveformTile } from './clip-tiles.js'
 import { CLIP_CONTENT_HEIGHT } from './dimensions.js'
 
-// Catalog loops are in 4/4, whatever the project's time signature.
-const TICKS_PER_LOOP_BAR = 4 * TICKS_PER_QUARTER_NOTE
 const MIN_REPEAT_WIDTH = 10
 
 const selectTempoBpm = (state) => selectProject(state).tempoBpm
