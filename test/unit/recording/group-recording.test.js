@@ -20,7 +20,7 @@ import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
 import { createNetworkError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
-import { assertNear } from '#test/support/samples.js'
+import { assertNear } from '#test/support/assertions.js'
 
 import { openStudio } from './support/phone.js'
 

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { clamp } from '../clamp.js'
 import { clipSchema, createClip, idSchema, noteSchema } from '../entities.js'
 import { MAX_CLIP_GAIN_DB, MIN_CLIP_GAIN_DB } from '../limits.js'
 import { isTickClip, listTrackClips } from '../project-state.js'
@@ -57,7 +58,7 @@ function shiftClipGains (state, { trackId, gainDb }) {
   requireEntity(state, 'tracks', trackId)
   const clips = listTrackClips(state, trackId).map((clip) => ({
     ...clip,
-    gainDb: Math.min(Math.max(clip.gainDb + gainDb, MIN_CLIP_GAIN_DB), MAX_CLIP_GAIN_DB)
+    gainDb: clamp(clip.gainDb + gainDb, MIN_CLIP_GAIN_DB, MAX_CLIP_GAIN_DB)
   }))
   return putEntities(state, 'clips', clips)
 }
