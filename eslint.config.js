@@ -82,7 +82,10 @@ export default [
     files: ['modules/native-audio/js/{node-files,wasm-instance}.js'],
     rules: { 'no-restricted-globals': 'off', 'no-restricted-imports': ['error', { patterns: [importBans.tooling] }] }
   },
-  { files: ['dev/browser/**', 'test/e2e/**', 'test/screenshots/**'], languageOptions: { globals: { ...globals.browser, ...globals.audioWorklet } } },
+  {
+    files: ['dev/browser/**', 'test/e2e/**', 'test/screenshots/**'],
+    languageOptions: { globals: { ...globals.browser, ...globals.audioWorklet } }
+  },
   { files: ['test/views/**'], languageOptions: { globals: globals.jest } },
   // A Playwright fixture calls a parameter named `use`, which is not React's hook.
   { files: ['test/e2e/**', 'test/screenshots/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } }

@@ -33,7 +33,12 @@ async function runCommand () {
   const destination = await openDestination(values)
 
   const builder = await startBuilder(workerCount)
-  const { builtCounts, problems } = await buildBuiltInCatalog({ builder, destination, idPattern, onProgress: reportProgress }).finally(builder.stop)
+  const { builtCounts, problems } = await buildBuiltInCatalog({
+    builder,
+    destination,
+    idPattern,
+    onProgress: reportProgress
+  }).finally(builder.stop)
   if (builtCounts.instrument + builtCounts.loop === 0) throw new RangeError(`--only must match an id, received ${values.only}`)
   for (const problem of problems) console.error(problem)
   console.log(JSON.stringify({ instrumentCount: builtCounts.instrument, loopCount: builtCounts.loop, problemCount: problems.length }))

@@ -7,7 +7,7 @@ if (commandArguments.length !== 2) {
 }
 
 const [projectPath, outputPath] = commandArguments
-const onUnknownField = name => console.error(`Warning: the unknown field "${name}" is ignored`)
+const onUnknownField = (name) => console.error(`Warning: the unknown field "${name}" is ignored`)
 
 try {
   console.log(JSON.stringify(await renderProjectFile({ projectPath, outputPath, onUnknownField })))

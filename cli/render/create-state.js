@@ -8,7 +8,7 @@ const LOOP_TIME_SIGNATURE = '4/4'
 
 /** Loop and instrument clips are positioned in ticks. A file may give milliseconds instead. */
 function getTickFields (clip, { tempoBpm }, defaultLengthTicks) {
-  const convertToTicks = timeMs => timeMs === undefined ? undefined : Math.round(convertMsToTicks(timeMs, tempoBpm))
+  const convertToTicks = (timeMs) => timeMs === undefined ? undefined : Math.round(convertMsToTicks(timeMs, tempoBpm))
   return {
     startTick: clip.startTick ?? convertToTicks(clip.startMs) ?? 0,
     offsetTicks: clip.offsetTicks ?? convertToTicks(clip.offsetMs) ?? 0,
@@ -30,20 +30,26 @@ function getAudioFields ({ assetId, offsetMs = 0, lengthMs }, asset) {
 }
 
 function getSourceFields (clip, { project, assets, loops }) {
-  if (clip.assetId !== undefined) return getAudioFields(clip, assets.find(asset => asset.id === clip.assetId))
-  if (clip.loopId !== undefined) return getLoopFields(clip, project, loops.find(loop => loop.id === clip.loopId))
+  if (clip.assetId !== undefined) return getAudioFields(clip, assets.find((asset) => asset.id === clip.assetId))
+  if (clip.loopId !== undefined) return getLoopFields(clip, project, loops.find((loop) => loop.id === clip.loopId))
   return getTickFields(clip, project, clip.notes.reduce((endTick, note) => Math.max(endTick, note.startTick + note.lengthTicks), 0))
 }
 
 function createFileClip (fields, index, context) {
-  const clip = createClip({ id: `clips[${index}]`, stackOrder: index, isTuned: true, ...fields, ...getSourceFields(fields, context) }, context.project.tempoBpm)
+  const clip = createClip({
+    id: `clips[${index}]`,
+    stackOrder: index,
+    isTuned: true,
+    ...fields,
+    ...getSourceFields(fields, context)
+  }, context.project.tempoBpm)
   const endMs = clip.startMs + clip.lengthMs
   if (endMs > MAX_PROJECT_LENGTH_MS) throw new RangeError(`clips[${index}] must end by ${MAX_PROJECT_LENGTH_MS} ms, received ${endMs}`)
   return clip
 }
 
 function createFileTrack (fields, index, clips) {
-  const hasNotes = clips.some(clip => clip.trackId === fields.id && clip.notes !== undefined)
+  const hasNotes = clips.some((clip) => clip.trackId === fields.id && clip.notes !== undefined)
   return createTrack({ order: index, instrumentId: hasNotes ? DEFAULT_INSTRUMENT_ID : null, ...fields })
 }
 

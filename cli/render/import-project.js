@@ -35,15 +35,15 @@ async function storeInstruments (mediaStore, instrumentIds) {
  * @param {string} options.baseDirectory Relative audio paths start here.
  */
 export async function importProject (projectFile, { baseDirectory, mediaStore, engineModule }) {
-  const getFilePath = entry => path.resolve(baseDirectory, entry.path)
+  const getFilePath = (entry) => path.resolve(baseDirectory, entry.path)
   const filePaths = [...new Set([...projectFile.assets, ...projectFile.loops].map(getFilePath))]
   const importedFiles = await pLimit(availableParallelism()).map(filePaths, (filePath, index) => {
     return importFile({ mediaStore, engineModule }, { filePath, storageKey: `assets/${index}` })
   })
-  const getImportedFile = entry => importedFiles[filePaths.indexOf(getFilePath(entry))]
+  const getImportedFile = (entry) => importedFiles[filePaths.indexOf(getFilePath(entry))]
 
-  const assets = projectFile.assets.map(entry => ({ ...getImportedFile(entry), id: entry.id }))
-  const loopKeys = Object.fromEntries(projectFile.loops.map(entry => [entry.id, getSegmentKeys(getImportedFile(entry))]))
+  const assets = projectFile.assets.map((entry) => ({ ...getImportedFile(entry), id: entry.id }))
+  const loopKeys = Object.fromEntries(projectFile.loops.map((entry) => [entry.id, getSegmentKeys(getImportedFile(entry))]))
   const state = createState(projectFile, assets)
   const instrumentKeys = getInstrumentKeys(state)
   await storeInstruments(mediaStore, Object.keys(instrumentKeys))

@@ -17,9 +17,9 @@ const METADATA_FIELD_NAMES = [
 export function createProjectFileSchema (onUnknownField) {
   function createObjectSchema (optionalShape, requiredShape = {}) {
     const schema = z.object(optionalShape).partial().extend(requiredShape)
-    return z.preprocess(value => {
+    return z.preprocess((value) => {
       if (typeof value !== 'object' || value === null || Array.isArray(value)) return value
-      Object.keys(value).filter(name => !(name in schema.shape) && !METADATA_FIELD_NAMES.includes(name)).forEach(onUnknownField)
+      Object.keys(value).filter((name) => !(name in schema.shape) && !METADATA_FIELD_NAMES.includes(name)).forEach(onUnknownField)
       return Object.fromEntries(Object.entries(value).filter(([, fieldValue]) => fieldValue !== null))
     }, schema)
   }

@@ -22,7 +22,7 @@ function parseValue (schema, value, pathPrefix = []) {
 
 function checkIds (projectFile) {
   for (const collection of ['tracks', 'clips', 'effects', 'assets', 'loops']) {
-    const ids = projectFile[collection].map(entity => entity.id)
+    const ids = projectFile[collection].map((entity) => entity.id)
     const index = ids.findIndex((id, idIndex) => id !== undefined && ids.indexOf(id) < idIndex)
     if (index !== -1) throw new RangeError(`${collection}[${index}].id must be unique, received "${ids[index]}" again`)
   }
@@ -30,7 +30,7 @@ function checkIds (projectFile) {
 
 function checkReferences (projectFile) {
   for (const [collection, fieldName, targetCollection] of REFERENCES) {
-    const ids = new Set(projectFile[targetCollection].map(entity => entity.id))
+    const ids = new Set(projectFile[targetCollection].map((entity) => entity.id))
     projectFile[collection].forEach(({ [fieldName]: id }, index) => {
       if (id !== undefined && !ids.has(id)) throw new RangeError(`${collection}[${index}].${fieldName} must name an entry of ${targetCollection}, received "${id}"`)
     })
@@ -39,7 +39,7 @@ function checkReferences (projectFile) {
 
 function checkClipSources ({ clips }) {
   clips.forEach(({ assetId, loopId, notes }, index) => {
-    const sourceCount = [assetId, loopId, notes].filter(source => source !== undefined).length
+    const sourceCount = [assetId, loopId, notes].filter((source) => source !== undefined).length
     if (sourceCount !== 1) throw new RangeError(`clips[${index}] must have exactly one of assetId, loopId and notes, received ${sourceCount}`)
   })
 }

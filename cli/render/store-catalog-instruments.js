@@ -3,7 +3,7 @@ import { startBuilder } from '#cli/catalog/start-builder.js'
 
 /** Builds the sample sets of catalog instruments into `mediaStore`. */
 export async function storeCatalogInstruments (mediaStore, instrumentIds) {
-  const unknownId = instrumentIds.find(instrumentId => !findInstrument(instrumentId))
+  const unknownId = instrumentIds.find((instrumentId) => !findInstrument(instrumentId))
   if (unknownId !== undefined) throw new RangeError(`instrumentId must name a catalog instrument, received "${unknownId}"`)
 
   const builder = await startBuilder(1)

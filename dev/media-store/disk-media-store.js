@@ -10,7 +10,7 @@ export function createDiskMediaStore (directory) {
   const rootDirectory = path.resolve(directory)
 
   function getFilePath (key) {
-    if (key.split('/').some(component => component.startsWith('.'))) {
+    if (key.split('/').some((component) => component.startsWith('.'))) {
       throw new RangeError(`key must have no component that starts with a dot, received ${key}`)
     }
     return path.join(rootDirectory, key)
@@ -31,11 +31,11 @@ export function createDiskMediaStore (directory) {
   }
 
   function put (key, body) {
-    return writeAtomically(key, stagingPath => writeFile(stagingPath, body))
+    return writeAtomically(key, (stagingPath) => writeFile(stagingPath, body))
   }
 
   function putFile (key, filePath) {
-    return writeAtomically(key, stagingPath => copyFile(filePath, stagingPath))
+    return writeAtomically(key, (stagingPath) => copyFile(filePath, stagingPath))
   }
 
   async function get (key, range) {
@@ -53,10 +53,10 @@ export function createDiskMediaStore (directory) {
     if (!existsSync(getFilePath(parentKey))) return []
     const relativePaths = await readdir(getFilePath(parentKey), { recursive: true })
     const keys = relativePaths
-      .map(relativePath => parentKey + relativePath.replaceAll(path.sep, '/'))
-      .filter(key => key.startsWith(prefix) && !key.startsWith(STAGING_DIRECTORY_NAME))
+      .map((relativePath) => parentKey + relativePath.replaceAll(path.sep, '/'))
+      .filter((key) => key.startsWith(prefix) && !key.startsWith(STAGING_DIRECTORY_NAME))
       .sort()
-    const entries = await Promise.all(keys.map(async key => ({ key, stats: await stat(getFilePath(key)) })))
+    const entries = await Promise.all(keys.map(async (key) => ({ key, stats: await stat(getFilePath(key)) })))
     return entries.filter(({ stats }) => stats.isFile()).map(({ key, stats }) => ({ key, sizeBytes: stats.size }))
   }
 
@@ -66,7 +66,7 @@ export function createDiskMediaStore (directory) {
 
   async function deletePrefix (prefix) {
     const objects = await list(prefix)
-    await Promise.all(objects.map(object => deleteObject(object.key)))
+    await Promise.all(objects.map((object) => deleteObject(object.key)))
   }
 
   return { put, putFile, get, list, delete: deleteObject, deletePrefix, getFilePath }

@@ -23,7 +23,7 @@ async function sendListing ({ store, searchParams, response }) {
   const ListBucketResult = {
     IsTruncated: endIndex < objects.length,
     NextContinuationToken: endIndex,
-    Contents: objects.slice(startIndex, endIndex).map(object => ({ Key: object.key, Size: object.sizeBytes }))
+    Contents: objects.slice(startIndex, endIndex).map((object) => ({ Key: object.key, Size: object.sizeBytes }))
   }
   response.writeHead(200, { 'content-type': 'application/xml' }).end(new XMLBuilder().build({ ListBucketResult }))
 }
@@ -77,7 +77,7 @@ export async function startMediaStoreServer ({ directory, port, buildMissingObje
   }
 
   const server = createServer((request, response) => {
-    handleRequest(request, response).catch(error => {
+    handleRequest(request, response).catch((error) => {
       if (response.headersSent) response.destroy()
       else response.writeHead(500).end(error.message)
     })

@@ -12,7 +12,7 @@ function isUnexpired (searchParams) {
 export async function hasValidSignature ({ request, url }) {
   const { searchParams } = url
   const requiredNames = ['X-Amz-Signature', 'X-Amz-Date', 'X-Amz-Expires', 'X-Amz-SignedHeaders']
-  if (!requiredNames.every(name => searchParams.has(name)) || !isUnexpired(searchParams)) return false
+  if (!requiredNames.every((name) => searchParams.has(name)) || !isUnexpired(searchParams)) return false
 
   const unsignedUrl = new URL(url)
   unsignedUrl.searchParams.delete('X-Amz-Signature')

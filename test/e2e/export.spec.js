@@ -88,7 +88,10 @@ test('an imported file with a wrong extension becomes a clip of its length', asy
   const { owner, title } = await createStudioProject()
   const page = await openInStudio(openDevice, { user: owner, title })
 
-  await importFile(page, { name: 'Заметка.MP3', buffer: Buffer.from(await synthesizeFile(describeTone({ seconds: 2, sampleRate: 44100 }), '-f ipod')) })
+  await importFile(page, {
+    name: 'Заметка.MP3',
+    buffer: Buffer.from(await synthesizeFile(describeTone({ seconds: 2, sampleRate: 44100 }), '-f ipod'))
+  })
 
   await expect(getClip(page)).toHaveAttribute('aria-label', 'Заметка, Vocals, 0:00.0 to 0:02.0, Uploaded')
 })

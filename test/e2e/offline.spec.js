@@ -8,7 +8,10 @@ import { getClip, openStudio, selectClip } from './support/timeline.js'
 
 test.afterEach(closeClients)
 
-const addClip = (name, startMs) => ({ type: 'addClip', clip: { id: name, trackId: 'vocals', name, assetId: 'voice', startMs, lengthMs: 2000 } })
+const addClip = (name, startMs) => ({
+  type: 'addClip',
+  clip: { id: name, trackId: 'vocals', name, assetId: 'voice', startMs, lengthMs: 2000 }
+})
 
 test('an edit and a new project made offline survive a relaunch and reach another device', async ({ openDevice }) => {
   const { owner } = await createStudioProject({

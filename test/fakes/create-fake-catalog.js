@@ -9,7 +9,18 @@ export const FAKE_AUDIO_TEXT = 'complete audio file'
 const FAKE_MANIFEST_TEXT = JSON.stringify({ sha256: createHash('sha256').update(FAKE_AUDIO_TEXT).digest('hex'), peaks: [1, 0.5] })
 
 export function buildCatalogLoop (fields) {
-  return { id: 'funk-bass', name: 'Strut bass', setName: 'Strut', genre: 'Funk', instrument: 'bass', bpm: 90, key: 'Am', bars: 2, thumbnail: 'z0z0', ...fields }
+  return {
+    id: 'funk-bass',
+    name: 'Strut bass',
+    setName: 'Strut',
+    genre: 'Funk',
+    instrument: 'bass',
+    bpm: 90,
+    key: 'Am',
+    bars: 2,
+    thumbnail: 'z0z0',
+    ...fields
+  }
 }
 
 export function buildCatalogInstrument (fields) {
@@ -39,6 +50,10 @@ export function createFakeCatalog ({ instruments = [buildCatalogInstrument()], l
   }
   return {
     downloadedKeys,
-    services: { backend: createFakeBackend({ documents }), fileSystem: { ...fileSystem, download }, mediaStore: { getUrls: async (keys) => keys } }
+    services: {
+      backend: createFakeBackend({ documents }),
+      fileSystem: { ...fileSystem, download },
+      mediaStore: { getUrls: async (keys) => keys }
+    }
   }
 }

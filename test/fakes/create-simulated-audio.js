@@ -32,7 +32,10 @@ export function createSimulatedAudio ({ module, engineFiles }) {
   }
 
   const emitEvent = (event) => deliverEvents(encodeMessages([event]))
-  const emitRoute = () => emitEvent({ name: 'routeChanged', text: JSON.stringify({ ...route, input: audio.isInputOpen ? route.input : null }) })
+  const emitRoute = () => emitEvent({
+    name: 'routeChanged',
+    text: JSON.stringify({ ...route, input: audio.isInputOpen ? route.input : null })
+  })
 
   function setInputOpen (isInputOpen) {
     audio.isInputOpen = isInputOpen
@@ -74,7 +77,12 @@ export function createSimulatedAudio ({ module, engineFiles }) {
     runIo()
   }
 
-  const binding = { sendCommands, sendMidi: engine.sendMidi, readStatus: engine.readStatus, setEventListener: (listener) => { eventListener = listener } }
+  const binding = {
+    sendCommands,
+    sendMidi: engine.sendMidi,
+    readStatus: engine.readStatus,
+    setEventListener: (listener) => { eventListener = listener }
+  }
   const audio = {
     audioEngine: createAudioEngine({ binding }),
     isInputOpen: false,

@@ -59,7 +59,12 @@ export function createRefetchingListeners ({ firestore, writes, userId }) {
   }
 
   return {
-    subscribeToDocument: (path, onNext, onError) => subscribe({ path, read: () => firestore.doc(path).get().then(readDocument), onNext, onError }),
+    subscribeToDocument: (path, onNext, onError) => subscribe({
+      path,
+      read: () => firestore.doc(path).get().then(readDocument),
+      onNext,
+      onError
+    }),
     subscribeToQuery: (query, onNext, onError) => subscribe({ path: query.path, read: () => readQuery(query), onNext, onError })
   }
 }

@@ -26,7 +26,10 @@ const mediaStore = createS3MediaStore({
 testMediaStoreContract(mediaStore, scratchDirectory)
 
 test('a file is imported and exported through the server', async () => {
-  const asset = await importBytes(await synthesizeFile(describeTone({ seconds: 40 })), { mediaStore, storageKey: `projects/${randomUUID()}/assets/tone` })
+  const asset = await importBytes(await synthesizeFile(describeTone({ seconds: 40 })), {
+    mediaStore,
+    storageKey: `projects/${randomUUID()}/assets/tone`
+  })
   const state = buildProject({ clips: [buildClip({ assetId: asset.id, lengthMs: 40000 })] })
 
   const { durationMs } = await renderSource(await loadSource(state, { mediaStore, assets: [asset] }))

@@ -17,7 +17,10 @@ async function openSettingsPage (page, name) {
 }
 
 test('solo recording', async ({ openDevice }) => {
-  const createOperations = () => ['compressor', 'eq', 'reverb'].map((type) => ({ type: 'addEffect', effect: { id: type, trackId: 'vocals', type } }))
+  const createOperations = () => ['compressor', 'eq', 'reverb'].map((type) => ({
+    type: 'addEffect',
+    effect: { id: type, trackId: 'vocals', type }
+  }))
   const { owner, title } = await createStudioProject({ createOperations })
   const page = await openInStudio(openDevice, { user: owner, title, microphonePermission: 'denied', hasTouch: true })
   await getButton(page, 'Record').click()
@@ -40,7 +43,16 @@ test('solo recording', async ({ openDevice }) => {
 test('takes', async ({ openDevice }) => {
   const createOperations = () => [0, 1, 2].map((index) => ({
     type: 'addClip',
-    clip: { id: `pass-${index}`, trackId: 'vocals', assetId: 'take', name: `Take 1.${index + 1}`, startMs: 0, offsetMs: 4000 * index, lengthMs: 4000, takeGroupId: 'take' }
+    clip: {
+      id: `pass-${index}`,
+      trackId: 'vocals',
+      assetId: 'take',
+      name: `Take 1.${index + 1}`,
+      startMs: 0,
+      offsetMs: 4000 * index,
+      lengthMs: 4000,
+      takeGroupId: 'take'
+    }
   }))
   const { owner, title } = await createStudioProject({ assets: [{ id: 'take', durationSeconds: 12 }], createOperations })
   const page = await openInStudio(openDevice, { user: owner, title, hasTouch: true })

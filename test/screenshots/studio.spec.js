@@ -115,7 +115,12 @@ test('the sheets of a song', async ({ openDevice }) => {
 })
 
 test('a drum pattern', async ({ openDevice }) => {
-  const createHits = (pitch, steps) => steps.map((step) => ({ pitch, velocity: step % 4 === 0 ? 120 : 70, startTick: step * 240, lengthTicks: 240 }))
+  const createHits = (pitch, steps) => steps.map((step) => ({
+    pitch,
+    velocity: step % 4 === 0 ? 120 : 70,
+    startTick: step * 240,
+    lengthTicks: 240
+  }))
   const notes = [...createHits(36, [0, 6, 10]), ...createHits(38, [4, 12]), ...createHits(42, [0, 2, 4, 6, 8, 10, 12, 14])]
   const page = await openProject(openDevice, await createStudioProject({
     createOperations: () => [

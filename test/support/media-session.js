@@ -47,8 +47,8 @@ export function createScriptedMediaStore (handlePut = () => {}) {
       attemptedFileNames.push(fileName)
       await handlePut(fileName, onProgress)
     },
-    getUrl: async key => key,
-    getUrls: async keys => keys,
+    getUrl: async (key) => key,
+    getUrls: async (keys) => keys,
     delete: async () => {}
   }
 }

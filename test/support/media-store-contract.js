@@ -33,7 +33,7 @@ export function testMediaStoreContract (mediaStore, directory) {
 
   test('deletePrefix deletes only the objects under its prefix', async () => {
     const prefix = createPrefix()
-    await Promise.all(['a/0.flac', 'a/1.flac', 'ab/0.flac'].map(name => mediaStore.put(prefix + name, BYTES)))
+    await Promise.all(['a/0.flac', 'a/1.flac', 'ab/0.flac'].map((name) => mediaStore.put(prefix + name, BYTES)))
 
     await mediaStore.deletePrefix(`${prefix}a/`)
 
@@ -42,11 +42,11 @@ export function testMediaStoreContract (mediaStore, directory) {
 
   test('list follows continuation tokens', async () => {
     const prefix = createPrefix()
-    await Promise.all(['a', 'b', 'c'].map(name => mediaStore.put(prefix + name, BYTES)))
+    await Promise.all(['a', 'b', 'c'].map((name) => mediaStore.put(prefix + name, BYTES)))
 
     const objects = await mediaStore.list(prefix, { pageSize: 2 })
 
-    assert.deepEqual(objects.map(object => object.key), ['a', 'b', 'c'].map(name => prefix + name))
+    assert.deepEqual(objects.map((object) => object.key), ['a', 'b', 'c'].map((name) => prefix + name))
   })
 
   test('signed URLs upload and download without credentials', async () => {
@@ -81,7 +81,7 @@ export function testMediaStoreContract (mediaStore, directory) {
     assert.equal(response.status, 403)
   })
 
-  test('an expired URL is refused', async context => {
+  test('an expired URL is refused', async (context) => {
     const key = `${createPrefix()}0.flac`
     await mediaStore.put(key, BYTES)
     context.mock.timers.enable({ apis: ['Date'], now: Date.now() - 16 * 60 * 1000 })

@@ -23,7 +23,14 @@ const THEMES = { light: lightTheme, dark: darkTheme }
  * Renders `element` at `path` with the real store on fake services, signed in as TEST_USER.
  * No sign-in listener runs unless `actions`, which are dispatched before the render, include `userSignedIn`.
  */
-export async function renderWithApp (element, { services, preloadedState, actions = [], path = '/', routePath = path, theme = 'light' } = {}) {
+export async function renderWithApp (element, {
+  services,
+  preloadedState,
+  actions = [],
+  path = '/',
+  routePath = path,
+  theme = 'light'
+} = {}) {
   const app = createApp({
     services: createAppServices(services),
     translate: i18n.t,

@@ -25,7 +25,10 @@ function requireSuccess (result) {
 
 function startConvertWorker ({ mediaStore, engineModule, sizesByKey, storeSegment }) {
   const readBlock = createBlockSource({ mediaStore, sizesByKey, streamCount: 1 })
-  return startWorker(new URL('./convert-worker.js', import.meta.url), { input: { engineModule, sizesByKey }, handlers: { readBlock, storeSegment } })
+  return startWorker(new URL('./convert-worker.js', import.meta.url), {
+    input: { engineModule, sizesByKey },
+    handlers: { readBlock, storeSegment }
+  })
 }
 
 /**
@@ -37,7 +40,7 @@ function startConvertWorker ({ mediaStore, engineModule, sizesByKey, storeSegmen
  * @throws {ImportError}
  */
 export async function convertAudio ({ mediaStore, engineModule, sourceKey, storageKey, onSegmentStored }) {
-  const source = (await mediaStore.list(sourceKey)).find(object => object.key === sourceKey)
+  const source = (await mediaStore.list(sourceKey)).find((object) => object.key === sourceKey)
   if (source === undefined) throw new Error(`sourceKey must name a stored object, received ${sourceKey}`)
   let description
   let sizeBytes = 0
@@ -45,11 +48,15 @@ export async function convertAudio ({ mediaStore, engineModule, sourceKey, stora
   async function storeSegment (segmentIndex, bytes) {
     await mediaStore.put(getSegmentKey(storageKey, segmentIndex), bytes)
     sizeBytes += bytes.length
-    await onSegmentStored?.({ storedSegmentCount: segmentIndex + 1, durationMs: description.durationMs, channelCount: Math.min(2, description.channelCount) })
+    await onSegmentStored?.({
+      storedSegmentCount: segmentIndex + 1,
+      durationMs: description.durationMs,
+      channelCount: Math.min(2, description.channelCount)
+    })
   }
 
   const sizesByKey = new Map([[sourceKey, source.sizeBytes]])
-  return runWithWorker(startConvertWorker({ mediaStore, engineModule, sizesByKey, storeSegment }), async worker => {
+  return runWithWorker(startConvertWorker({ mediaStore, engineModule, sizesByKey, storeSegment }), async (worker) => {
     description = requireSuccess(await worker.call('inspectSource', sourceKey))
     const { frameCount, channelCount, peaksBytes } = requireSuccess(await worker.call('convertSource', description))
     await mediaStore.put(getPeaksKey(storageKey), peaksBytes)
@@ -59,8 +66,8 @@ export async function convertAudio ({ mediaStore, engineModule, sourceKey, stora
 
 /** Builds the peaks file of a partial asset from its confirmed segments. */
 export async function storeSegmentPeaks ({ mediaStore, engineModule, asset, sizesByKey }) {
-  const keys = getSegmentIndexes(asset.confirmedSegmentCount).map(index => getSegmentKey(asset.storageKey, index))
-  const peaksBytes = await runWithWorker(startConvertWorker({ mediaStore, engineModule, sizesByKey }), worker => {
+  const keys = getSegmentIndexes(asset.confirmedSegmentCount).map((index) => getSegmentKey(asset.storageKey, index))
+  const peaksBytes = await runWithWorker(startConvertWorker({ mediaStore, engineModule, sizesByKey }), (worker) => {
     return worker.call('measurePeaks', { keys, channelCount: asset.channelCount })
   })
   await mediaStore.put(getPeaksKey(asset.storageKey, { isPartial: true }), peaksBytes)

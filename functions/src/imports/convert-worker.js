@@ -23,7 +23,7 @@ function openSource (key) {
 function getDownmixFilter (channelCount) {
   if (channelCount <= MAX_SURROUND_CHANNEL_COUNT) return 'aformat=sample_fmts=flt:channel_layouts=stereo'
   const channelNames = Array.from({ length: channelCount }, (_, index) => `c${index}`)
-  const [left, right] = [0, 1].map(side => channelNames.filter((_, index) => index % 2 === side).join('+'))
+  const [left, right] = [0, 1].map((side) => channelNames.filter((_, index) => index % 2 === side).join('+'))
   return `aformat=sample_fmts=flt,pan=stereo|c0=${left}|c1=${right}`
 }
 
@@ -39,7 +39,14 @@ function getDecodeArguments (description) {
   const isCutAtLength = exactSeconds !== null && ['aac', 'vorbis'].includes(codecName)
   return {
     inputArguments: isCutAtLength && codecName === 'vorbis' ? ['-flags2', '+skip_manual'] : [],
-    outputArguments: ['-af', getFilters(description).join(','), '-ar', String(sampleRate), '-t', String(isCutAtLength ? exactSeconds : MAX_SOURCE_SECONDS)]
+    outputArguments: [
+      '-af',
+      getFilters(description).join(','),
+      '-ar',
+      String(sampleRate),
+      '-t',
+      String(isCutAtLength ? exactSeconds : MAX_SOURCE_SECONDS)
+    ]
   }
 }
 
@@ -64,7 +71,13 @@ function convertSource (description) {
 
 // One FFmpeg instance runs out of stack after about 150 runs, which is more than an asset has segments.
 function measurePeaks ({ keys, channelCount }) {
-  const encoder = createAssetEncoder({ module: engineModule, sampleRate: ASSET_SAMPLE_RATE, channelCount, bitsPerSample: 16, onSegment: () => {} })
+  const encoder = createAssetEncoder({
+    module: engineModule,
+    sampleRate: ASSET_SAMPLE_RATE,
+    channelCount,
+    bitsPerSample: 16,
+    onSegment: () => {}
+  })
   for (const key of keys) {
     openSource(key)
     if (!ffmpeg.decodeInput({ channelCount, onSamples: encoder.write })) throw new Error(`Segment ${key} cannot be decoded`)
@@ -72,4 +85,4 @@ function measurePeaks ({ keys, channelCount }) {
   return encoder.finish().peaksBytes
 }
 
-serveCalls({ inspectSource: key => inspectSource(ffmpeg, openSource(key)), convertSource, measurePeaks })
+serveCalls({ inspectSource: (key) => inspectSource(ffmpeg, openSource(key)), convertSource, measurePeaks })

@@ -29,7 +29,13 @@ export function getLengthFields (frameCount) {
 
 /** Returns the fields of an asset whose files are all in the media store. */
 export function getUploadedFields ({ frameCount, sizeBytes }) {
-  return { ...getLengthFields(frameCount), confirmedSegmentCount: getSegmentCount(frameCount), sizeBytes, uploadState: 'uploaded', isPartial: false }
+  return {
+    ...getLengthFields(frameCount),
+    confirmedSegmentCount: getSegmentCount(frameCount),
+    sizeBytes,
+    uploadState: 'uploaded',
+    isPartial: false
+  }
 }
 
 /** A partial asset is exportable, but its owner may still send the rest. */
@@ -52,7 +58,7 @@ export async function requireOwnAsset (firestore, { projectId, assetId, userId }
 /** Writes `getChanges(asset)` in a transaction, unless it returns null. Resolves with the asset as it then stands. */
 export function updateAsset (firestore, ids, getChanges) {
   const reference = getAssetReference(firestore, ids)
-  return firestore.runTransaction(async transaction => {
+  return firestore.runTransaction(async (transaction) => {
     const asset = (await transaction.get(reference)).data()
     const changes = asset === undefined || asset.uploadState === 'unavailable' ? null : getChanges(asset)
     if (changes === null) return asset

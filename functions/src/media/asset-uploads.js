@@ -26,8 +26,8 @@ export async function createAsset (dependencies, request) {
 /** Returns the sizes of the asset's stored files by key, or refuses with the index of the first missing segment. */
 export async function requireStoredSegments (mediaStore, { storageKey }, segmentCount) {
   const objects = await mediaStore.list(`${storageKey}/`)
-  const sizesByKey = new Map(objects.map(object => [object.key, object.sizeBytes]))
-  const segmentIndex = getSegmentIndexes(segmentCount).find(index => !sizesByKey.get(getSegmentKey(storageKey, index)))
+  const sizesByKey = new Map(objects.map((object) => [object.key, object.sizeBytes]))
+  const segmentIndex = getSegmentIndexes(segmentCount).find((index) => !sizesByKey.get(getSegmentKey(storageKey, index)))
   if (segmentIndex === undefined) return sizesByKey
 
   const refusal = createRefusal('failed-precondition', 'segmentMissing', `Segment ${segmentIndex} of ${storageKey} is missing`)
@@ -43,7 +43,7 @@ export function getTotalBytes (sizesByKey) {
 export async function confirmAssetSegments ({ firestore, mediaStore }, { projectId, assetId, segmentCount, userId }) {
   const asset = await requireOwnAsset(firestore, { projectId, assetId, userId })
   await requireStoredSegments(mediaStore, asset, segmentCount)
-  await updateAsset(firestore, { projectId, assetId }, current => {
+  await updateAsset(firestore, { projectId, assetId }, (current) => {
     return isAssetComplete(current) || current.confirmedSegmentCount >= segmentCount ? null : { confirmedSegmentCount: segmentCount }
   })
   return {}
@@ -58,7 +58,7 @@ export async function completeAssetUpload ({ firestore, mediaStore }, { projectI
     throw createRefusal('failed-precondition', 'peaksMissing', `The peaks file of ${asset.storageKey} is missing`)
   }
   const fields = getUploadedFields({ frameCount, sizeBytes: getTotalBytes(sizesByKey) })
-  return { asset: await updateAsset(firestore, { projectId, assetId }, current => isAssetComplete(current) ? null : fields) }
+  return { asset: await updateAsset(firestore, { projectId, assetId }, (current) => isAssetComplete(current) ? null : fields) }
 }
 
 /** Deletes the files of the caller's unfinished asset. Other members' clips may depend on a finished one. */
@@ -68,7 +68,7 @@ export async function deleteMedia ({ firestore, mediaStore }, { key, userId }) {
     throw createRefusal('invalid-argument', 'invalidKey', `key must be an asset's storageKey, received ${key}`)
   }
   await requireOwnAsset(firestore, { projectId, assetId, userId })
-  const asset = await updateAsset(firestore, { projectId, assetId }, current => {
+  const asset = await updateAsset(firestore, { projectId, assetId }, (current) => {
     return current.uploadState === 'uploaded' ? null : { uploadState: 'unavailable', confirmedSegmentCount: 0 }
   })
   if (asset.uploadState === 'uploaded') throw createRefusal('failed-precondition', 'alreadyConfirmed', `${key} is uploaded and cannot be deleted`)

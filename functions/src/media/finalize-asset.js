@@ -23,6 +23,6 @@ export async function finalizeAsset ({ firestore, mediaStore, loadEngine }, { pr
     uploadState: 'uploaded',
     isPartial: true
   }
-  const { durationMs } = await updateAsset(firestore, { projectId, assetId }, current => current.uploadState === 'uploading' ? fields : null)
+  const { durationMs } = await updateAsset(firestore, { projectId, assetId }, (current) => current.uploadState === 'uploading' ? fields : null)
   return { durationMs }
 }

@@ -16,8 +16,14 @@ export function createMediaFunctions (dependencies) {
     createAsset: defineUserAction(dependencies, createAsset, { ...assetIdFields, channelCount: z.literal([1, 2]) }),
     createUploadUrl: defineUserAction(dependencies, createUploadUrl, { key: keySchema, sizeBytes: z.int().positive() }),
     createDownloadUrls: defineUserAction(dependencies, createDownloadUrls, { keys: z.array(keySchema).max(MAX_DOWNLOAD_URL_COUNT) }),
-    confirmAssetSegments: defineUserAction(dependencies, confirmAssetSegments, { ...assetIdFields, segmentCount: z.int().min(1).max(MAX_SEGMENT_COUNT) }),
-    completeAssetUpload: defineUserAction(dependencies, completeAssetUpload, { ...assetIdFields, frameCount: z.int().min(1).max(MAX_ASSET_FRAME_COUNT) }),
+    confirmAssetSegments: defineUserAction(dependencies, confirmAssetSegments, {
+      ...assetIdFields,
+      segmentCount: z.int().min(1).max(MAX_SEGMENT_COUNT)
+    }),
+    completeAssetUpload: defineUserAction(dependencies, completeAssetUpload, {
+      ...assetIdFields,
+      frameCount: z.int().min(1).max(MAX_ASSET_FRAME_COUNT)
+    }),
     finalizeAsset: defineUserAction(dependencies, finalizeAsset, assetIdFields, { memory: '1GiB', timeoutSeconds: 300, concurrency: 1 }),
     deleteMedia: defineUserAction(dependencies, deleteMedia, { key: keySchema })
   }

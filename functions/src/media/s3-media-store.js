@@ -9,7 +9,7 @@ const RETRY_COUNT = 3
 const MAX_PAGE_SIZE = 1000
 const DELETE_CONCURRENCY = 16
 
-const listingParser = new XMLParser({ parseTagValue: false, isArray: name => name === 'Contents' })
+const listingParser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' })
 
 /**
  * The server's MediaStore, on the S3 protocol with path-style addresses.
@@ -86,7 +86,7 @@ export function createS3MediaStore ({ endpoint, bucket, region, accessKeyId, sec
   }
 
   async function deletePrefix (prefix) {
-    await pLimit(DELETE_CONCURRENCY).map(await list(prefix), object => deleteObject(object.key))
+    await pLimit(DELETE_CONCURRENCY).map(await list(prefix), (object) => deleteObject(object.key))
   }
 
   function getUrl (key) {

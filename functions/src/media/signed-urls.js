@@ -46,11 +46,11 @@ export async function createUploadUrl ({ firestore, mediaStore }, { key, sizeByt
 
 export async function createDownloadUrls ({ firestore, mediaStore }, { keys, userId }) {
   const projectIds = new Set()
-  for (const key of keys.filter(key => parseCatalogKey(key) === null)) {
+  for (const key of keys.filter((key) => parseCatalogKey(key) === null)) {
     const location = parseProjectKey(key)
     if (!location?.fileName) throw createKeyRefusal(key)
     projectIds.add(location.projectId)
   }
-  await Promise.all([...projectIds].map(projectId => requireMember(firestore, { projectId, userId })))
-  return { urls: await Promise.all(keys.map(key => mediaStore.getUrl(key))) }
+  await Promise.all([...projectIds].map((projectId) => requireMember(firestore, { projectId, userId })))
+  return { urls: await Promise.all(keys.map((key) => mediaStore.getUrl(key))) }
 }

@@ -29,7 +29,11 @@ export function createProject ({ firestore, clock }, { data: newProject, userId,
 
     transaction.create(projectReference, { ...state.project, ...times, createdAt: nowMs, summaryUpdatedAt: nowMs })
     transaction.set(getMembershipReference(firestore, membership), membership)
-    transaction.set(getSummaryReference(firestore, projectId), { ...summarizeProject(state), ...getSummaryMemberFields([membership]), ...times })
+    transaction.set(getSummaryReference(firestore, projectId), {
+      ...summarizeProject(state),
+      ...getSummaryMemberFields([membership]),
+      ...times
+    })
     writeEntities(transaction, projectReference, { previousState: createProjectState({}), nextState: state, nowMs })
     return { projectId }
   })

@@ -24,7 +24,7 @@ export function getStemsFile ({ title, stems }) {
  * user's own that is unfinished or failed at this version.
  */
 export function findMatchingExport (recentExports, { options, version, userId }) {
-  return recentExports.find(exportDocument => {
+  return recentExports.find((exportDocument) => {
     const hasSameOptions = Object.entries(getExportOptions(exportDocument)).every(([name, value]) => options[name] === value)
     const isCurrent = isExportActive(exportDocument) || exportDocument.projectVersion === version
     return hasSameOptions && isCurrent && (exportDocument.state === 'ready' || exportDocument.ownerId === userId)

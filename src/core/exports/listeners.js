@@ -12,7 +12,7 @@ const TASK_SILENCE_TIMEOUT_MS = 60000
 
 // The server also checks for stalled exports periodically, so this call may fail.
 function resumeExports (projectId) {
-  return dispatch => Promise.allSettled([dispatch(callFunction('resumeExports', { projectId }))])
+  return (dispatch) => Promise.allSettled([dispatch(callFunction('resumeExports', { projectId }))])
 }
 
 /** Resolves with the finished export or null, and asks the server to resume it when its task goes silent. */
@@ -20,7 +20,7 @@ async function followExport (listenerApi, { projectId, exportId }) {
   const { dispatch, extra: { clock } } = listenerApi
   let timeoutId = null
   const exportDocument = await waitForDocument(listenerApi, `projects/${projectId}/exports/${exportId}`, {
-    isFinal: value => !isExportActive(value),
+    isFinal: (value) => !isExportActive(value),
     onChange: () => {
       clock.clearTimeout(timeoutId)
       timeoutId = clock.setTimeout(() => dispatch(resumeExports(projectId)), TASK_SILENCE_TIMEOUT_MS)

@@ -13,7 +13,7 @@ import { exportRequested } from './slice.js'
 /** Queues an export once this device's edits have reached the server. Resolves with its id. */
 export function requestExport ({ projectId, format, isNormalized, hasStems }) {
   return async (dispatch, getState, { createId }) => {
-    await dispatch(waitForState(state => selectIsOffline(state) || !selectHasUnsentOperations(state, projectId)))
+    await dispatch(waitForState((state) => selectIsOffline(state) || !selectHasUnsentOperations(state, projectId)))
     if (selectHasUnsentOperations(getState(), projectId)) throw new Error(`Project ${projectId} has unsent operations and the device is offline`)
     const exportId = createId()
     await dispatch(callFunction('createExport', { projectId, exportId, format, isNormalized, hasStems }))
@@ -28,14 +28,22 @@ export function deleteExport ({ projectId, id: exportId }) {
 }
 
 export function removeClips (clipIds) {
-  return submitOperation({ type: 'batch', operations: clipIds.map(clipId => ({ type: 'deleteClip', clipId })) })
+  return submitOperation({ type: 'batch', operations: clipIds.map((clipId) => ({ type: 'deleteClip', clipId })) })
 }
 
 function downloadExportFile ({ storageKey, fileName }, onProgress) {
   return async (dispatch, getState, { fileSystem, mediaStore, clock }) => {
     const objectName = storageKey.slice(storageKey.lastIndexOf('/') + 1)
     const path = `${getExportsDirectory({ fileSystem, userId: selectUserId(getState()) })}/${objectName}/${fileName}`
-    if (!await fileSystem.exists(path)) await downloadFile({ fileSystem, clock, url: await mediaStore.getUrl(storageKey), path, onProgress })
+    if (!await fileSystem.exists(path)) {
+      await downloadFile({
+        fileSystem,
+        clock,
+        url: await mediaStore.getUrl(storageKey),
+        path,
+        onProgress
+      })
+    }
     return { path, fileName, mimeType: getMimeType(fileName) }
   }
 }

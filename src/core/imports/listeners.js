@@ -15,10 +15,10 @@ import { endImport, reportImportFailure } from './thunks.js'
 async function uploadSource (fileImport, { dispatch, getState, extra: { mediaStore, clock } }) {
   const { projectId, assetId, path } = fileImport
   const key = getImportSourceKey(getAssetStorageKey(fileImport))
-  const onProgress = progress => dispatch(importChanged({ assetId, progress }))
+  const onProgress = (progress) => dispatch(importChanged({ assetId, progress }))
   // The server corrects channelCount when it has read the file.
   await dispatch(callFunction('createAsset', { projectId, assetId, channelCount: 2 }))
-  await runWithStallTimeout({ clock, onProgress }, reportProgress => mediaStore.put(key, path, reportProgress)).catch(error => {
+  await runWithStallTimeout({ clock, onProgress }, (reportProgress) => mediaStore.put(key, path, reportProgress)).catch((error) => {
     if (error.reason !== 'alreadyConfirmed') throw error
   })
   // An import that was canceled during its upload must not be stored.
@@ -65,7 +65,7 @@ async function runImport ({ payload: fileImport }, listenerApi) {
 
 async function resumeImports (scope) {
   const fileImports = await scope.pause(scope.dispatch(unfinishedImportStorage.readAll()))
-  await waitUntil(scope, state => !selectIsOffline(state))
+  await waitUntil(scope, (state) => !selectIsOffline(state))
   for (const fileImport of fileImports) scope.dispatch(importStarted(fileImport))
 }
 

@@ -7,7 +7,14 @@ import { submitOperation } from '#core/project/thunks.js'
 export function placeImport ({ projectId, assetId, trackId, startMs, clipName: name }, durationMs) {
   return (dispatch, getState, { createId }) => {
     const lengthMs = clamp(durationMs, 1, MAX_PROJECT_LENGTH_MS)
-    const clip = { id: assetId, trackId: trackId ?? createId(), name, assetId, lengthMs, startMs: Math.min(Math.round(startMs), MAX_PROJECT_LENGTH_MS - lengthMs) }
+    const clip = {
+      id: assetId,
+      trackId: trackId ?? createId(),
+      name,
+      assetId,
+      lengthMs,
+      startMs: Math.min(Math.round(startMs), MAX_PROJECT_LENGTH_MS - lengthMs)
+    }
     const track = { id: clip.trackId, kind: 'audio', name, colorIndex: selectTracks(getState()).length % COLOR_COUNT }
     const trackOperations = trackId === null ? [{ type: 'addTrack', track }] : []
     dispatch(submitOperation({ type: 'batch', operations: [...trackOperations, { type: 'addClip', clip }] }, { projectId }))

@@ -19,4 +19,4 @@ export const importsSlice = createSlice({
 
 export const { importStarted, importChanged, importEnded } = importsSlice.actions
 
-export const selectImports = state => state.imports
+export const selectImports = (state) => state.imports

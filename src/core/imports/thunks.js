@@ -34,7 +34,15 @@ export function importAudioFile ({ trackId = null, startMs = 0 } = {}) {
       await fileSystem.remove(file.path)
       return
     }
-    dispatch(importStarted({ projectId, assetId: createId(), trackId, startMs, path: file.path, fileName: file.name, clipName: getClipName(file.name) }))
+    dispatch(importStarted({
+      projectId,
+      assetId: createId(),
+      trackId,
+      startMs,
+      path: file.path,
+      fileName: file.name,
+      clipName: getClipName(file.name)
+    }))
   }
 }
 

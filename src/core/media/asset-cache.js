@@ -16,7 +16,7 @@ export function writeCacheMarker ({ fileSystem, directory, projectId, origin }) 
 /** Returns `{ assetId, directory, projectId, origin }` for each asset directory that has a marker. */
 export async function listCachedAssets ({ fileSystem, userId }) {
   const entries = await fileSystem.listDirectory(getAssetsDirectory({ fileSystem, userId }))
-  const cachedAssets = await Promise.all(entries.filter(entry => entry.isDirectory).map(async entry => {
+  const cachedAssets = await Promise.all(entries.filter((entry) => entry.isDirectory).map(async (entry) => {
     const marker = await readCacheFile(fileSystem, `${entry.path}/${MARKER_FILE_NAME}`)
     return marker && { ...marker, assetId: entry.name, directory: entry.path }
   }))

@@ -3,7 +3,7 @@ import { runWithStallTimeout } from './stall-timeout.js'
 
 /** Downloads to `path`. The file system gives the file that name only once it is complete. */
 export function downloadFile ({ fileSystem, clock, url, path, onProgress }) {
-  return runWithStallTimeout({ clock, onProgress }, reportProgress => fileSystem.download({ url, path, onProgress: reportProgress }))
+  return runWithStallTimeout({ clock, onProgress }, (reportProgress) => fileSystem.download({ url, path, onProgress: reportProgress }))
 }
 
 /** Downloads one file of an asset. A directory that the download creates is marked as clearable. */

@@ -17,7 +17,7 @@ function scanAsset (assetId) {
     const { assetsDirectory, segmentStates } = getState().media
     if (assetId in segmentStates) return
     const entries = await fileSystem.listDirectory(`${assetsDirectory}/${assetId}`)
-    const segmentIndexes = entries.map(entry => parseSegmentIndex(entry.name)).filter(segmentIndex => segmentIndex !== null)
+    const segmentIndexes = entries.map((entry) => parseSegmentIndex(entry.name)).filter((segmentIndex) => segmentIndex !== null)
     dispatch(assetScanned({ assetsDirectory, assetId, segmentIndexes }))
   }
 }
@@ -37,12 +37,12 @@ function requireDiskSpace () {
 function startDownloads (segments) {
   return (dispatch, getState, { mediaStore }) => {
     const { projectId, assetsDirectory } = getState().media
-    const urlsPromise = dispatch(requireDiskSpace()).then(() => mediaStore.getUrls(segments.map(segment => segment.key)))
+    const urlsPromise = dispatch(requireDiskSpace()).then(() => mediaStore.getUrls(segments.map((segment) => segment.key)))
     segments.forEach(({ assetId, segmentIndex, path }, index) => {
       const download = urlsPromise
-        .then(urls => dispatch(downloadAssetFile({ url: urls[index], path, projectId })))
+        .then((urls) => dispatch(downloadAssetFile({ url: urls[index], path, projectId })))
         .then(() => segmentDownloaded, () => segmentDownloadFailed)
-        .then(createAction => {
+        .then((createAction) => {
           downloadsByPath.delete(path)
           dispatch(createAction({ assetsDirectory, assetId, segmentIndex }))
         })
@@ -56,8 +56,8 @@ export function downloadSegments (segments) {
   return async (dispatch, getState) => {
     const { assetsDirectory } = getState().media
     const assets = selectAssets(getState())
-    const assetIds = [...new Set(segments.map(segment => segment.assetId))]
-    await Promise.all(assetIds.map(assetId => dispatch(scanAsset(assetId))))
+    const assetIds = [...new Set(segments.map((segment) => segment.assetId))]
+    await Promise.all(assetIds.map((assetId) => dispatch(scanAsset(assetId))))
     if (selectIsOffline(getState()) || getState().media.assetsDirectory !== assetsDirectory) return
 
     const missingSegments = new Map()
@@ -66,10 +66,10 @@ export function downloadSegments (segments) {
       const path = `${assetsDirectory}/${assetId}/${getSegmentFileName(segmentIndex)}`
       missingSegments.set(path, { assetId, segmentIndex, path, key: getSegmentKey(assets[assetId].storageKey, segmentIndex) })
     }
-    const unstartedSegments = [...missingSegments.values()].filter(segment => !downloadsByPath.has(segment.path))
+    const unstartedSegments = [...missingSegments.values()].filter((segment) => !downloadsByPath.has(segment.path))
     for (let index = 0; index < unstartedSegments.length; index += MAX_DOWNLOAD_URL_COUNT) {
       dispatch(startDownloads(unstartedSegments.slice(index, index + MAX_DOWNLOAD_URL_COUNT)))
     }
-    await Promise.all([...missingSegments.keys()].map(path => downloadsByPath.get(path)))
+    await Promise.all([...missingSegments.keys()].map((path) => downloadsByPath.get(path)))
   }
 }

@@ -49,10 +49,10 @@ export function registerMediaListeners (startListening) {
   startListening({ matcher: isAnyOf(assetsReceived, uploadCompleted), effect: saveAssetList })
   startListening({ actionCreator: projectAccessLost, effect: deleteProjectDownloads })
   startListening(createQueueListener(selectHasQueuedSegments, downloadNextBatch))
-  startListening(createQueueListener(state => selectAssetIdWithoutActiveRanges(state) !== undefined, findNextActiveRanges))
+  startListening(createQueueListener((state) => selectAssetIdWithoutActiveRanges(state) !== undefined, findNextActiveRanges))
 
   startListening({
-    predicate: action => segmentDownloadFailed.match(action) || (activeRangesFound.match(action) && action.payload.ranges === null),
+    predicate: (action) => segmentDownloadFailed.match(action) || (activeRangesFound.match(action) && action.payload.ranges === null),
     effect: (action, { dispatch, subscribe, unsubscribe, extra: { clock } }) => {
       unsubscribe()
       clock.setTimeout(() => {

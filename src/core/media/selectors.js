@@ -10,7 +10,7 @@ export function selectAssets (state) {
   return state.media.assets
 }
 
-export const selectMemberIds = createSelector([selectMembers], members => members.map(member => member.userId))
+export const selectMemberIds = createSelector([selectMembers], (members) => members.map((member) => member.userId))
 
 function createStatus (state, fields) {
   return { state, percent: 0, ownerName: null, ...fields }
@@ -37,7 +37,7 @@ export function selectAssetStatus (state, assetId) {
   if (availability === 'ready') return createStatus('uploaded')
   if (availability === 'removed') return createStatus('removed')
 
-  const ownerName = selectMembers(state).find(member => member.userId === asset?.ownerId)?.displayName ?? null
+  const ownerName = selectMembers(state).find((member) => member.userId === asset?.ownerId)?.displayName ?? null
   if (asset?.uploadState !== 'importing') return createStatus('remote', { ownerName })
   const percent = Math.floor(100 * asset.confirmedSegmentCount / Math.max(1, asset.segmentCount))
   return createStatus('importing', { percent: Math.min(99, percent), ownerName })
@@ -60,10 +60,10 @@ const selectPlayableAssetsText = createSelector([selectAssets, selectUploads, se
 
 /** Returns the `media.assets` argument of `compileRenderPlan`. */
 export const selectPlaybackAssets = createSelector(
-  [selectPlayableAssetsText, state => state.media.assetsDirectory, state => state.media.activeRanges],
+  [selectPlayableAssetsText, (state) => state.media.assetsDirectory, (state) => state.media.activeRanges],
   (playableAssetsText, assetsDirectory, activeRanges) => {
     const entries = Object.entries(JSON.parse(playableAssetsText)).map(([assetId, { segmentCount, channelCount }]) => {
-      const segmentPaths = getSegmentIndexes(segmentCount).map(index => `${assetsDirectory}/${assetId}/${getSegmentFileName(index)}`)
+      const segmentPaths = getSegmentIndexes(segmentCount).map((index) => `${assetsDirectory}/${assetId}/${getSegmentFileName(index)}`)
       return [assetId, { segmentPaths, channelCount, activeRanges: activeRanges[assetId]?.ranges ?? undefined }]
     })
     return Object.fromEntries(entries)

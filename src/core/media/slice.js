@@ -28,7 +28,7 @@ export const mediaSlice = createSlice({
   reducers: {
     assetListOpened: (state, { payload: { projectId, assetsDirectory } }) => ({ ...initialState, projectId, assetsDirectory }),
     assetsReceived (state, { payload: assets }) {
-      state.assets = Object.fromEntries(assets.map(asset => [asset.id, asset]))
+      state.assets = Object.fromEntries(assets.map((asset) => [asset.id, asset]))
       state.isLoaded = true
     },
     assetScanned (state, { payload: { assetsDirectory, assetId, segmentIndexes } }) {
@@ -61,7 +61,7 @@ export const mediaSlice = createSlice({
       state.activeRanges[assetId] = { peaksVersion, ranges }
     }
   },
-  extraReducers: builder => {
+  extraReducers: (builder) => {
     builder.addCase(projectClosed, () => initialState)
     builder.addCase(uploadCompleted, (state, { payload: { projectId, asset } }) => {
       if (projectId === state.projectId) state.assets[asset.id] = asset

@@ -18,9 +18,9 @@ const PRELOAD_DURATION_MS = 3000
 export function prepareAudioAt (positionMs) {
   return async (dispatch, getState) => {
     dispatch(downloadPositionChanged(positionMs))
-    await dispatch(waitForState(state => !selectIsAwaitingAssetList(state)))
+    await dispatch(waitForState((state) => !selectIsAwaitingAssetList(state)))
     const audibleSegments = selectMissingSegments(getState())
-      .filter(segment => segment.endMs > positionMs && segment.startMs < positionMs + PRELOAD_DURATION_MS)
+      .filter((segment) => segment.endMs > positionMs && segment.startMs < positionMs + PRELOAD_DURATION_MS)
     await dispatch(downloadSegments(audibleSegments))
   }
 }
@@ -47,7 +47,7 @@ function listClearableDirectories () {
     const userId = selectUserId(getState())
     const cachedAssets = await listCachedAssets({ fileSystem, userId })
     const clearableAssets = cachedAssets.filter(({ assetId }) => selectUpload(getState(), assetId) === undefined)
-    return [getExportsDirectory({ fileSystem, userId }), ...clearableAssets.map(asset => asset.directory)]
+    return [getExportsDirectory({ fileSystem, userId }), ...clearableAssets.map((asset) => asset.directory)]
   }
 }
 
@@ -55,7 +55,7 @@ function listClearableDirectories () {
 export function getDownloadedBytes () {
   return async (dispatch, getState, { fileSystem }) => {
     const directories = await dispatch(listClearableDirectories())
-    const sizes = await Promise.all(directories.map(directory => fileSystem.getSize(directory)))
+    const sizes = await Promise.all(directories.map((directory) => fileSystem.getSize(directory)))
     return sizes.reduce((total, sizeBytes) => total + sizeBytes, 0)
   }
 }
@@ -64,7 +64,7 @@ export function getDownloadedBytes () {
 export function clearDownloads () {
   return async (dispatch, getState, { fileSystem }) => {
     const directories = await dispatch(listClearableDirectories())
-    await Promise.all(directories.map(directory => fileSystem.remove(directory)))
+    await Promise.all(directories.map((directory) => fileSystem.remove(directory)))
     dispatch(downloadsCleared())
   }
 }

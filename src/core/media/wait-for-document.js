@@ -7,7 +7,7 @@ import { userSignedOut } from '#core/session/slice.js'
  */
 export function waitForDocument ({ dispatch, take }, path, { isFinal, onChange }) {
   let unsubscribe
-  const finalDocument = new Promise(resolve => {
+  const finalDocument = new Promise((resolve) => {
     function handleDocument (value) {
       if (value !== null) onChange?.(value)
       if (value === null || isFinal(value)) resolve(value)

@@ -16,7 +16,7 @@ export async function watchAssets (scope, { projectId }) {
   const cachedAssets = await pause(readCacheFile(fileSystem, getAssetListPath(location)))
   if (cachedAssets !== null) dispatch(assetsReceived(cachedAssets))
   if (!await pause(waitForProjectOnServer(scope, projectId))) return
-  scope.addCleanup(dispatch(watchQuery({ path: `projects/${projectId}/assets` }, assets => dispatch(assetsReceived(assets)))))
+  scope.addCleanup(dispatch(watchQuery({ path: `projects/${projectId}/assets` }, (assets) => dispatch(assetsReceived(assets)))))
 }
 
 export async function saveAssetList (action, { getState, extra: { fileSystem } }) {
@@ -30,6 +30,6 @@ export async function saveAssetList (action, { getState, extra: { fileSystem } }
 export async function deleteProjectDownloads ({ payload: { projectId } }, { getState, extra: { fileSystem } }) {
   const location = { fileSystem, userId: selectUserId(getState()), projectId }
   const cachedAssets = await listCachedAssets(location)
-  const downloads = cachedAssets.filter(asset => asset.projectId === projectId && asset.origin === 'download')
-  await Promise.all([getAssetListPath(location), ...downloads.map(asset => asset.directory)].map(path => fileSystem.remove(path)))
+  const downloads = cachedAssets.filter((asset) => asset.projectId === projectId && asset.origin === 'download')
+  await Promise.all([getAssetListPath(location), ...downloads.map((asset) => asset.directory)].map((path) => fileSystem.remove(path)))
 }

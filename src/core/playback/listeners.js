@@ -7,7 +7,13 @@ import { operationRejected } from '#core/project/events.js'
 import { selectProject } from '#core/project/selectors.js'
 import { selectMetronome, selectPlanInputs } from './engine-selectors.js'
 import { followPlayhead } from './follow-playhead.js'
-import { selectActiveLoopRegion, selectIsPlaying, selectIsPlayingForRecording, selectLoopRegion, selectTransportRequestCount } from './selectors.js'
+import {
+  selectActiveLoopRegion,
+  selectIsPlaying,
+  selectIsPlayingForRecording,
+  selectLoopRegion,
+  selectTransportRequestCount
+} from './selectors.js'
 import { loopRegionChanged } from './slice.js'
 import { endPreview, stopPlayback } from './thunks.js'
 

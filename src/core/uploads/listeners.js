@@ -17,7 +17,7 @@ async function notifyOfUpload ({ payload: { assetId, projectId, name } }, { disp
 
 async function offerUploadNotification (action, { dispatch, getState, getOriginalState }) {
   const projectId = selectOpenProjectId(getOriginalState())
-  const isUploading = Object.values(selectUploads(getState())).some(upload => upload.projectId === projectId && upload.state === 'uploading')
+  const isUploading = Object.values(selectUploads(getState())).some((upload) => upload.projectId === projectId && upload.state === 'uploading')
   if (!isUploading) return
   dispatch(noticeShown({ messageKey: 'media.stillUploading', tone: 'info' }))
   await dispatch(requestNotificationPermission())

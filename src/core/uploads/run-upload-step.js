@@ -20,8 +20,8 @@ import {
 function putAssetFile ({ upload, directory, fileName, onProgress }) {
   return (dispatch, getState, { mediaStore, clock }) => {
     const key = `${getAssetStorageKey(upload)}/${fileName}`
-    const startTransfer = reportProgress => mediaStore.put(key, `${directory}/${fileName}`, reportProgress)
-    return runWithStallTimeout({ clock, onProgress }, startTransfer).catch(error => {
+    const startTransfer = (reportProgress) => mediaStore.put(key, `${directory}/${fileName}`, reportProgress)
+    return runWithStallTimeout({ clock, onProgress }, startTransfer).catch((error) => {
       // The server already has the file when only its earlier confirmation was lost.
       if (error.reason !== 'alreadyConfirmed') throw error
     })
@@ -29,21 +29,21 @@ function putAssetFile ({ upload, directory, fileName, onProgress }) {
 }
 
 function registerAsset ({ upload: { projectId, assetId, channelCount } }) {
-  return async dispatch => {
+  return async (dispatch) => {
     await dispatch(callFunction('createAsset', { projectId, assetId, channelCount }))
     return uploadStepSucceeded({ assetId, changes: { isRegistered: true } })
   }
 }
 
 function uploadNextSegment ({ upload, directory }) {
-  return async dispatch => {
+  return async (dispatch) => {
     const { projectId, assetId } = upload
     const segmentCount = upload.uploadedSegmentCount + 1
     await dispatch(putAssetFile({
       upload,
       directory,
       fileName: getSegmentFileName(upload.uploadedSegmentCount),
-      onProgress: fileProgress => dispatch(uploadProgressed({ assetId, fileProgress }))
+      onProgress: (fileProgress) => dispatch(uploadProgressed({ assetId, fileProgress }))
     }))
     // The last segment is verified on completion.
     if (upload.frameCount === null || segmentCount < upload.segmentCount) {
@@ -70,7 +70,12 @@ function getNextStep (upload) {
 
 function getErrorOutcome ({ assetId, projectId, name }, error) {
   if (error.code === 'permission-denied') return uploadRefused({ assetId, projectId, name })
-  if (error.reason === 'segmentMissing') return uploadStepFailed({ assetId, changes: { isResending: true, uploadedSegmentCount: error.details.segmentIndex } })
+  if (error.reason === 'segmentMissing') {
+    return uploadStepFailed({
+      assetId,
+      changes: { isResending: true, uploadedSegmentCount: error.details.segmentIndex }
+    })
+  }
   return uploadStepFailed({ assetId })
 }
 
@@ -80,7 +85,7 @@ export function runUploadStep (upload) {
     const { assetId } = upload
     const directory = getAssetDirectory({ fileSystem, userId: selectUserId(getState()), assetId })
     dispatch(uploadStepStarted({ assetId }))
-    const outcome = await dispatch(getNextStep(upload)({ upload, directory })).catch(error => getErrorOutcome(upload, error))
+    const outcome = await dispatch(getNextStep(upload)({ upload, directory })).catch((error) => getErrorOutcome(upload, error))
     if (selectUpload(getState(), assetId) === undefined) return
     dispatch(outcome)
 

@@ -14,7 +14,7 @@ export function selectUpload (state, assetId) {
 
 /** Counts every project's takes when `projectId` is omitted. */
 export function selectUnsentTakeCount (state, projectId) {
-  return Object.values(selectUploads(state)).filter(upload => projectId === undefined || upload.projectId === projectId).length
+  return Object.values(selectUploads(state)).filter((upload) => projectId === undefined || upload.projectId === projectId).length
 }
 
 function isReadyForStep (upload) {
@@ -24,7 +24,7 @@ function isReadyForStep (upload) {
 
 export function selectNextUpload (state) {
   const uploads = Object.values(selectUploads(state))
-  const activeCount = uploads.filter(upload => upload.isActive).length
+  const activeCount = uploads.filter((upload) => upload.isActive).length
   if (activeCount >= MAX_ACTIVE_UPLOAD_COUNT) return undefined
-  return uploads.find(upload => isReadyForStep(upload) && !selectIsOffline(state) && selectIsProjectOnServer(state, upload.projectId))
+  return uploads.find((upload) => isReadyForStep(upload) && !selectIsOffline(state) && selectIsProjectOnServer(state, upload.projectId))
 }

@@ -52,7 +52,7 @@ export const uploadsSlice = createSlice({
         frameCount: payload.frameCount ?? upload.frameCount
       }
     },
-    uploadStepStarted: updateUpload(upload => {
+    uploadStepStarted: updateUpload((upload) => {
       upload.state = 'uploading'
       upload.isActive = true
     }),
@@ -72,14 +72,14 @@ export const uploadsSlice = createSlice({
       if (upload.failureCount === failureCount) upload.isBackingOff = false
     }),
     uploadRetried: updateUpload(resumeUpload),
-    uploadRefused: updateUpload(upload => {
+    uploadRefused: updateUpload((upload) => {
       Object.assign(upload, INITIAL_ATTEMPT, { state: 'refused' })
     }),
     uploadCompleted: removeUpload,
     uploadDiscarded: removeUpload
   },
-  extraReducers: builder => {
-    builder.addCase(connectionRestored, state => {
+  extraReducers: (builder) => {
+    builder.addCase(connectionRestored, (state) => {
       Object.values(state.entries).forEach(resumeUpload)
     })
   }

@@ -8,7 +8,7 @@ const RETRY_INTERVAL_MS = 10000
 /** Returns the asset's parsed peaks, or null while there are none. */
 export function usePeaks (assetId) {
   const dispatch = useDispatch()
-  const peaksVersion = useSelector(state => selectPeaksVersion(state, assetId))
+  const peaksVersion = useSelector((state) => selectPeaksVersion(state, assetId))
   const { data = null } = useQuery({
     queryKey: ['peaks', assetId, peaksVersion],
     queryFn: () => dispatch(loadPeaks(assetId)),
@@ -17,7 +17,7 @@ export function usePeaks (assetId) {
     networkMode: 'always',
     staleTime: Infinity,
     structuralSharing: false,
-    refetchInterval: query => query.state.status === 'error' && RETRY_INTERVAL_MS
+    refetchInterval: (query) => query.state.status === 'error' && RETRY_INTERVAL_MS
   })
   return data
 }

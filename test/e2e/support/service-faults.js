@@ -27,6 +27,8 @@ export function stallQuerySubscriptions (page, pathSuffix = '') {
   return page.evaluate((suffix) => {
     const { backend } = window.roomtoneDevice.services
     const { subscribeToQuery } = backend
-    backend.subscribeToQuery = (query, ...callbacks) => (query.path ?? '').endsWith(suffix) ? () => {} : subscribeToQuery(query, ...callbacks)
+    backend.subscribeToQuery = (query, ...callbacks) => (query.path ?? '').endsWith(suffix)
+      ? () => {}
+      : subscribeToQuery(query, ...callbacks)
   }, pathSuffix)
 }

@@ -24,7 +24,10 @@ export async function getPoint (locator, ratio = 0.5) {
 /** Puts a finger on each of `points`. Resolves with `{ moveTo(points), lift() }`. */
 export async function touchPoints (page, points) {
   const session = await page.context().newCDPSession(page)
-  const sendTouches = (type, touches) => session.send('Input.dispatchTouchEvent', { type, touchPoints: touches.map((point, id) => ({ ...point, id })) })
+  const sendTouches = (type, touches) => session.send('Input.dispatchTouchEvent', {
+    type,
+    touchPoints: touches.map((point, id) => ({ ...point, id }))
+  })
   let currentPoints = points
   await sendTouches('touchStart', points)
 
@@ -32,7 +35,10 @@ export async function touchPoints (page, points) {
     async moveTo (targetPoints) {
       for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
         const interpolate = (from, to) => from + (to - from) * step / DRAG_STEP_COUNT
-        await sendTouches('touchMove', currentPoints.map(({ x, y }, index) => ({ x: interpolate(x, targetPoints[index].x), y: interpolate(y, targetPoints[index].y) })))
+        await sendTouches('touchMove', currentPoints.map(({ x, y }, index) => ({
+          x: interpolate(x, targetPoints[index].x),
+          y: interpolate(y, targetPoints[index].y)
+        })))
       }
       currentPoints = targetPoints
     },

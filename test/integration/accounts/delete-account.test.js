@@ -109,7 +109,18 @@ test('repeating a finished deletion succeeds', async () => {
 })
 
 test('daily purges leave no trace of a deleted account before day 30 ends', async () => {
-  const { server, host, guest, projectId, addAsset, addTake, addExport, addMemberActivity, purgeAfter, listMediaKeys } = await createAccountFixture()
+  const {
+    server,
+    host,
+    guest,
+    projectId,
+    addAsset,
+    addTake,
+    addExport,
+    addMemberActivity,
+    purgeAfter,
+    listMediaKeys
+  } = await createAccountFixture()
   const ownProjectId = await createTestProject(guest)
   await Promise.all([
     addTake(host, 'host-take'), addTake(guest, 'guest-take'), addExport(guest), addMemberActivity(guest),

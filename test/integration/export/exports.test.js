@@ -37,8 +37,8 @@ async function requestExport (user, projectId, options) {
 }
 
 const getPath = ({ projectId, exportId }) => `projects/${projectId}/exports/${exportId}`
-const waitForResult = ids => waitForDocument(getPath(ids), value => !isExportActive(value))
-const listFiles = async ids => (await serverMediaStore.list(getExportKeyPrefix(ids))).map(object => object.key)
+const waitForResult = (ids) => waitForDocument(getPath(ids), (value) => !isExportActive(value))
+const listFiles = async (ids) => (await serverMediaStore.list(getExportKeyPrefix(ids))).map((object) => object.key)
 
 describe('through the task queue', () => {
   test('a podcast MP3 is tagged and has podcast loudness', async () => {
@@ -81,7 +81,7 @@ describe('requests', () => {
 
     const outcomes = await Promise.allSettled([requestExport(user, projectId), requestExport(user, projectId)])
 
-    assert.deepEqual(outcomes.filter(outcome => outcome.status === 'rejected').map(outcome => outcome.reason.reason), ['exportLimit'])
+    assert.deepEqual(outcomes.filter((outcome) => outcome.status === 'rejected').map((outcome) => outcome.reason.reason), ['exportLimit'])
   })
 
   test('a stranger cannot export', async () => {
@@ -100,11 +100,25 @@ describe('requests', () => {
 // These documents have no activeOwnerId, so that the emulator's own triggers leave them to the test.
 describe('the task', async () => {
   const projectId = await createUploadedProject()
-  const dependencies = { firestore: adminFirestore, mediaStore: serverMediaStore, clock: { getTimeMs: Date.now }, loadEngine: async () => engineModule }
+  const dependencies = {
+    firestore: adminFirestore,
+    mediaStore: serverMediaStore,
+    clock: { getTimeMs: Date.now },
+    loadEngine: async () => engineModule
+  }
 
   async function writeExport (fields) {
     const ids = { projectId: fields?.projectId ?? projectId, exportId: randomUUID() }
-    const defaults = { id: ids.exportId, ownerId: owner.uid, artist: '', format: 'wav', targetLufs: null, state: 'queued', attemptCount: 0, createdAt: Date.now() }
+    const defaults = {
+      id: ids.exportId,
+      ownerId: owner.uid,
+      artist: '',
+      format: 'wav',
+      targetLufs: null,
+      state: 'queued',
+      attemptCount: 0,
+      createdAt: Date.now()
+    }
     await adminFirestore.doc(getPath(ids)).set({ ...defaults, ...fields })
     return ids
   }
@@ -154,7 +168,11 @@ describe('the task', async () => {
   })
 
   test('is not queued again for an export that has waited a day', async () => {
-    const ids = await writeExport({ projectId: await createTestProject(owner), activeOwnerId: randomUUID(), createdAt: Date.now() - DAY_MS })
+    const ids = await writeExport({
+      projectId: await createTestProject(owner),
+      activeOwnerId: randomUUID(),
+      createdAt: Date.now() - DAY_MS
+    })
 
     await resumeProjectExports({ ...dependencies, enqueueTask: assert.fail }, ids.projectId)
 

@@ -136,7 +136,10 @@ describe('the take of an absent guest', () => {
     const asset = await createAbandonedAsset()
     await finalizeAsset(owner, asset)
 
-    await asset.uploadTake({ frameCount: longTake.frameCount, files: { '1.flac': longTake.files['1.flac'], 'peaks.bin': longTake.files['peaks.bin'] } })
+    await asset.uploadTake({
+      frameCount: longTake.frameCount,
+      files: { '1.flac': longTake.files['1.flac'], 'peaks.bin': longTake.files['peaks.bin'] }
+    })
 
     const { durationMs, isPartial } = await readDocument(asset.path)
     assert.deepEqual({ durationMs, isPartial }, { durationMs: 31000, isPartial: false })
@@ -152,7 +155,7 @@ describe('importing', () => {
     const asset = await createTestAsset(guest, projectId)
     await asset.putFile('source', bytes)
     await asset.callFunction('startImport')
-    return waitForDocument(asset.path, value => value.uploadState !== 'importing')
+    return waitForDocument(asset.path, (value) => value.uploadState !== 'importing')
   }
 
   test('an audio file becomes an uploaded asset', async () => {

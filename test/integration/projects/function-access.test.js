@@ -77,7 +77,11 @@ test('these tests cover every callable function', () => {
 })
 
 test('a signed-out caller is refused by every function', () => {
-  return assertRefused(null, { ...listProjectCalls(liveProject), ...accountCalls, deleteAccount: { confirmation: 'DELETE' } }, 'unauthenticated')
+  return assertRefused(null, {
+    ...listProjectCalls(liveProject),
+    ...accountCalls,
+    deleteAccount: { confirmation: 'DELETE' }
+  }, 'unauthenticated')
 })
 
 test('a deleted account is refused by every function', () => {

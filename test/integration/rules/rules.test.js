@@ -6,7 +6,19 @@ import { readFileSync } from 'node:fs'
 import { after, test } from 'node:test'
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing'
-import { collection, collectionGroup, deleteDoc, doc, getDoc, getDocs, query, serverTimestamp, setDoc, setLogLevel, where } from 'firebase/firestore'
+import {
+  collection,
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  where
+} from 'firebase/firestore'
 
 setLogLevel('silent')
 
@@ -92,7 +104,14 @@ for (const path of serverWrittenPaths) {
 const updatedAt = serverTimestamp()
 const profile = { displayName: 'Test Guest' }
 const block = { blockedUserId: 'owner', displayName: 'Test Host', createdAt: serverTimestamp() }
-const message = { senderId: 'editor', senderName: 'Test Guest', text: 'Hello', clientMessageId: 'id', positionMs: null, sentAt: serverTimestamp() }
+const message = {
+  senderId: 'editor',
+  senderName: 'Test Guest',
+  text: 'Hello',
+  clientMessageId: 'id',
+  positionMs: null,
+  sentAt: serverTimestamp()
+}
 const memberDocuments = {
   presence: { selectedClipId: null, updatedAt },
   groupParticipants: { recordingId: 'id', state: 'ready', assetId: null, trackId: null, isMuted: false, updatedAt },
@@ -115,7 +134,10 @@ for (const [name, data] of Object.entries(memberDocuments)) {
 test('only the user writes their profile', async () => assert.deepEqual(await listWriters('users/editor', profile), ['editor']))
 
 test('only the user writes and deletes their blocks', async () => {
-  assert.deepEqual([await listWriters('users/editor/blocks/owner', block), await listDeleters('users/editor/blocks/owner')], [['editor'], ['editor']])
+  assert.deepEqual([
+    await listWriters('users/editor/blocks/owner', block),
+    await listDeleters('users/editor/blocks/owner')
+  ], [['editor'], ['editor']])
 })
 
 test('a deleted account writes neither a profile nor a block', async () => {

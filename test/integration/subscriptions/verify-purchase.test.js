@@ -35,7 +35,12 @@ function postNotification (signedPayload) {
   return fetch(`${urls.functions}/${PROJECT_ID}/us-central1/receiveAppStoreNotification`, request)
 }
 
-const notifyChange = (purchase, changes) => postNotification(encodeSandboxReceipt({ ...purchase, verifiedAt: 2000, isRenewalStateKnown: true, ...changes }))
+const notifyChange = (purchase, changes) => postNotification(encodeSandboxReceipt({
+  ...purchase,
+  verifiedAt: 2000,
+  isRenewalStateKnown: true,
+  ...changes
+}))
 
 test('a verified receipt activates the subscription', async () => {
   const { user, purchase } = await createBuyer()

@@ -85,7 +85,10 @@ function selectComparableState (state) {
 
 async function checkRun (context, steps) {
   const run = { projectId: await createSharedProject(), incrementCount: 0 }
-  await submitTestOperations(host, run.projectId, [{ type: 'addTrack', track: { id: 'counter' } }, addClip('counter', { trackId: 'counter' })])
+  await submitTestOperations(host, run.projectId, [
+    { type: 'addTrack', track: { id: 'counter' } },
+    addClip('counter', { trackId: 'counter' })
+  ])
   const devices = await Promise.all(USERS.map((user) => openOnDevice(context, user, run.projectId)))
 
   for (const { deviceIndex, name, edit } of steps) await commands[name]({ device: devices[deviceIndex], edit, run })

@@ -133,7 +133,9 @@ test('a failed call sets the offline flag until a retry succeeds', async (contex
 })
 
 test('operations that keep failing together are sent one at a time', async (context) => {
-  const callFunction = (name, data) => (data.operations?.length > 1 ? Promise.reject(new Error('INTERNAL')) : host.backend.callFunction(name, data))
+  const callFunction = (name, data) => (data.operations?.length > 1
+    ? Promise.reject(new Error('INTERNAL'))
+    : host.backend.callFunction(name, data))
   const device = await openOnDevice(context, { ...host, backend: { ...host.backend, callFunction } }, await createSharedProject())
   device.networkStatus.setIsConnected(false)
   for (const gainDb of [1, 2]) device.dispatch(submitOperation(setGain(gainDb)))

@@ -116,7 +116,12 @@ test('a project created and edited offline survives a restart and reaches the se
 
 test('more offline edits than fit in one call replay in order', async (context) => {
   const { projectId, device } = await openAndDisconnect(context, host)
-  for (let index = 1; index <= 150; index++) device.dispatch(submitOperation({ type: 'updateProject', fields: { title: `Title ${index}` } }))
+  for (let index = 1; index <= 150; index++) {
+    device.dispatch(submitOperation({
+      type: 'updateProject',
+      fields: { title: `Title ${index}` }
+    }))
+  }
 
   await reconnectDevice(device)
 

@@ -9,7 +9,14 @@ const editFactories = {
   reorderTrack: ({ track, amount }) => ({ type: 'reorderTrack', trackId: track.id, index: amount % 3 }),
   deleteTrack: ({ track }) => ({ type: 'deleteTrack', trackId: track.id }),
   addTake: ({ track, id, amount }) => ({ type: 'addClip', clip: buildClip({ id, trackId: track.id, startMs: amount }), isTake: true }),
-  placeClip: ({ clip, track, amount }) => ({ type: 'placeClip', clipId: clip.id, trackId: track.id, startMs: amount, offsetMs: 0, lengthMs: 4000 }),
+  placeClip: ({ clip, track, amount }) => ({
+    type: 'placeClip',
+    clipId: clip.id,
+    trackId: track.id,
+    startMs: amount,
+    offsetMs: 0,
+    lengthMs: 4000
+  }),
   splitClip: ({ clip, id, amount }) => ({ type: 'splitClip', clipId: clip.id, newClipId: id, positionMs: clip.startMs + amount }),
   deleteClip: ({ clip }) => ({ type: 'deleteClip', clipId: clip.id }),
   addEffect: ({ track, id }) => ({ type: 'addEffect', effect: { id, trackId: track.id, type: 'reverb' } }),

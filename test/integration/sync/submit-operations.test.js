@@ -14,7 +14,11 @@ const listReasons = ({ rejections }) => rejections.map(({ sequenceNumber, reason
 const readDocument = async (path) => (await adminFirestore.doc(path).get()).data()
 
 function submitAsUser (projectId, operations, { user = host, firstSequenceNumber } = {}) {
-  return server.call(user, 'submitOperations', { projectId, clientId: 'client-1', operations: numberOperations(operations, firstSequenceNumber) })
+  return server.call(user, 'submitOperations', {
+    projectId,
+    clientId: 'client-1',
+    operations: numberOperations(operations, firstSequenceNumber)
+  })
 }
 
 test('a repeated call applies its operations once', async () => {
@@ -74,9 +78,16 @@ test('a take restores a track that an earlier call deleted, with its clips', asy
 
 test('a clip with the most notes allowed is stored', async () => {
   const projectId = await createSharedProject()
-  const notes = Array.from({ length: MAX_NOTES_PER_CLIP }, (_, index) => buildNote({ pitch: 127, startTick: 99000000 + index, lengthTicks: 99000000 }))
+  const notes = Array.from({ length: MAX_NOTES_PER_CLIP }, (_, index) => buildNote({
+    pitch: 127,
+    startTick: 99000000 + index,
+    lengthTicks: 99000000
+  }))
 
-  await submitAsUser(projectId, [{ type: 'addTrack', track: { id: 'keys', kind: 'instrument' } }, { type: 'addClip', clip: buildNoteClip({ trackId: 'keys', notes }) }])
+  await submitAsUser(projectId, [
+    { type: 'addTrack', track: { id: 'keys', kind: 'instrument' } },
+    { type: 'addClip', clip: buildNoteClip({ trackId: 'keys', notes }) }
+  ])
 
   assert.deepEqual(JSON.parse((await readDocument(`projects/${projectId}/clips/note-clip-1`)).notes), notes)
 })

@@ -16,10 +16,20 @@ const createRecorder = (options) => createNoteRecorder({ startMs: 2000, loopEndM
 const buildEvent = (fields) => ({ pitch: 60, velocity: 100, timelineMs: 2000, loopPassIndex: 0, ...fields })
 
 async function startRecording () {
-  const { store, services, binding } = await openProject({ tempoBpm: 120, tracks: [buildTrack({ kind: 'instrument', instrumentId: 'grand-piano' })] })
+  const { store, services, binding } = await openProject({
+    tempoBpm: 120,
+    tracks: [buildTrack({ kind: 'instrument', instrumentId: 'grand-piano' })]
+  })
   store.dispatch(startNoteRecording())
   function emitNote (velocity, timelineMs) {
-    const values = [services.audioEngine.getTrackSlot('track-1'), 64, velocity, convertMsToFrames(timelineMs), TRANSPORT_STATES.indexOf('playing'), 0]
+    const values = [
+      services.audioEngine.getTrackSlot('track-1'),
+      64,
+      velocity,
+      convertMsToFrames(timelineMs),
+      TRANSPORT_STATES.indexOf('playing'),
+      0
+    ]
     binding.emitEvent({ name: 'notePlayed', values })
   }
   return { store, services, emitNote, listClips: () => Object.values(selectProjectState(store.getState()).clips) }

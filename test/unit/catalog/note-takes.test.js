@@ -27,7 +27,11 @@ const NOT_MEMBER = createCallError({ code: 'permission-denied', reason: 'notMemb
 
 async function launchPhone (serviceOverrides) {
   const binding = createFakeAudioBinding()
-  const { store, services } = await startSession({ ...createFakeCatalog().services, audioEngine: createAudioEngine({ binding }), ...serviceOverrides })
+  const { store, services } = await startSession({
+    ...createFakeCatalog().services,
+    audioEngine: createAudioEngine({ binding }),
+    ...serviceOverrides
+  })
   const select = (selector, ...parameters) => selector(store.getState(), ...parameters)
 
   async function act (action) {
@@ -52,7 +56,14 @@ async function startTake (serviceOverrides) {
   const trackId = await phone.act(addTrack({ kind: 'instrument', name: 'Drums', instrumentId: 'trap-kit' }))
   await phone.act(toggleRecording())
   for (const [velocity, timelineMs] of [[90, 500], [0, 750]]) {
-    const values = [phone.audioEngine.getTrackSlot(trackId), 64, velocity, convertMsToFrames(timelineMs), TRANSPORT_STATES.indexOf('playing'), 0]
+    const values = [
+      phone.audioEngine.getTrackSlot(trackId),
+      64,
+      velocity,
+      convertMsToFrames(timelineMs),
+      TRANSPORT_STATES.indexOf('playing'),
+      0
+    ]
     phone.binding.emitEvent({ name: 'notePlayed', values })
   }
   return { phone, projectId }

@@ -10,7 +10,15 @@ import { buildClip, buildEffect, buildLoopClip, buildNote, buildNoteClip, buildP
 import { assertRefusal } from './assert-refusal.js'
 
 const buildSplitOperation = (positionMs, clipId = 'clip-1') => ({ type: 'splitClip', clipId, newClipId: 'clip-2', positionMs })
-const buildPlaceOperation = (fields) => ({ type: 'placeClip', clipId: 'clip-1', trackId: 'track-1', startMs: 0, offsetMs: 0, lengthMs: 4000, ...fields })
+const buildPlaceOperation = (fields) => ({
+  type: 'placeClip',
+  clipId: 'clip-1',
+  trackId: 'track-1',
+  startMs: 0,
+  offsetMs: 0,
+  lengthMs: 4000,
+  ...fields
+})
 
 test('addClip stacks the new clip above the existing ones', () => {
   const project = buildProject({ clips: [buildClip({ stackOrder: 7 })] })

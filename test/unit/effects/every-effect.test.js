@@ -5,7 +5,17 @@ import { EFFECT_DEFINITIONS, getDefaultEffectParams } from '@roomtone/domain/eff
 import { createEqBand, EQ_BAND_PARAMS } from '@roomtone/domain/effects/tone-effects.js'
 import { assertBelow } from '#test/support/assertions.js'
 import { measureDifferenceDb, measurePeakDb } from '#test/support/measurements.js'
-import { addSignals, concatenateSignals, createNoise, createRandom, createSignal, createSilence, createSine, createVoice, sliceSeconds } from '#test/support/signals.js'
+import {
+  addSignals,
+  concatenateSignals,
+  createNoise,
+  createRandom,
+  createSignal,
+  createSilence,
+  createSine,
+  createVoice,
+  sliceSeconds
+} from '#test/support/signals.js'
 
 import { createProcessor, processSignal, renderEffect } from './support/render-effect.js'
 

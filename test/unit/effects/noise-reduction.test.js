@@ -1,7 +1,20 @@
 import { test } from 'node:test'
 import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
 import { measureDifferenceDb, measureRmsDb } from '#test/support/measurements.js'
-import { addSignals, applyResonator, concatenateSignals, createNoise, createSilence, createSine, createSpeech, createVoice, normalizePeak, PAUSE_SECONDS, PHRASE_SECONDS, sliceSeconds } from '#test/support/signals.js'
+import {
+  addSignals,
+  applyResonator,
+  concatenateSignals,
+  createNoise,
+  createSilence,
+  createSine,
+  createSpeech,
+  createVoice,
+  normalizePeak,
+  PAUSE_SECONDS,
+  PHRASE_SECONDS,
+  sliceSeconds
+} from '#test/support/signals.js'
 
 import { renderEffect } from './support/render-effect.js'
 

@@ -4,7 +4,17 @@ import { test } from 'node:test'
 import { convertFramesToMs } from '@roomtone/domain/time.js'
 import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
 import { measureDifferenceDb, measureRmsDb, measureSpectrumDb } from '#test/support/measurements.js'
-import { addSignals, applyResonator, concatenateSignals, convertPitchToHz, createNoise, createVoice, normalizePeak, sliceSeconds, VOWEL_FORMANTS } from '#test/support/signals.js'
+import {
+  addSignals,
+  applyResonator,
+  concatenateSignals,
+  convertPitchToHz,
+  createNoise,
+  createVoice,
+  normalizePeak,
+  sliceSeconds,
+  VOWEL_FORMANTS
+} from '#test/support/signals.js'
 import { getMedian } from '#test/support/statistics.js'
 
 import { createProcessor, processSignal, renderEffect } from './support/render-effect.js'

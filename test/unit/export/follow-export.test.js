@@ -10,7 +10,7 @@ async function followExport () {
   return {
     ...services,
     store,
-    getNotifications: () => services.deviceEvents.filter(event => event.type === 'notification'),
+    getNotifications: () => services.deviceEvents.filter((event) => event.type === 'notification'),
     publishState (state) {
       services.backend.emit('projects/project-1/exports/export-1', { state, title: 'Demo' })
       return services.clock.advance(0)
@@ -24,7 +24,7 @@ test('a finished export shows a notification that opens its sheet', async () => 
 
   await app.publishState('ready')
 
-  assert.deepEqual(app.getNotifications().map(event => event.route), ['/projects/project-1/export'])
+  assert.deepEqual(app.getNotifications().map((event) => event.route), ['/projects/project-1/export'])
 })
 
 test('an export that finishes in the open sheet shows no notification', async () => {
@@ -51,5 +51,5 @@ test('an export whose task goes silent is resumed', async () => {
 
   await app.clock.advance(60000)
 
-  assert.equal(app.backend.calls.filter(call => call.name === 'resumeExports').length, 1)
+  assert.equal(app.backend.calls.filter((call) => call.name === 'resumeExports').length, 1)
 })

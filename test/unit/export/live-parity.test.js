@@ -31,11 +31,23 @@ async function loadEveryFeature () {
       buildTrack({ id: 'instrument-track-1', kind: 'instrument', instrumentId: DEFAULT_INSTRUMENT_ID })
     ],
     clips: [
-      ...voiceTrackIds.map((trackId, index) => buildClip({ id: trackId, trackId, startMs: 100 + 50 * index, lengthMs: 2000, fadeOutMs: 80, isTuned: true })),
+      ...voiceTrackIds.map((trackId, index) => buildClip({
+        id: trackId,
+        trackId,
+        startMs: 100 + 50 * index,
+        lengthMs: 2000,
+        fadeOutMs: 80,
+        isTuned: true
+      })),
       buildLoopClip({ startTick: 480 }),
       buildNoteClip({ startTick: 960 })
     ],
-    effects: EFFECT_TYPES.map((type, index) => buildEffect({ id: type, type, order: index, trackId: voiceTrackIds[index % VOICE_TRACK_COUNT] }))
+    effects: EFFECT_TYPES.map((type, index) => buildEffect({
+      id: type,
+      type,
+      order: index,
+      trackId: voiceTrackIds[index % VOICE_TRACK_COUNT]
+    }))
   })
   await storeCatalogInstruments(scratchStore, [DEFAULT_INSTRUMENT_ID])
   return loadSource(state, { assets: [voice], loopKeys: { 'loop-1': getSegmentKeys(loop) }, instrumentKeys: getInstrumentKeys(state) })
@@ -44,7 +56,10 @@ async function loadEveryFeature () {
 /** Plays the plan as a phone does: small blocks through the audio callback, with the I/O thread's work between them. */
 function playLive (plan) {
   const nodeFiles = createNodeFiles()
-  const files = { getSize: key => nodeFiles.getSize(scratchStore.getFilePath(key)), read: (key, ...args) => nodeFiles.read(scratchStore.getFilePath(key), ...args) }
+  const files = {
+    getSize: (key) => nodeFiles.getSize(scratchStore.getFilePath(key)),
+    read: (key, ...args) => nodeFiles.read(scratchStore.getFilePath(key), ...args)
+  }
   const engine = createWasmEngine({ module: engineModule, files })
   engine.sendCommands(encodeMessages([...createPlanEncoder().encodeChanges(plan), { name: 'setTransport', values: [1, true, 0, 0] }]))
   const channels = [new Float32Array(LIVE_FRAME_COUNT), new Float32Array(LIVE_FRAME_COUNT)]
@@ -59,8 +74,8 @@ function playLive (plan) {
 
 /** Live output lags by the engine's latency, so both signals are compared from their first loud sample. */
 function sliceFromOnset (channels) {
-  const onsetFrame = channels[0].findIndex(sample => Math.abs(sample) > 0.05)
-  return channels.map(samples => samples.subarray(onsetFrame, onsetFrame + COMPARED_FRAME_COUNT))
+  const onsetFrame = channels[0].findIndex((sample) => Math.abs(sample) > 0.05)
+  return channels.map((samples) => samples.subarray(onsetFrame, onsetFrame + COMPARED_FRAME_COUNT))
 }
 
 const source = await loadEveryFeature()

@@ -123,7 +123,13 @@ test('stems have safe names, the length of the mix and only their own track', as
   })
   const outputPath = path.join(scratchDirectory, 'stems.zip')
 
-  await renderStems(await loadSource(state, { assets }), { outputPath, format: 'wav', frameCount: 96000, tags: { title: 'Demo' }, workerCount: 2 })
+  await renderStems(await loadSource(state, { assets }), {
+    outputPath,
+    format: 'wav',
+    frameCount: 96000,
+    tags: { title: 'Demo' },
+    workerCount: 2
+  })
 
   const entries = unzipSync(await readFile(outputPath))
   const { channels: [lead] } = await decodeFile(entries['01 Lead.wav'])

@@ -85,7 +85,7 @@ test('clips are tuned by default', async () => {
 test('an unknown field is reported', async () => {
   const unknownNames = []
 
-  await renderFields({ tracks: [{ id: 'voice', projectId: 'stored', volumne: 0.5 }] }, name => unknownNames.push(name))
+  await renderFields({ tracks: [{ id: 'voice', projectId: 'stored', volumne: 0.5 }] }, (name) => unknownNames.push(name))
 
   assert.deepEqual(unknownNames, ['volumne'])
 })
@@ -93,12 +93,20 @@ test('an unknown field is reported', async () => {
 const BAD_PROJECTS = [
   ['a value out of range', { tracks: [{ id: 'voice', volume: 7 }] }, /tracks\[0\]\.volume: .*1\.5.*7/],
   ['an unknown effect type', { effects: [{ trackId: 'voice', type: 'wah' }] }, /effects\[0\]\.type: .*"wah"/],
-  ['an effect parameter out of range', { effects: [{ trackId: 'voice', type: 'reverb', params: { wetRatio: 2 } }] }, /effects\[0\]\.params\.wetRatio/],
+  [
+    'an effect parameter out of range',
+    { effects: [{ trackId: 'voice', type: 'reverb', params: { wetRatio: 2 } }] },
+    /effects\[0\]\.params\.wetRatio/
+  ],
   ['a repeated id', { tracks: [{ id: 'voice' }, { id: 'voice' }] }, /tracks\[1\]\.id must be unique/],
   ['a clip without a source', { clips: [{ trackId: 'voice' }] }, /clips\[0\] must have exactly one of assetId, loopId and notes/],
   ['a missing audio file', { assets: [{ id: 'tone', path: 'absent.wav' }] }, /absent\.wav: The file does not exist/],
   ['a clip past 60 minutes', { clips: [{ trackId: 'voice', assetId: 'tone', startMs: 3599000 }] }, /clips\[0\] must end by 3600000 ms/],
-  ['a loop that needs too much stretching', { clips: [{ trackId: 'voice', loopId: 'slow' }], loops: [{ id: 'slow', path: 'tone.flac', bpm: 50, bars: 1 }] }, /from 0\.5 to 2, received 2\.40/]
+  [
+    'a loop that needs too much stretching',
+    { clips: [{ trackId: 'voice', loopId: 'slow' }], loops: [{ id: 'slow', path: 'tone.flac', bpm: 50, bars: 1 }] },
+    /from 0\.5 to 2, received 2\.40/
+  ]
 ]
 
 for (const [problem, fields, expectedMessage] of BAD_PROJECTS) {

@@ -9,8 +9,8 @@ const CHUNK_VALUES = Array.from({ length: 70 }, (_, index) => index + 1)
 
 async function fillSpool (keyPrefix) {
   const spool = createSpool({ mediaStore: scratchStore, keyPrefix, memoryPageCount: 1 })
-  const createSamples = value => new Float32Array(CHUNK_FRAME_COUNT).fill(value)
-  await spool.writeChunks(CHUNK_VALUES.map(value => ({ left: createSamples(value), right: createSamples(-value) })))
+  const createSamples = (value) => new Float32Array(CHUNK_FRAME_COUNT).fill(value)
+  await spool.writeChunks(CHUNK_VALUES.map((value) => ({ left: createSamples(value), right: createSamples(-value) })))
   return spool
 }
 
@@ -25,7 +25,7 @@ async function readAndOverwrite (spool) {
 
 test('a spool that overflows into the media store returns the same audio on every read', async () => {
   const spool = await fillSpool('first/')
-  const expectedValues = CHUNK_VALUES.map(value => [value, -value])
+  const expectedValues = CHUNK_VALUES.map((value) => [value, -value])
 
   assert.deepEqual(await readAndOverwrite(spool), expectedValues)
   assert.deepEqual(await readAndOverwrite(spool), expectedValues)

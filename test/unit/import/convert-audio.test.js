@@ -120,6 +120,6 @@ describe('an import is refused', () => {
     const bytes = await synthesizeFile('anullsrc=r=4000:cl=mono:d=3602:n=40000', '-c:a pcm_u8 -f wav')
 
     await assert.rejects(importBytes(bytes, { id: 'long' }), { reason: 'tooLong' })
-    assert.deepEqual((await scratchStore.list('assets/long/')).map(object => object.key), ['assets/long/source'])
+    assert.deepEqual((await scratchStore.list('assets/long/')).map((object) => object.key), ['assets/long/source'])
   })
 })

@@ -13,7 +13,7 @@ const HALF_CONVERTED = { uploadState: 'importing', segmentCount: 2, confirmedSeg
 
 const openStores = []
 
-afterEach(() => openStores.splice(0).forEach(store => store.dispatch(closeProject())))
+afterEach(() => openStores.splice(0).forEach((store) => store.dispatch(closeProject())))
 
 async function launchStudio ({ handlePut, ...serviceOverrides }) {
   const backend = createProjectBackend({ tracks: [buildTrack()], functions: { startImport: () => ({}) } })

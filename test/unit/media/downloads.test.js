@@ -26,9 +26,15 @@ import {
 const stallUpload = () => new Promise(() => {})
 const openStores = []
 
-afterEach(() => openStores.splice(0).forEach(store => store.dispatch(closeProject())))
+afterEach(() => openStores.splice(0).forEach((store) => store.dispatch(closeProject())))
 
-async function openStudio ({ clips = [buildClip()], assets = [buildAsset()], isReachable, device = createFakeServices(), ...overrides } = {}) {
+async function openStudio ({
+  clips = [buildClip()],
+  assets = [buildAsset()],
+  isReachable,
+  device = createFakeServices(),
+  ...overrides
+} = {}) {
   const urls = scriptDownloads(device.fileSystem, isReachable)
   const backend = createProjectBackend({ clips, assets })
   const { store, services } = await startSession({ ...device, backend, mediaStore: createScriptedMediaStore(stallUpload), ...overrides })
@@ -51,19 +57,22 @@ test('downloads start at the playhead and move forward', async () => {
   studio.backend.emit(`projects/${PROJECT_ID}/assets`, [buildAsset({ segmentCount: 20 })])
   await studio.clock.advance(0)
 
-  assert.deepEqual(studio.urls.slice(0, 4), [10, 11, 12, 13].map(index => getSegmentUrl(index)))
+  assert.deepEqual(studio.urls.slice(0, 4), [10, 11, 12, 13].map((index) => getSegmentUrl(index)))
   assert.equal(studio.urls.length, 20)
 })
 
 test('a take in progress is downloaded up to its confirmed segments', async () => {
-  const { urls } = await openStudio({ clips: [buildClip({ lengthMs: 90000 })], assets: [buildAsset({ uploadState: 'uploading', confirmedSegmentCount: 1 })] })
+  const { urls } = await openStudio({
+    clips: [buildClip({ lengthMs: 90000 })],
+    assets: [buildAsset({ uploadState: 'uploading', confirmedSegmentCount: 1 })]
+  })
 
   assert.deepEqual(urls, [getSegmentUrl(0)])
 })
 
 test('a failed download does not hold up the others, and is repeated', async () => {
   let isFirstReachable = false
-  const isReachable = url => isFirstReachable || url !== getSegmentUrl(0)
+  const isReachable = (url) => isFirstReachable || url !== getSegmentUrl(0)
   const studio = await openStudio({ clips: [buildClip({ lengthMs: 60000 })], assets: [buildAsset({ segmentCount: 2 })], isReachable })
   isFirstReachable = true
 
@@ -102,9 +111,17 @@ test('a cached project knows its assets without a connection', async () => {
 
 const STATUS_CASES = [
   ['on another phone', { uploadState: 'uploading' }, { state: 'remote', percent: 0, ownerName: 'Test Guest' }],
-  ['being imported', { uploadState: 'importing', segmentCount: 4, confirmedSegmentCount: 1 }, { state: 'importing', percent: 25, ownerName: 'Test Guest' }],
+  [
+    'being imported',
+    { uploadState: 'importing', segmentCount: 4, confirmedSegmentCount: 1 },
+    { state: 'importing', percent: 25, ownerName: 'Test Guest' }
+  ],
   ['of a deleted account', { uploadState: 'unavailable' }, { state: 'removed', percent: 0, ownerName: null }],
-  ['left unfinished by a removed member', { uploadState: 'uploading', ownerId: 'former' }, { state: 'removed', percent: 0, ownerName: null }]
+  [
+    'left unfinished by a removed member',
+    { uploadState: 'uploading', ownerId: 'former' },
+    { state: 'removed', percent: 0, ownerName: null }
+  ]
 ]
 
 for (const [description, fields, expectedStatus] of STATUS_CASES) {
@@ -165,7 +182,7 @@ test('a download that ends after an account switch does not count as the next us
   const studio = await openStudio({ clips: [buildClip({ lengthMs: 60000 })], assets: [] })
   const { store, fileSystem, clock } = studio
   let endFirstUserTransfer
-  const firstUserTransfer = new Promise(resolve => { endFirstUserTransfer = resolve })
+  const firstUserTransfer = new Promise((resolve) => { endFirstUserTransfer = resolve })
   fileSystem.download = () => firstUserTransfer
   studio.backend.emit(`projects/${PROJECT_ID}/assets`, [buildAsset({ segmentCount: 2 })])
   await clock.advance(0)

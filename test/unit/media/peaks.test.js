@@ -27,7 +27,7 @@ test('parsePeaks answers damaged files with bounded peaks or one of its own erro
     const bytes = Uint8Array.from([...HEADER, ...body]).fill(value, index, index + 1).subarray(0, length)
     try {
       const { peaks, peakDurationMs } = parsePeaks(bytes)
-      return peakDurationMs > 0 && peaks.length <= bytes.length && peaks.every(peak => peak >= 0 && peak <= 1)
+      return peakDurationMs > 0 && peaks.length <= bytes.length && peaks.every((peak) => peak >= 0 && peak <= 1)
     } catch (error) {
       return error instanceof RangeError && / must /.test(error.message)
     }

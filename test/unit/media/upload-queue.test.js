@@ -22,7 +22,7 @@ function createRefusal (code, reason, details) {
 /** Returns a `handlePut` that runs `handleFirstAttempt` for the first attempt at `fileName` only. */
 function interceptOnce (fileName, handleFirstAttempt) {
   const handlers = new Map([[fileName, handleFirstAttempt]])
-  return name => {
+  return (name) => {
     const handler = handlers.get(name)
     handlers.delete(name)
     return handler?.()
@@ -38,7 +38,7 @@ async function launchApp ({ handlePut, functions, ...overrides } = {}) {
     store,
     attempts: mediaStore.attemptedFileNames,
     getStatus: () => selectAssetStatus(store.getState(), 'asset-1'),
-    getCalls: name => services.backend.calls.filter(call => call.name === name).map(call => call.data),
+    getCalls: (name) => services.backend.calls.filter((call) => call.name === name).map((call) => call.data),
     async queueTake (fields) {
       await writeTakeFiles(services.fileSystem, buildTake(fields))
       await store.dispatch(queueAssetUpload(buildTake(fields)))
@@ -61,7 +61,7 @@ test('a take in progress confirms each finished segment and is not completed', a
 
   await app.queueTake({ segmentCount: 2, frameCount: undefined })
 
-  assert.deepEqual(app.getCalls('confirmAssetSegments').map(data => data.segmentCount), [1, 2])
+  assert.deepEqual(app.getCalls('confirmAssetSegments').map((data) => data.segmentCount), [1, 2])
   assert.deepEqual(app.getCalls('completeAssetUpload'), [])
 })
 
@@ -138,7 +138,7 @@ test('an upload waits for its project to be created', async () => {
 })
 
 test('a relaunch resumes after the last stored segment', async () => {
-  const first = await launchApp({ handlePut: fileName => fileName === '2.flac' && new Promise(() => {}) })
+  const first = await launchApp({ handlePut: (fileName) => fileName === '2.flac' && new Promise(() => {}) })
   await first.queueTake(THREE_SEGMENTS)
 
   const second = await launchApp({ storage: first.storage, fileSystem: first.fileSystem })
@@ -208,5 +208,5 @@ test('an upload that finishes outside its Studio shows a notification', async ()
 
   await app.queueTake()
 
-  assert.deepEqual(app.deviceEvents.filter(event => event.type === 'notification').map(event => event.route), ['/projects/project-1'])
+  assert.deepEqual(app.deviceEvents.filter((event) => event.type === 'notification').map((event) => event.route), ['/projects/project-1'])
 })

@@ -201,7 +201,10 @@ test('a pause for an interruption does not take the audio focus back', async () 
 
 test('unplugging headphones pauses playback', async () => {
   const { dispatch, getState, binding } = await openProject()
-  const emitRoute = (kind) => binding.emitEvent({ name: 'routeChanged', text: JSON.stringify({ input: null, inputs: [], output: { kind } }) })
+  const emitRoute = (kind) => binding.emitEvent({
+    name: 'routeChanged',
+    text: JSON.stringify({ input: null, inputs: [], output: { kind } })
+  })
   emitRoute('wired')
   await dispatch(startPlayback())
 

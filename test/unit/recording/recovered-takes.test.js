@@ -99,7 +99,11 @@ test('a take that filled the disk can be placed once there is space', async () =
 test('a rejected take of notes can be placed', async () => {
   const phone = await openStudio()
   const clip = buildNoteClip()
-  await phone.act(operationRejected({ projectId: phone.projectId, operation: { type: 'addClip', clip, isTake: true }, reason: 'clipLimit' }))
+  await phone.act(operationRejected({
+    projectId: phone.projectId,
+    operation: { type: 'addClip', clip, isTake: true },
+    reason: 'clipLimit'
+  }))
 
   await placeInNewProject(phone, phone.select(selectRecoveredTakes)[0])
 

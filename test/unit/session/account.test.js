@@ -92,7 +92,11 @@ async function relaunchWithoutAccess (functions) {
     queueMicrotask(() => onError({ code: 'permission-denied' }))
     return () => {}
   }
-  await startSession({ fileSystem, auth: createFakeAuth({ user: TEST_USER }), backend: { ...createFakeBackend({ functions }), subscribeToDocument } })
+  await startSession({
+    fileSystem,
+    auth: createFakeAuth({ user: TEST_USER }),
+    backend: { ...createFakeBackend({ functions }), subscribeToDocument }
+  })
   return fileSystem.exists(takePath)
 }
 

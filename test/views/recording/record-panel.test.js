@@ -110,7 +110,14 @@ test('a clip can be edited while the microphone is on', async () => {
 })
 
 test('the takes sheet changes which pass is heard', async () => {
-  const clips = [1, 2].map((number) => buildClip({ id: `pass-${number}`, trackId: TRACK.id, name: `Take 1.${number}`, offsetMs: 4000 * number, stackOrder: number, takeGroupId: 'group' }))
+  const clips = [1, 2].map((number) => buildClip({
+    id: `pass-${number}`,
+    trackId: TRACK.id,
+    name: `Take 1.${number}`,
+    offsetMs: 4000 * number,
+    stackOrder: number,
+    takeGroupId: 'group'
+  }))
   await renderWithActions([clipSelected({ clipId: 'pass-2', trackId: TRACK.id })], { clips })
   await pressControl('Takes')
 

@@ -11,7 +11,7 @@ export function getAssetAvailability (asset, memberIds) {
 
 /** Returns the clips that an export has to wait for. */
 export function getPendingClips ({ clips, assets, memberIds }) {
-  return Object.values(clips).filter(clip => {
+  return Object.values(clips).filter((clip) => {
     return clip.assetId !== null && getAssetAvailability(assets[clip.assetId], memberIds) === 'pending'
   })
 }

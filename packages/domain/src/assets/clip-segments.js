@@ -4,7 +4,7 @@ import { SEGMENT_DURATION_MS } from './layout.js'
 export function listClipSegments (clip) {
   const { assetId, startMs, offsetMs, lengthMs, speedRatio } = clip
   const sourceEndMs = offsetMs + lengthMs * speedRatio
-  const getTimelineMs = sourceMs => startMs + (sourceMs - offsetMs) / speedRatio
+  const getTimelineMs = (sourceMs) => startMs + (sourceMs - offsetMs) / speedRatio
   const segments = []
   for (let segmentIndex = Math.floor(offsetMs / SEGMENT_DURATION_MS); segmentIndex * SEGMENT_DURATION_MS < sourceEndMs; segmentIndex++) {
     segments.push({

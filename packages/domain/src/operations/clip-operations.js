@@ -18,7 +18,9 @@ function getNextStackOrder (state) {
 }
 
 function addClip (state, { clip, isTake, pendingClipId }) {
-  const { stateWithTrack, trackId } = isTake ? prepareTrackOfTake(state, clip, pendingClipId) : { stateWithTrack: state, trackId: clip.trackId }
+  const { stateWithTrack, trackId } = isTake
+    ? prepareTrackOfTake(state, clip, pendingClipId)
+    : { stateWithTrack: state, trackId: clip.trackId }
   const fields = {
     ...clip,
     trackId,

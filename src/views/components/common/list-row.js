@@ -6,7 +6,20 @@ import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
 /** A row with `onPress` shows a chevron unless `trailing` replaces it. */
-export function ListRow ({ title, titleColor = 'text', titleLineCount = 2, description, value, valueColor = 'textSecondary', leading, trailing, onPress, isDestructive = false, style, ...props }) {
+export function ListRow ({
+  title,
+  titleColor = 'text',
+  titleLineCount = 2,
+  description,
+  value,
+  valueColor = 'textSecondary',
+  leading,
+  trailing,
+  onPress,
+  isDestructive = false,
+  style,
+  ...props
+}) {
   const Container = onPress ? Touchable : View
   const chevron = onPress && <Icon name='chevron-right' size={20} color='textSecondary' />
   return (

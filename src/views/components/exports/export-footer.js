@@ -18,7 +18,10 @@ export function ExportFooter ({ projectId, options, shownExport, onRequested }) 
   const version = useSelector(selectExportableVersion)
   const request = useServerAction(requestExport, {
     onSuccess: onRequested,
-    onError: (error) => dispatch(noticeShown({ messageKey: error.reason === 'exportLimit' ? 'exports.limit' : getErrorMessageKey(error), tone: 'error' }))
+    onError: (error) => dispatch(noticeShown({
+      messageKey: error.reason === 'exportLimit' ? 'exports.limit' : getErrorMessageKey(error),
+      tone: 'error'
+    }))
   })
   const buttonProps = { disabled: isOffline, isLoading: request.isPending, onPress: () => request.mutate({ projectId, ...options }) }
 
@@ -29,7 +32,9 @@ export function ExportFooter ({ projectId, options, shownExport, onRequested }) 
   if (shownExport.state === 'failed') return <Button icon='refresh' label={t('common.retry')} {...buttonProps} />
   return (
     <>
-      {shownExport.projectVersion !== version && <Button variant='ghost' size='compact' label={t('exports.startLatest')} {...buttonProps} />}
+      {shownExport.projectVersion !== version && (
+        <Button variant='ghost' size='compact' label={t('exports.startLatest')} {...buttonProps} />
+      )}
       <FileButtons key={shownExport.id} file={getMixFile(shownExport)} />
     </>
   )
@@ -39,5 +44,13 @@ function CancelButton ({ exportDocument }) {
   const { t } = useTranslation()
   const canCancel = useSelector((state) => selectCanDeleteExport(state, exportDocument))
   const { mutate, isPending } = useServerAction(deleteExport)
-  return <Button variant='secondary' label={t('exports.cancel')} disabled={!canCancel} isLoading={isPending} onPress={() => mutate(exportDocument)} />
+  return (
+    <Button
+      variant='secondary'
+      label={t('exports.cancel')}
+      disabled={!canCancel}
+      isLoading={isPending}
+      onPress={() => mutate(exportDocument)}
+    />
+  )
 }

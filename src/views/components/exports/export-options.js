@@ -13,7 +13,12 @@ export function ExportOptions ({ project, options, onChange }) {
   }))
   return (
     <>
-      <ChoiceCards label={t('exports.format')} options={formatOptions} value={options.format} onChange={(format) => onChange({ ...options, format })} />
+      <ChoiceCards
+        label={t('exports.format')}
+        options={formatOptions}
+        value={options.format}
+        onChange={(format) => onChange({ ...options, format })}
+      />
       <SwitchRow
         title={t(`exports.loudness.${project.type}`)}
         description={options.isNormalized ? t('exports.loudness.target', { lufs: -getTargetLufs(project) }) : t('exports.loudness.off')}

@@ -65,25 +65,45 @@ function ProjectExportSheet ({ project }) {
   if (!hasClips && recentExports.length === 0) {
     return (
       <Sheet title={t('exports.title')} onClose={closeSheet}>
-        <EmptyState icon='export-variant' title={t('exports.emptyTitle')} message={t('exports.emptyMessage')} actionLabel={t('exports.emptyAction')} onAction={closeSheet} />
+        <EmptyState
+          icon='export-variant'
+          title={t('exports.emptyTitle')}
+          message={t('exports.emptyMessage')}
+          actionLabel={t('exports.emptyAction')}
+          onAction={closeSheet}
+        />
       </Sheet>
     )
   }
 
-  const footer = <ExportFooter projectId={project.id} options={options} shownExport={shownExport} onRequested={(exportId) => setSelection({ options, exportId })} />
+  const footer = (
+    <ExportFooter
+      projectId={project.id}
+      options={options}
+      shownExport={shownExport}
+      onRequested={(exportId) => setSelection({ options, exportId })}
+    />
+  )
   return (
     <Sheet title={t('exports.title')} onClose={closeSheet} footer={footer}>
       {isOffline && <Banner icon='cloud-off-outline' message={t('exports.offline')} />}
-      {soloTrackNames.length > 0 && <Banner tone='warning' message={t('exports.solo', { count: soloTrackNames.length, names: soloTrackNames.join(', ') })} />}
+      {soloTrackNames.length > 0 && (
+        <Banner tone='warning' message={t('exports.solo', { count: soloTrackNames.length, names: soloTrackNames.join(', ') })} />
+      )}
       <ExportOptions project={project} options={options} onChange={(nextOptions) => setSelection({ options: nextOptions })} />
       {shownExport && <ExportCard key={shownExport.id} exportDocument={shownExport} isWaitingForUploads={uploaders.length > 0} />}
       {hasUsableBackup && <PendingTakes />}
       {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
       {shownExport && isExportActive(shownExport) && <NotificationPrompt />}
       {isPending && !isOffline && <View testID='export-skeleton'><Skeleton height={50} /></View>}
-      {isError && !isOffline && <Banner tone='error' message={t('exports.loadFailed')} actionLabel={t('common.retry')} onAction={() => refetch()} />}
+      {isError && !isOffline && (
+        <Banner tone='error' message={t('exports.loadFailed')} actionLabel={t('common.retry')} onAction={() => refetch()} />
+      )}
       {otherExports.length > 0 && (
-        <RecentExports exportDocuments={otherExports} onSelect={(exportDocument) => setSelection({ options: getExportOptions(exportDocument), exportId: exportDocument.id })} />
+        <RecentExports
+          exportDocuments={otherExports}
+          onSelect={(exportDocument) => setSelection({ options: getExportOptions(exportDocument), exportId: exportDocument.id })}
+        />
       )}
     </Sheet>
   )

@@ -13,8 +13,23 @@ export function FileButtons ({ file }) {
     <>
       {downloadProgress !== null && <ProgressBar ratio={downloadProgress} label={t('exports.downloading', file)} />}
       <View style={styles.row}>
-        <Button variant='secondary' icon='download' label={t('common.save')} isLoading={isSaving} disabled={isSharing} onPress={saveFile} style={styles.button} />
-        <Button icon='export-variant' label={t('exports.share')} isLoading={isSharing} disabled={isSaving} onPress={shareFile} style={styles.button} />
+        <Button
+          variant='secondary'
+          icon='download'
+          label={t('common.save')}
+          isLoading={isSaving}
+          disabled={isSharing}
+          onPress={saveFile}
+          style={styles.button}
+        />
+        <Button
+          icon='export-variant'
+          label={t('exports.share')}
+          isLoading={isSharing}
+          disabled={isSaving}
+          onPress={shareFile}
+          style={styles.button}
+        />
       </View>
     </>
   )

@@ -38,12 +38,22 @@ function UploaderRow ({ uploader: { isSelf, ownerName, clipIds, failedAssetIds }
   const actions = (
     <>
       {hasFailed && <Button variant='secondary' size='compact' label={t('common.retry')} onPress={retryUploads} />}
-      <Button variant='ghost' size='compact' label={t('exports.pending.remove')} aria-label={t('exports.pending.removeLabel', { name })} onPress={() => setIsConfirming(true)} />
+      <Button
+        variant='ghost'
+        size='compact'
+        label={t('exports.pending.remove')}
+        aria-label={t('exports.pending.removeLabel', { name })}
+        onPress={() => setIsConfirming(true)}
+      />
     </>
   )
   return (
     <>
-      <ListRow title={name} description={hasFailed ? t('exports.pending.failed') : t('exports.pending.clips', { count: clipIds.length })} trailing={actions} />
+      <ListRow
+        title={name}
+        description={hasFailed ? t('exports.pending.failed') : t('exports.pending.clips', { count: clipIds.length })}
+        trailing={actions}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={t('exports.pending.removeTitle', { count: clipIds.length })}

@@ -19,7 +19,13 @@ export function useExportPreview (storageKey) {
     async function startPreview () {
       dispatch(stopPlayback())
       const uri = await mediaStore.getUrl(storageKey)
-      if (isCurrent) await audioPlayer.play({ uri, onProgress: (status) => setPositionMs(status.positionMs), onFinish: () => setIsPlaying(false) })
+      if (isCurrent) {
+        await audioPlayer.play({
+          uri,
+          onProgress: (status) => setPositionMs(status.positionMs),
+          onFinish: () => setIsPlaying(false)
+        })
+      }
     }
 
     startPreview().catch(() => {

@@ -32,10 +32,17 @@ function ImportRow ({ fileImport }) {
         <Icon name={isFailed ? 'alert-circle-outline' : 'file-music-outline'} size={20} color={isFailed ? 'accent' : 'textSecondary'} />
         <View style={styles.text}>
           <Text variant='smallStrong' numberOfLines={1}>{fileName}</Text>
-          <Text variant='caption' color={isFailed ? 'accent' : 'textSecondary'}>{t(`imports.${phase}`, { percent: Math.floor(progress * 100) })}</Text>
+          <Text variant='caption' color={isFailed ? 'accent' : 'textSecondary'}>
+            {t(`imports.${phase}`, { percent: Math.floor(progress * 100) })}
+          </Text>
         </View>
         {isFailed && <Button variant='ghost' size='compact' label={t('common.retry')} onPress={() => dispatch(retryImport(fileImport))} />}
-        <IconButton icon='close' color='textSecondary' label={t('imports.cancel', { fileName })} onPress={() => dispatch(cancelImport(fileImport))} />
+        <IconButton
+          icon='close'
+          color='textSecondary'
+          label={t('imports.cancel', { fileName })}
+          onPress={() => dispatch(cancelImport(fileImport))}
+        />
       </View>
       <ProgressBar ratio={isFailed ? 0 : progress} label={t('imports.progressLabel', { fileName })} style={styles.progress} />
     </View>

@@ -30,7 +30,15 @@ function MemberRow ({ projectId, member }) {
         title={isCurrentUser ? t('members.you', { name }) : name}
         value={t(`members.roles.${member.role}`)}
         leading={<Avatar name={name} colorIndex={member.colorIndex} size={AVATAR_SIZE} />}
-        trailing={canRemove && <IconButton icon='close' size={20} color='textSecondary' label={t('members.removeLabel', { name })} onPress={() => setIsConfirming(true)} />}
+        trailing={canRemove && (
+          <IconButton
+            icon='close'
+            size={20}
+            color='textSecondary'
+            label={t('members.removeLabel', { name })}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
       />
       {isConfirming && (
         <ConfirmDialog
@@ -83,5 +91,13 @@ export function MemberList ({ projectId, emailInvites }) {
 }
 
 const createStyles = ({ colors }) => ({
-  placeholder: { width: AVATAR_SIZE, height: AVATAR_SIZE, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textSecondary }
+  placeholder: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textSecondary
+  }
 })

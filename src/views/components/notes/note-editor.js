@@ -44,7 +44,12 @@ function SizedPianoRoll ({ editing, size }) {
   const centerRowIndex = rowPitches.indexOf(pitches[Math.floor(pitches.length / 2)] ?? centerPitch)
   const initialView = { pixelsPerMs: frame.width / barMs, startMs: bounds.startMs, scrollY: centerRowIndex * rowHeight - frame.height / 2 }
 
-  const tallRowsItem = { label: t('notes.tallRows'), icon: 'arrow-expand-vertical', isSelected: hasTallRows, onPress: () => setHasTallRows(!hasTallRows) }
+  const tallRowsItem = {
+    label: t('notes.tallRows'),
+    icon: 'arrow-expand-vertical',
+    isSelected: hasTallRows,
+    onPress: () => setHasTallRows(!hasTallRows)
+  }
 
   // The key applies `initialView` again, which centers the notes at the new row height.
   return (

@@ -37,8 +37,12 @@ export function StudioWorkspace () {
           <Timeline />
           {isEmpty && !isRecordPanelOpen && <EmptyStudio />}
         </View>
-        {(!isRecordPanelOpen || canEditClip) && <View style={[styles.tools, isLandscape && styles.sideTools]}><StudioTools isVertical={isLandscape} /></View>}
-        {isRecordPanelOpen && <ScrollView style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}><RecordPanel /></ScrollView>}
+        {(!isRecordPanelOpen || canEditClip) && (
+          <View style={[styles.tools, isLandscape && styles.sideTools]}><StudioTools isVertical={isLandscape} /></View>
+        )}
+        {isRecordPanelOpen && (
+          <ScrollView style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}><RecordPanel /></ScrollView>
+        )}
       </View>
       <View style={[styles.transport, { paddingBottom: bottomInset }]}>
         <Transport isSingleRow={isLandscape || width >= MIN_SINGLE_ROW_WIDTH} />

@@ -63,8 +63,16 @@ function TrackLinks ({ track }) {
   return (
     <View>
       <ListRow title={t('studio.tools.effects')} leading={<Icon name='tune-variant' />} onPress={() => openSheet('effects')} />
-      {track.kind === 'audio' && <ListRow title={t('studio.track.import')} leading={<Icon name='file-import-outline' />} onPress={importFile} />}
-      {track.kind === 'instrument' && <ListRow title={t('studio.track.writeNotes')} leading={<Icon name='music-note-eighth' />} onPress={() => openSheet('note-editor')} />}
+      {track.kind === 'audio' && (
+        <ListRow title={t('studio.track.import')} leading={<Icon name='file-import-outline' />} onPress={importFile} />
+      )}
+      {track.kind === 'instrument' && (
+        <ListRow
+          title={t('studio.track.writeNotes')}
+          leading={<Icon name='music-note-eighth' />}
+          onPress={() => openSheet('note-editor')}
+        />
+      )}
     </View>
   )
 }
@@ -87,16 +95,42 @@ export function TrackSheet () {
 
   return (
     <Sheet title={t('studio.track.title')} onClose={closeSheet}>
-      <NameField label={t('studio.track.name')} value={track.name} maxLength={MAX_NAME_LENGTH} onSave={(name) => dispatch(updateTrack(trackId, { name }))} />
+      <NameField
+        label={t('studio.track.name')}
+        value={track.name}
+        maxLength={MAX_NAME_LENGTH}
+        onSave={(name) => dispatch(updateTrack(trackId, { name }))}
+      />
       <FieldGroup label={t('studio.track.color')}><ColorPicker track={track} /></FieldGroup>
       <FieldGroup label={t('studio.track.position', { number: index + 1, total: tracks.length })}>
         <View style={styles.moveButtons}>
-          <Button variant='secondary' size='compact' icon='arrow-up' label={t('studio.track.moveUp')} disabled={index === 0} onPress={() => moveTrack(-1)} style={styles.moveButton} />
-          <Button variant='secondary' size='compact' icon='arrow-down' label={t('studio.track.moveDown')} disabled={index === tracks.length - 1} onPress={() => moveTrack(1)} style={styles.moveButton} />
+          <Button
+            variant='secondary'
+            size='compact'
+            icon='arrow-up'
+            label={t('studio.track.moveUp')}
+            disabled={index === 0}
+            onPress={() => moveTrack(-1)}
+            style={styles.moveButton}
+          />
+          <Button
+            variant='secondary'
+            size='compact'
+            icon='arrow-down'
+            label={t('studio.track.moveDown')}
+            disabled={index === tracks.length - 1}
+            onPress={() => moveTrack(1)}
+            style={styles.moveButton}
+          />
         </View>
       </FieldGroup>
       <TrackLinks track={track} />
-      <Button variant='danger' icon='trash-can-outline' label={t('studio.track.delete')} onPress={clipCount > 0 ? () => setIsConfirming(true) : deleteTrack} />
+      <Button
+        variant='danger'
+        icon='trash-can-outline'
+        label={t('studio.track.delete')}
+        onPress={clipCount > 0 ? () => setIsConfirming(true) : deleteTrack}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={t('studio.track.deleteTitle', { name: track.name })}

@@ -13,7 +13,14 @@ export function GoToStartButton () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const isLocked = useSelector(selectIsTransportLocked)
-  return <IconButton icon='skip-previous' label={t('studio.transport.goToStart')} disabled={isLocked} onPress={() => dispatch(seekPlayback(0))} />
+  return (
+    <IconButton
+      icon='skip-previous'
+      label={t('studio.transport.goToStart')}
+      disabled={isLocked}
+      onPress={() => dispatch(seekPlayback(0))}
+    />
+  )
 }
 
 export function PlayButton ({ size, style }) {

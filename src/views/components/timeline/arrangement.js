@@ -97,7 +97,9 @@ export function Arrangement () {
         <MarkerLines />
       </TimeLayer>
       <PeerSelections />
-      {clipBlock && <SelectedClipFrame clip={selectedClip} block={clipBlock} color={trackColors[selectedTrack.colorIndex]} activeDrag={activeDrag} />}
+      {clipBlock && (
+        <SelectedClipFrame clip={selectedClip} block={clipBlock} color={trackColors[selectedTrack.colorIndex]} activeDrag={activeDrag} />
+      )}
       {rangeBlock && <SelectedRange range={rangeBlock} handleHeight={TOUCH_TARGET_SIZE} />}
     </TimelineSurface>
   )
@@ -105,5 +107,14 @@ export function Arrangement () {
 
 const createStyles = ({ colors }) => ({
   separator: { position: 'absolute', right: 0, left: 0, height: 1, backgroundColor: colors.border },
-  addTrack: { position: 'absolute', left: 0, minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: spacing.xs, paddingRight: spacing.xl }
+  addTrack: {
+    position: 'absolute',
+    left: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.xl
+  }
 })

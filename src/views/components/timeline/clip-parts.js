@@ -34,7 +34,9 @@ export function ClipTitle ({ title, icon, color = 'onTrack' }) {
 }
 
 export function ClipExplanation ({ text }) {
-  return <Text variant='micro' numberOfLines={2} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={clipStyles.explanation}>{text}</Text>
+  return (
+    <Text variant='micro' numberOfLines={2} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={clipStyles.explanation}>{text}</Text>
+  )
 }
 
 /** Keeps `children` at the left edge of the lanes after the clip's start, at `startMs`, has scrolled past it. */
