@@ -26,7 +26,7 @@ export function markClipSelected (clip) {
 }
 
 /** Selects the clip and returns its block for a drag. */
-export function pickUpClip (clip) {
+export function startClipDrag (clip) {
   return (dispatch, getState) => {
     dispatch(markClipSelected(clip))
     const assetDurationMs = selectAssetDurationMs(getState(), clip.assetId)
@@ -48,7 +48,7 @@ export function placeClip ({ clipId, part, placement }) {
 
 export function nudgeClip (clip, nudgeName) {
   return (dispatch, getState) => {
-    const block = dispatch(pickUpClip(clip))
+    const block = dispatch(startClipDrag(clip))
     const { part, placement } = nudgeBlock(block, nudgeName, selectSnapIntervalMs(getState()) || UNSNAPPED_NUDGE_MS)
     if (!isSamePlacement(placement, block)) dispatch(placeClip({ clipId: clip.id, part, placement }))
   }
