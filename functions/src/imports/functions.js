@@ -8,7 +8,8 @@ const TASK_OPTIONS = {
   cpu: 1,
   concurrency: 1,
   timeoutSeconds: 900,
-  retryConfig: { maxAttempts: MAX_IMPORT_ATTEMPT_COUNT, minBackoffSeconds: 5 }
+  // The extra delivery records the failure if the last attempt timed out or ran out of memory.
+  retryConfig: { maxAttempts: MAX_IMPORT_ATTEMPT_COUNT + 1, minBackoffSeconds: 5 }
 }
 
 export function createImportsFunctions (dependencies) {

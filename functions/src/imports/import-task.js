@@ -45,6 +45,7 @@ export async function convertImport (dependencies, { projectId, assetId, retryCo
   const sourceKey = getImportSourceKey(storageKey)
   let changes
   try {
+    if (retryCount >= MAX_IMPORT_ATTEMPT_COUNT) throw new Error(`None of ${MAX_IMPORT_ATTEMPT_COUNT} attempts finished`)
     const onSegmentStored = createProgressReporter(dependencies, ids)
     const result = await convertAudio({ mediaStore, engineModule: await loadEngine(), sourceKey, storageKey, onSegmentStored })
     changes = { ...getUploadedFields(result), channelCount: result.channelCount }
