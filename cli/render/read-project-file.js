@@ -32,7 +32,9 @@ function checkReferences (projectFile) {
   for (const [collection, fieldName, targetCollection] of REFERENCES) {
     const ids = new Set(projectFile[targetCollection].map((entity) => entity.id))
     projectFile[collection].forEach(({ [fieldName]: id }, index) => {
-      if (id !== undefined && !ids.has(id)) throw new RangeError(`${collection}[${index}].${fieldName} must name an entry of ${targetCollection}, received "${id}"`)
+      if (id !== undefined && !ids.has(id)) {
+        throw new RangeError(`${collection}[${index}].${fieldName} must name an entry of ${targetCollection}, received "${id}"`)
+      }
     })
   }
 }

@@ -18,8 +18,12 @@ function getTrustedSigningKey ({ chain, rootCertificate, signedDate }) {
   if (chain?.length !== CHAIN_LENGTH) throw new Error(`x5c must hold ${CHAIN_LENGTH} certificates, received ${chain?.length}`)
   // The root that the chain carries is ignored in favor of the configured one.
   const [leaf, intermediate, root] = [chain[0], chain[1], rootCertificate].map(parseCertificate)
-  if (!isIssuedBy(leaf, intermediate) || !isIssuedBy(intermediate, root)) throw new Error('x5c does not chain to the configured root certificate')
-  if (!hasExtension(leaf, RECEIPT_SIGNING_OID) || !hasExtension(intermediate, INTERMEDIATE_AUTHORITY_OID)) throw new Error('x5c is not an App Store signing chain')
+  if (!isIssuedBy(leaf, intermediate) || !isIssuedBy(intermediate, root)) {
+    throw new Error('x5c does not chain to the configured root certificate')
+  }
+  if (!hasExtension(leaf, RECEIPT_SIGNING_OID) || !hasExtension(intermediate, INTERMEDIATE_AUTHORITY_OID)) {
+    throw new Error('x5c is not an App Store signing chain')
+  }
   if (![leaf, intermediate, root].every((certificate) => isValidAt(certificate, signedDate))) throw new Error(`x5c was not valid at signedDate ${signedDate}`)
   return leaf.publicKey
 }

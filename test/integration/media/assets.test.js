@@ -129,7 +129,8 @@ describe('the take of an absent guest', () => {
     const { durationMs } = await finalizeAsset(owner, asset)
 
     assert.equal(durationMs, 30000)
-    assert.deepEqual(parsePeaks(await serverMediaStore.get(getPeaksKey(asset.storageKey, { isPartial: true }))).peaks, parsePeaks(longTake.files['peaks.bin']).peaks.slice(0, 3000))
+    const partialPeaksBytes = await serverMediaStore.get(getPeaksKey(asset.storageKey, { isPartial: true }))
+    assert.deepEqual(parsePeaks(partialPeaksBytes).peaks, parsePeaks(longTake.files['peaks.bin']).peaks.slice(0, 3000))
   })
 
   test('can still be completed when the guest returns', async () => {

@@ -5,85 +5,23 @@ import { COUNTDOWN_MS } from '@roomtone/domain/group-recording.js'
 
 import { selectPeers, selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { selectCountdownSeconds, selectGroupPhase, selectInvitation } from '#core/group-recording/selectors.js'
-import { muteToggled, participantsReceived, recordingsReceived } from '#core/group-recording/slice.js'
-import { finalizePendingTake, joinGroupRecording, leaveGroupRecording, stopGroupRecording } from '#core/group-recording/thunks.js'
+import { muteToggled, participantsReceived } from '#core/group-recording/slice.js'
+import { finalizePendingTake, leaveGroupRecording, stopGroupRecording } from '#core/group-recording/thunks.js'
 import { selectNotice } from '#core/notices/slice.js'
 import { getPlayheadMs } from '#core/playback/thunks.js'
 import { selectTracks } from '#core/project/selectors.js'
-import { membersReceived } from '#core/project/slice.js'
 import { openProject, submitOperation } from '#core/project/thunks.js'
 import { createPendingClip, isPendingClip } from '#core/recording/pending-clip.js'
 import { selectTakeProgress } from '#core/recording/selectors.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectQueue } from '#core/sync/selectors.js'
 import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
-import { createNetworkError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
-import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { assertNear } from '#test/support/assertions.js'
 
-import { openStudio } from './support/phone.js'
+import { POSITION_MS, receiveInvitation, startGroupTake, STEP_MS } from './support/group-take.js'
 
-const STEP_MS = 100
-const POSITION_MS = 60000
-const HOST = { userId: 'host', displayName: 'Test Host', colorIndex: 1, role: 'owner' }
 const SIX_PARTICIPANTS = Array.from({ length: 6 }, (_, index) => ({ id: `guest-${index}`, recordingId: 'recording', state: 'ready' }))
-
-/** Returns a guest's phone in a project whose host has opened a group recording. */
-async function receiveInvitation ({ type = 'podcast' } = {}) {
-  const server = { isReachable: true }
-  const createServerFunction = (getResult) => async () => {
-    if (!server.isReachable) throw createNetworkError()
-    return getResult()
-  }
-  const functions = {
-    getServerTime: createServerFunction(() => ({ serverTimeMs: getServerTimeMs() })),
-    stopGroupRecording: createServerFunction(() => ({ ...recording, stoppedAt: getServerTimeMs() })),
-    finalizeAsset: createServerFunction(() => ({ durationMs: 90000 }))
-  }
-  const phone = await openStudio({ type, backend: createFakeBackend({ functions }) })
-  const getServerTimeMs = phone.services.clock.getTimeMs
-  const recording = {
-    id: 'recording',
-    starterId: HOST.userId,
-    positionMs: POSITION_MS,
-    createdAt: getServerTimeMs(),
-    startsAt: null,
-    stoppedAt: null
-  }
-
-  Object.assign(phone, {
-    server,
-    getServerTimeMs,
-    updateRecording: (changes) => phone.act(recordingsReceived([{ ...Object.assign(recording, changes) }])),
-    updateHost: (changes) => phone.act(participantsReceived([{
-      id: HOST.userId,
-      recordingId: recording.id,
-      state: 'recording',
-      updatedAt: getServerTimeMs(),
-      ...changes
-    }])),
-    // The app reads the device's clock between steps, so the two clocks stay together.
-    async run (durationMs) {
-      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) await phone.advance(STEP_MS)
-    },
-    async join () {
-      await phone.act(joinGroupRecording())
-      await phone.services.clock.advance(0)
-    }
-  })
-  await phone.act(membersReceived([HOST, { userId: TEST_USER.uid, displayName: TEST_USER.displayName, colorIndex: 2, role: 'editor' }]))
-  await phone.updateRecording({})
-  return phone
-}
-
-async function startGroupTake (durationMs, options) {
-  const phone = await receiveInvitation(options)
-  await phone.join()
-  await phone.updateRecording({ startsAt: phone.getServerTimeMs() + 500 })
-  await phone.run(500 + durationMs)
-  return phone
-}
 
 const getSpan = ({ startMs, lengthMs }) => ({ startMs, lengthMs })
 
