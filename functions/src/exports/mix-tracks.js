@@ -19,11 +19,11 @@ export function partitionTracks (tracks, workerCount) {
   return groups.map(group => group.trackIds).filter(trackIds => trackIds.length > 0)
 }
 
-function startMixWorker ({ mediaStore, engineModule, plan, sizesByKey }, trackIds) {
+function startMixWorker ({ mediaStore, engineModule, plan, sizesByKey, nextKeysByKey }, trackIds) {
   const streamCount = trackIds.length * STREAMS_PER_TRACK
   return startWorker(new URL('./mix-worker.js', import.meta.url), {
-    input: { engineModule, plan, trackIds, sizesByKey, streamCount },
-    handlers: { readBlock: createBlockSource({ mediaStore, sizesByKey, streamCount }) }
+    input: { engineModule, plan, trackIds, sizesByKey, nextKeysByKey, streamCount },
+    handlers: { readBlock: createBlockSource(mediaStore) }
   })
 }
 

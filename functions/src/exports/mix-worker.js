@@ -3,8 +3,9 @@ import { createRemoteFiles } from '#functions/workers/remote-files.js'
 import { serveCalls, workerInput } from '#functions/workers/worker-runtime.js'
 import { copyChunk } from './chunks.js'
 
-const { engineModule, plan, trackIds, sizesByKey, streamCount } = workerInput
-const renderer = createOfflineRenderer({ module: engineModule, files: createRemoteFiles({ sizesByKey, streamCount }), plan, trackIds })
+const { engineModule, plan, trackIds, sizesByKey, nextKeysByKey, streamCount } = workerInput
+const files = createRemoteFiles({ sizesByKey, nextKeysByKey, streamCount })
+const renderer = createOfflineRenderer({ module: engineModule, files, plan, trackIds })
 
 function renderChunk (chunk) {
   const output = renderer.render(chunk.left.length)

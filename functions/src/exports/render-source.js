@@ -12,6 +12,10 @@ export function getSegmentKeys ({ storageKey, segmentCount }) {
   return getSegmentIndexes(segmentCount).map(segmentIndex => getSegmentKey(storageKey, segmentIndex))
 }
 
+function pairConsecutiveKeys (keys) {
+  return keys.slice(1).map((nextKey, index) => [keys[index], nextKey])
+}
+
 function mapValues (object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([id, value]) => [id, mapValue(value)]))
 }
@@ -56,5 +60,6 @@ export async function loadRenderSource ({ mediaStore, engineModule, state, asset
     .map(track => ({ ...plan.tracks.find(planTrack => planTrack.id === track.id), name: track.name }))
     .filter(track => track.isAudible)
   const sizesByKey = new Map([...assetListings, ...catalogListings].flat().map(object => [object.key, object.sizeBytes]))
-  return { mediaStore, engineModule, project: state.project, plan, tracks, sizesByKey, signal }
+  const nextKeysByKey = new Map(assets.map(getSegmentKeys).flatMap(pairConsecutiveKeys))
+  return { mediaStore, engineModule, project: state.project, plan, tracks, sizesByKey, nextKeysByKey, signal }
 }

@@ -24,7 +24,7 @@ function requireSuccess (result) {
 }
 
 function startConvertWorker ({ mediaStore, engineModule, sizesByKey, storeSegment }) {
-  const readBlock = createBlockSource({ mediaStore, sizesByKey, streamCount: 1 })
+  const readBlock = createBlockSource(mediaStore)
   return startWorker(new URL('./convert-worker.js', import.meta.url), {
     input: { engineModule, sizesByKey },
     handlers: { readBlock, storeSegment }

@@ -2,7 +2,7 @@ import { ASSET_SAMPLE_RATE } from '@roomtone/domain/assets/layout.js'
 import { createAssetEncoder } from '@roomtone/native-audio/asset-encoder.js'
 import { loadFfmpeg } from '#functions/workers/ffmpeg.js'
 import { createRemoteFiles } from '#functions/workers/remote-files.js'
-import { callParent, serveCalls, workerInput } from '#functions/workers/worker-runtime.js'
+import { serveCalls, startParentCall, workerInput } from '#functions/workers/worker-runtime.js'
 import { inspectSource, MAX_SOURCE_SECONDS } from './inspect-source.js'
 
 // A declared length includes the padding of a lossy encoder.
@@ -50,7 +50,20 @@ function getDecodeArguments (description) {
   }
 }
 
-function convertSource (description) {
+/** Stores segments in order, each while the next one is encoded. */
+function createSegmentWriter () {
+  let pendingCall = null
+  const flush = () => pendingCall?.waitForResult()
+
+  function storeSegment (segmentIndex, bytes) {
+    flush()
+    pendingCall = startParentCall('storeSegment', segmentIndex, bytes)
+  }
+
+  return { storeSegment, flush }
+}
+
+function convertSource (description, storeSegment) {
   const { sampleRate, is16Bit, declaredSeconds } = description
   const channelCount = Math.min(2, description.channelCount)
   const isLosslessAt16Bits = is16Bit && sampleRate === ASSET_SAMPLE_RATE && channelCount === description.channelCount
@@ -59,7 +72,7 @@ function convertSource (description) {
     sampleRate,
     channelCount,
     bitsPerSample: isLosslessAt16Bits ? 16 : 24,
-    onSegment: (segmentIndex, bytes) => callParent('storeSegment', segmentIndex, bytes)
+    onSegment: storeSegment
   })
   const isDecoded = ffmpeg.decodeInput({ channelCount, ...getDecodeArguments(description), onSamples: encoder.write })
   if (!isDecoded) return { failureReason: 'notAudio' }
@@ -67,6 +80,13 @@ function convertSource (description) {
   const { frameCount, peaksBytes } = encoder.finish()
   if (declaredSeconds - frameCount / ASSET_SAMPLE_RATE > MAX_PADDING_FRAME_COUNT / sampleRate) return { failureReason: 'truncated' }
   return frameCount === 0 ? { failureReason: 'empty' } : { frameCount, channelCount, peaksBytes }
+}
+
+function convertAndStoreSource (description) {
+  const segmentWriter = createSegmentWriter()
+  const result = convertSource(description, segmentWriter.storeSegment)
+  segmentWriter.flush()
+  return result
 }
 
 // One FFmpeg instance runs out of stack after about 150 runs, which is more than an asset has segments.
@@ -85,4 +105,4 @@ function measurePeaks ({ keys, channelCount }) {
   return encoder.finish().peaksBytes
 }
 
-serveCalls({ inspectSource: (key) => inspectSource(ffmpeg, openSource(key)), convertSource, measurePeaks })
+serveCalls({ inspectSource: (key) => inspectSource(ffmpeg, openSource(key)), convertSource: convertAndStoreSource, measurePeaks })

@@ -1,14 +1,14 @@
 import { MessageChannel, Worker } from 'node:worker_threads'
 
-function serveBlockingCalls ({ port, replyFlag, handlers }) {
-  port.on('message', async ({ name, args }) => {
+function serveParentCalls ({ port, replyCounter, handlers }) {
+  port.on('message', async ({ callId, name, args }) => {
     try {
-      port.postMessage({ result: await handlers[name](...args) })
+      port.postMessage({ callId, result: await handlers[name](...args) })
     } catch (error) {
-      port.postMessage({ errorMessage: error.message })
+      port.postMessage({ callId, errorMessage: error.message })
     }
-    Atomics.store(replyFlag, 0, 1)
-    Atomics.notify(replyFlag, 0)
+    Atomics.add(replyCounter, 0, 1)
+    Atomics.notify(replyCounter, 0)
   })
 }
 
@@ -18,14 +18,14 @@ function serveBlockingCalls ({ port, replyFlag, handlers }) {
  * @param {URL} url
  * @param {object} options
  * @param {object} options.input The worker's `workerInput`.
- * @param {Record<string, Function>} [options.handlers] Asynchronous functions that the worker runs with `callParent`.
+ * @param {Record<string, Function>} [options.handlers] Asynchronous functions that the worker runs with `startParentCall`.
  */
 export function startWorker (url, { input, handlers = {} }) {
   const { port1: port, port2: workerPort } = new MessageChannel()
-  const replyFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT))
-  serveBlockingCalls({ port, replyFlag, handlers })
+  const replyCounter = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT))
+  serveParentCalls({ port, replyCounter, handlers })
 
-  const worker = new Worker(url, { workerData: { input, port: workerPort, replyFlag }, transferList: [workerPort] })
+  const worker = new Worker(url, { workerData: { input, port: workerPort, replyCounter }, transferList: [workerPort] })
   const pendingCalls = []
   let failure = null
 

@@ -1,6 +1,8 @@
 import { parentPort, receiveMessageOnPort, workerData } from 'node:worker_threads'
 
-const { port, replyFlag } = workerData
+const { port, replyCounter } = workerData
+const repliesByCallId = new Map()
+let callCount = 0
 
 export const workerInput = workerData.input
 
@@ -9,12 +11,33 @@ export function serveCalls (methods) {
   parentPort.on('message', ({ name, args }) => parentPort.postMessage(methods[name](...args)))
 }
 
-/** Blocks until the parent's handler has finished, which gives synchronous WebAssembly code access to the network. */
-export function callParent (name, ...args) {
-  Atomics.store(replyFlag, 0, 0)
-  port.postMessage({ name, args })
-  while (Atomics.load(replyFlag, 0) === 0) Atomics.wait(replyFlag, 0, 0)
-  const { result, errorMessage } = receiveMessageOnPort(port).message
-  if (errorMessage !== undefined) throw new Error(errorMessage)
-  return result
+function waitForReply (callId) {
+  while (!repliesByCallId.has(callId)) {
+    const replyCount = Atomics.load(replyCounter, 0)
+    const received = receiveMessageOnPort(port)
+    if (received === undefined) Atomics.wait(replyCounter, 0, replyCount)
+    else repliesByCallId.set(received.message.callId, received.message)
+  }
+  const reply = repliesByCallId.get(callId)
+  repliesByCallId.delete(callId)
+  return reply
+}
+
+/** Starts one of the parent's handlers. `waitForResult` blocks until it has finished, and throws if it failed. */
+export function startParentCall (name, ...args) {
+  const callId = callCount++
+  let reply = null
+  port.postMessage({ callId, name, args })
+
+  function waitUntilSettled () {
+    reply ??= waitForReply(callId)
+  }
+
+  function waitForResult () {
+    waitUntilSettled()
+    if (reply.errorMessage !== undefined) throw new Error(reply.errorMessage)
+    return reply.result
+  }
+
+  return { waitUntilSettled, waitForResult }
 }
