@@ -2,15 +2,17 @@ import { createLimiter } from '@roomtone/native-audio/effects/effect-processor.j
 import { createLoudnessMeter } from '@roomtone/native-audio/effects/loudness-meter.js'
 import { generateSilence, getChannels, sliceChunk } from './chunks.js'
 
-const TOLERANCE_LU = 0.1
+// A step that corrects this much or less is accurate enough to go unmeasured.
+const MAX_FINAL_STEP_LU = 0.3
 const MAX_PASS_COUNT = 6
 // Beyond this, limiting destroys the sound sooner than it raises the loudness.
 const MAX_MAKEUP_GAIN_DB = 18
+const INITIAL_LU_PER_DB = 0.75
 const MIN_LU_PER_DB = 0.1
 
 /** Runs `consumeChunks(meterChunk)` and returns the loudness and true peak of the chunks that it metered. */
-export async function measureLoudness ({ exports, channelCount }, consumeChunks) {
-  const meter = createLoudnessMeter(exports)
+export async function measureLoudness ({ exports, channelCount, measuresTruePeak }, consumeChunks) {
+  const meter = createLoudnessMeter(exports, { measuresTruePeak })
   await consumeChunks(chunk => meter.process(getChannels(chunk, channelCount)))
   const measurement = { integratedLufs: meter.getIntegratedLufs(), truePeakDb: meter.getTruePeakDb() }
   meter.destroy()
@@ -35,7 +37,7 @@ export async function * limitChunks (chunks, { exports, gainDb, ceilingDb }) {
 }
 
 async function measureLimitedLufs ({ exports, channelCount, readChunks }, { gainDb, ceilingDb }) {
-  const { integratedLufs } = await measureLoudness({ exports, channelCount }, async meterChunk => {
+  const { integratedLufs } = await measureLoudness({ exports, channelCount, measuresTruePeak: false }, async meterChunk => {
     for await (const chunk of limitChunks(readChunks(), { exports, gainDb, ceilingDb })) meterChunk(chunk)
   })
   return integratedLufs
@@ -48,10 +50,11 @@ export async function findGain (mix, { targetLufs, ceilingDb }) {
 
   let gainDb = linearGainDb
   let integratedLufs = await measureLimitedLufs(mix, { gainDb, ceilingDb })
-  let luPerDb = 1
-  for (let passCount = 1; passCount < MAX_PASS_COUNT && Math.abs(targetLufs - integratedLufs) > TOLERANCE_LU; passCount++) {
+  let luPerDb = INITIAL_LU_PER_DB
+  for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
     const nextGainDb = Math.min(gainDb + (targetLufs - integratedLufs) / luPerDb, linearGainDb + MAX_MAKEUP_GAIN_DB)
-    if (nextGainDb === gainDb) break
+    const stepLu = (nextGainDb - gainDb) * luPerDb
+    if (Math.abs(stepLu) <= MAX_FINAL_STEP_LU) return { gainDb: nextGainDb, integratedLufs: integratedLufs + stepLu }
     const nextLufs = await measureLimitedLufs(mix, { gainDb: nextGainDb, ceilingDb })
     luPerDb = Math.max(MIN_LU_PER_DB, (nextLufs - integratedLufs) / (nextGainDb - gainDb))
     gainDb = nextGainDb

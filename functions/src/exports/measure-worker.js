@@ -1,30 +1,35 @@
-import { fstatSync, openSync, readSync } from 'node:fs'
+import { openSync, readSync } from 'node:fs'
+import { MPEGDecoder } from 'mpg123-decoder'
 import { createLoudnessMeter } from '@roomtone/native-audio/effects/loudness-meter.js'
 import { createWasmInstance } from '@roomtone/native-audio/wasm-instance.js'
-import { loadFfmpeg } from '#functions/workers/ffmpeg.js'
 import { serveCalls, workerInput } from '#functions/workers/worker-runtime.js'
 
-const ffmpeg = await loadFfmpeg()
+const READ_BYTE_COUNT = 64 * 1024
 
-function deinterleave (samples, channelCount) {
-  return Array.from({ length: channelCount }, (_, channelIndex) => {
-    const channel = new Float32Array(samples.length / channelCount)
-    for (let frame = 0; frame < channel.length; frame++) channel[frame] = samples[frame * channelCount + channelIndex]
-    return channel
-  })
+const { engineModule, filePath, channelCount } = workerInput
+const meter = createLoudnessMeter(createWasmInstance({ module: engineModule }).exports)
+const decoder = new MPEGDecoder()
+await decoder.ready
+const bytes = new Uint8Array(READ_BYTE_COUNT)
+let descriptor = null
+
+function measureBytes (encodedBytes) {
+  const { channelData, errors } = decoder.decode(encodedBytes)
+  if (errors.length > 0) throw new Error(`${filePath} cannot be decoded: ${errors[0].message}`)
+  meter.process(channelData.slice(0, channelCount))
 }
 
-/** Decodes an encoded file and measures what a listener's player will produce. */
-function measureFile ({ filePath, channelCount }) {
-  const descriptor = openSync(filePath, 'r')
-  ffmpeg.setInput({
-    sizeBytes: fstatSync(descriptor).size,
-    read: (offset, destination) => readSync(descriptor, destination, 0, destination.length, offset)
-  })
-  const meter = createLoudnessMeter(createWasmInstance({ module: workerInput.engineModule }).exports)
-  const isDecoded = ffmpeg.decodeInput({ channelCount, onSamples: samples => meter.process(deinterleave(samples, channelCount)) })
-  if (!isDecoded) throw new Error(`${filePath} cannot be decoded`)
+/** Decodes and meters what has been appended to the MP3 file since the previous call. */
+function measureNewBytes () {
+  descriptor ??= openSync(filePath, 'r')
+  for (let byteCount = readSync(descriptor, bytes); byteCount > 0; byteCount = readSync(descriptor, bytes)) {
+    measureBytes(bytes.subarray(0, byteCount))
+  }
+}
+
+function finishMeasurement () {
+  measureNewBytes()
   return { integratedLufs: meter.getIntegratedLufs(), truePeakDb: meter.getTruePeakDb() }
 }
 
-serveCalls({ measureFile })
+serveCalls({ measureNewBytes, finishMeasurement })

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { buildClip, buildProject } from '#test/builders.js'
+import { assertNear } from '#test/support/assertions.js'
 import { describeTone, measureEbur128, synthesizeFile } from '#test/support/ffmpeg.js'
-import { assertNear } from '#test/support/samples.js'
 import { importBytes } from '#test/support/scratch-store.js'
 import { loadSource, renderSource } from './render-helpers.js'
 
@@ -30,6 +30,15 @@ for (const { targetLufs, ...signal } of CASES) {
     })
   }
 }
+
+test('a decoded MP3 of dense noise, whose peaks the codec raises most, is at most -1 dBTP', async () => {
+  const graph = 'aevalsrc=0.5*(random(0)-random(0)):s=48000:d=5'
+
+  const { bytes } = await renderSource(await loadSignal({ type: 'music', graph }), { format: 'mp3', targetLufs: -8 })
+
+  const { truePeakDb } = await measureEbur128(bytes)
+  assert.ok(truePeakDb <= -1, `true peak is ${truePeakDb} dBTP`)
+})
 
 test('a loud mix is turned down to the target', async () => {
   const source = await loadSignal({ type: 'music', graph: describeTone({ amplitude: 0.9, seconds: 2 }), lengthMs: 2000 })
