@@ -27,20 +27,8 @@ function startMixWorker ({ mediaStore, engineModule, plan, sizesByKey, nextKeysB
   })
 }
 
-function addSamples (source, destination) {
-  for (let index = 0; index < source.length; index++) destination[index] += source[index]
-}
-
-function sumChunks (chunks) {
-  const [sum, ...addends] = chunks
-  for (const addend of addends) {
-    addSamples(addend.left, sum.left)
-    addSamples(addend.right, sum.right)
-  }
-  return sum
-}
-
-async function * sumTracks (source, { tracks, workerCount, minFrameCount, maxFrameCount }) {
+/** Yields, for each position in turn, one chunk from every worker. */
+async function * renderTracks (source, { tracks, workerCount, minFrameCount, maxFrameCount }) {
   const workers = partitionTracks(tracks, workerCount).map(trackIds => startMixWorker(source, trackIds))
   const requestChunks = chunks => workers.map((worker, index) => ({ chunk: chunks[index], reply: worker.call('renderChunk', chunks[index]) }))
   const queue = Array.from({ length: QUEUE_DEPTH }, () => requestChunks(workers.map(createSharedChunk)))
@@ -51,7 +39,7 @@ async function * sumTracks (source, { tracks, workerCount, minFrameCount, maxFra
       const replies = await Promise.all(requests.map(request => request.reply))
       if (startFrame >= minFrameCount && replies.every(reply => reply.isSilent)) return
       const chunks = requests.map(request => request.chunk)
-      yield sliceChunk(sumChunks(chunks), 0, maxFrameCount - startFrame)
+      yield chunks.map((chunk) => sliceChunk(chunk, 0, maxFrameCount - startFrame))
       queue.push(requestChunks(chunks))
     }
   } finally {
@@ -65,6 +53,6 @@ async function * sumTracks (source, { tracks, workerCount, minFrameCount, maxFra
  */
 export async function * mixTracks (source, options) {
   const masterStage = createMasterStage({ module: source.engineModule })
-  for await (const chunk of sumTracks(source, options)) yield masterStage.process(chunk)
+  for await (const chunks of renderTracks(source, options)) yield masterStage.process(...chunks)
   yield masterStage.flush()
 }
