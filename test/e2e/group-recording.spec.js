@@ -8,7 +8,7 @@ import { getMedian, measureToneDb, splitIntoWindows } from '#test/unit/effects/s
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton } from './support/navigation.js'
-import { createPodcast, gatherGroup, measureOutput, openInStudio, waitForTimeLeft } from './support/recording.js'
+import { createPodcast, measureOutput, openInStudio, waitForTimeLeft } from './support/recording.js'
 
 // Whole cycles in a window, and no harmonics of each other.
 const FREQUENCIES_HZ = [500, 1300, 2100]
@@ -55,7 +55,11 @@ test('three people hear each other, and the export holds all three, aligned', as
   const pages = await Promise.all(users.map((user) => openInStudio(openDevice, { user, title, microphone: { type: 'silence' } })))
   const [hostPage, ...guestPages] = pages
 
-  await gatherGroup(hostPage)
+  await getButton(hostPage, 'Together').click()
+  await expectNoAccessibilityViolations(hostPage)
+  await getButton(hostPage, 'Gather everyone').click()
+  await expect(getButton(guestPages[0], 'Join')).toBeVisible()
+  await expectNoAccessibilityViolations(guestPages[0])
   for (const page of guestPages) await getButton(page, 'Join').click()
   for (const page of pages) await expect(page.getByText('Talk to check your level')).toBeVisible({ timeout: 60000 })
   await expect(hostPage.getByTestId('participant')).toHaveCount(3)

@@ -26,6 +26,7 @@ test('a second account joins through a link as an editor', async ({ openDevice }
   const guestPage = await openDevice({ user: guest, path: new URL(inviteUrl).pathname })
 
   await expect(guestPage.getByRole('heading', { name: 'You’re in' })).toBeVisible()
+  await expectNoAccessibilityViolations(guestPage)
   await getButton(guestPage, 'Go to projects').click()
   await expect(getButton(guestPage, 'Demo')).toBeVisible()
   await expect(ownerPage.getByRole('dialog')).toContainText('Test GuestEditor')

@@ -86,12 +86,12 @@ test('a take that the app was killed in is restored at the next launch', async (
   await expect(getTake(page)).toHaveAttribute('aria-label', /^Take 1, .* to 0:0[1-9].\d, Uploaded$/)
 })
 
-test('the recording pages in Settings have no accessibility violations', async ({ openDevice }) => {
+test('the pages in Settings have no accessibility violations', async ({ openDevice }) => {
   const { owner } = await createStudioProject()
   const page = await openDevice({ user: owner })
   await openTab(page, 'Settings')
 
-  for (const name of [/^Calibrate/, /^Microphone test/, /^Recovered recordings/]) {
+  for (const name of [/^Calibrate/, /^Microphone test/, /^Recovered recordings/, /^Blocked people/, /^Credits/]) {
     await page.getByRole('button', { name }).click()
     await expect(getButton(page, 'Back')).toBeVisible()
     await expectNoAccessibilityViolations(page)

@@ -191,7 +191,9 @@ test('a note is added with a tap, then moved and lengthened by dragging', async 
 })
 
 test('the Studio and its sheets have no accessibility violations', async ({ openDevice }) => {
-  const page = await openSong(openDevice, await createSong())
+  const takeFields = { trackId: 'harmony', assetId: 'voice', startMs: 0, lengthMs: 3000, takeGroupId: 'takes' }
+  const takes = [1, 2].map((number) => ({ type: 'addClip', clip: { ...takeFields, id: `take-${number}`, name: `Take 1.${number}` } }))
+  const page = await openSong(openDevice, await createSong(takes))
   await expectNoAccessibilityViolations(page)
 
   for (const name of ['Mixer', 'Project', 'Add track', 'Vocals track, selected']) {
@@ -200,8 +202,11 @@ test('the Studio and its sheets have no accessibility violations', async ({ open
     await expectNoAccessibilityViolations(page)
     await getButton(page, 'Close').click()
   }
-  await selectClip(page, 'Verse')
-  await getButton(page, 'Edit').click()
-  await expect(page.getByRole('dialog')).toBeVisible()
-  await expectNoAccessibilityViolations(page)
+  await selectClip(page, 'Take 1.2')
+  for (const name of ['Edit', 'Takes']) {
+    await getButton(page, name).click()
+    await expect(page.getByRole('dialog')).toBeVisible()
+    await expectNoAccessibilityViolations(page)
+    await getButton(page, 'Close').click()
+  }
 })
