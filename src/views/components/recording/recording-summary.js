@@ -11,7 +11,7 @@ const MIN_WIDTH_FOR_SUBJECT = 360
 
 export function RecordingSummary () {
   const { t } = useTranslation()
-  const { width } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
   const take = useSelector(selectTake)
   const secondsLeft = useSelector(selectSecondsLeft)
   const isGroupRecording = useSelector(selectIsGroupRecording)
@@ -20,7 +20,7 @@ export function RecordingSummary () {
   const subject = isGroupRecording ? t('groupRecording.voiceCount', { count: Math.max(1, voiceCount) }) : take.name
   return (
     <Text variant='caption' color='textSecondary' numberOfLines={1}>
-      {t(width < MIN_WIDTH_FOR_SUBJECT
+      {t(width / fontScale < MIN_WIDTH_FOR_SUBJECT
         ? 'recording.timeLeft'
         : 'recording.summary', { subject, timeLeft: formatTime(secondsLeft * 1000) })}
     </Text>
