@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises'
 import { convertFramesToMs } from '@roomtone/domain/time.js'
 
 import { decodeFile } from '#test/support/ffmpeg.js'
-import { getMedian, measureToneDb, splitIntoWindows } from '#test/unit/effects/support/measurements.js'
+import { measureToneDb, splitIntoWindows } from '#test/support/measurements.js'
+import { getMedian } from '#test/support/statistics.js'
 
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { expect, test } from './support/fixtures.js'

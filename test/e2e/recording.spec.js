@@ -1,5 +1,4 @@
-import { getPeakDb } from '#test/support/samples.js'
-
+import { measurePeakDb } from '#test/support/measurements.js'
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { getDeviceEvents, setAirplaneMode } from './support/device.js'
 import { expect, test } from './support/fixtures.js'
@@ -17,7 +16,7 @@ const getTake = (page) => page.getByTestId('clip')
 /** Returns the level of the quietest 10 ms, which for BURSTS is the end of a gap. */
 function getFloorDb (samples) {
   const windowCount = Math.floor(samples.length / WINDOW_FRAMES)
-  return Math.min(...Array.from({ length: windowCount }, (_, index) => getPeakDb(samples.subarray(index * WINDOW_FRAMES, (index + 1) * WINDOW_FRAMES))))
+  return Math.min(...Array.from({ length: windowCount }, (_, index) => measurePeakDb(samples.subarray(index * WINDOW_FRAMES, (index + 1) * WINDOW_FRAMES))))
 }
 
 test('a refused microphone is explained with a link to settings, and no clip is created', async ({ openDevice }) => {
@@ -53,7 +52,7 @@ test('a 10 s take is monitored through reverb and reaches the uploaded state', a
   await getButton(page, 'Stop recording').click()
 
   expect(getFloorDb(liveOutput)).toBeGreaterThan(-60)
-  expect(getFloorDb(liveOutput)).toBeLessThan(getPeakDb(liveOutput) - 10)
+  expect(getFloorDb(liveOutput)).toBeLessThan(measurePeakDb(liveOutput) - 10)
   await expect(getTake(page)).toHaveAttribute('aria-label', /^Take 1, Lead, 0:00.0 to 0:1[0-4].\d, Uploaded$/)
 })
 
@@ -66,7 +65,7 @@ test('a take recorded offline plays, is marked local, and reaches another device
 
   await expect(getTake(page)).toHaveAttribute('aria-label', /On this phone$/)
   await getButton(page, 'Play').click()
-  await expect.poll(async () => getPeakDb(await measureOutput(page, 200)), { intervals: [0] }).toBeGreaterThan(-12)
+  await expect.poll(async () => measurePeakDb(await measureOutput(page, 200)), { intervals: [0] }).toBeGreaterThan(-12)
 
   await setAirplaneMode(page, false)
   const otherPage = await openInStudio(openDevice, { user: owner, title })

@@ -17,7 +17,10 @@ function createSong (operations = []) {
     assets: [{ id: 'voice', durationSeconds: 6 }],
     createOperations: () => [
       { type: 'addTrack', track: { id: 'harmony', kind: 'audio', name: 'Harmony' } },
-      { type: 'addClip', clip: { id: 'verse', trackId: 'vocals', name: 'Verse', assetId: 'voice', startMs: 2000, offsetMs: 1000, lengthMs: 4000 } },
+      {
+        type: 'addClip',
+        clip: { id: 'verse', trackId: 'vocals', name: 'Verse', assetId: 'voice', startMs: 2000, offsetMs: 1000, lengthMs: 4000 }
+      },
       ...operations
     ]
   })
@@ -141,7 +144,15 @@ test('dragging the end of the loop region resizes it', async ({ openDevice }) =>
 })
 
 test("dragging a loop's end repeats it", async ({ openDevice }) => {
-  const clip = { id: 'beat', trackId: 'drums', name: 'Beat', loopId: 'hip-hop-01-drums', loop: { bpm: 120, bars: 1 }, startTick: 0, lengthTicks: 3840 }
+  const clip = {
+    id: 'beat',
+    trackId: 'drums',
+    name: 'Beat',
+    loopId: 'hip-hop-01-drums',
+    loop: { bpm: 120, bars: 1 },
+    startTick: 0,
+    lengthTicks: 3840
+  }
   const page = await openSong(openDevice, await createSong([
     { type: 'addTrack', track: { id: 'drums', kind: 'loop', name: 'Drums' } },
     { type: 'addClip', clip }

@@ -27,7 +27,7 @@ export async function encodeNormalizedFile (chunks, { source, spoolKeyPrefix, ou
   const excerpt = createPeakExcerpt()
   const mixChunks = isMp3 ? observeChunks(chunks, excerpt.addChunk) : chunks
   try {
-    const measurement = await measureLoudness(format, meterChunk => spool.writeChunks(observeChunks(mixChunks, meterChunk)))
+    const measurement = await measureLoudness(format, (meterChunk) => spool.writeChunks(observeChunks(mixChunks, meterChunk)))
     const job = { engineModule, mix: { ...format, ...measurement, readChunks }, excerpt, output, onEncodedChunk }
     // Audio under 400 ms or below the -70 LUFS gate has no loudness to match.
     if (!Number.isFinite(measurement.integratedLufs)) {

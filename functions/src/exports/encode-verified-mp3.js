@@ -18,7 +18,7 @@ const MAX_ATTEMPT_COUNT = 4
 /** Encodes the chunks while another thread decodes the file. Resolves with the loudness and true peak that a player produces. */
 function encodeAndMeasure (chunks, { engineModule, output }) {
   const input = { engineModule, filePath: output.outputPath, channelCount: output.channelCount }
-  return runWithWorker(startWorker(new URL('./measure-worker.js', import.meta.url), { input }), async worker => {
+  return runWithWorker(startWorker(new URL('./measure-worker.js', import.meta.url), { input }), async (worker) => {
     await encodeFile(chunks, { ...output, onChunkWritten: () => worker.call('measureNewBytes') })
     return worker.call('finishMeasurement')
   })
@@ -27,9 +27,13 @@ function encodeAndMeasure (chunks, { engineModule, output }) {
 /** Encodes the excerpt alone, and returns by how much the codec raised its true peak and lowered its loudness. */
 async function measureCodecError (job, targetLufs) {
   const { mix, excerpt } = job
-  const chunks = limitChunks(excerpt.readChunks(), { exports: mix.exports, gainDb: targetLufs - mix.integratedLufs, ceilingDb: TRIAL_CEILING_DB })
+  const chunks = limitChunks(excerpt.readChunks(), {
+    exports: mix.exports,
+    gainDb: targetLufs - mix.integratedLufs,
+    ceilingDb: TRIAL_CEILING_DB
+  })
   let decoded
-  const input = await measureLoudness(mix, async meterChunk => {
+  const input = await measureLoudness(mix, async (meterChunk) => {
     decoded = await encodeAndMeasure(observeChunks(chunks, meterChunk), job)
   })
   const lossLu = input.integratedLufs - decoded.integratedLufs

@@ -26,5 +26,5 @@ export function createPeakExcerpt () {
     entries.sort((first, second) => second.peak - first.peak)
   }
 
-  return { addChunk, readChunks: () => entries.map(entry => cloneChunk(entry.chunk)) }
+  return { addChunk, readChunks: () => entries.map((entry) => cloneChunk(entry.chunk)) }
 }

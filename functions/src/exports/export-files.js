@@ -26,7 +26,12 @@ export async function storeExportFiles (source, { exportDocument, keyPrefix, onP
 
   async function storeStems (frameCount) {
     const outputPath = path.join(directory, 'stems.zip')
-    await renderStems(source, { ...options, outputPath, frameCount, onProgress: fraction => onProgress(mixShare + fraction * (1 - mixShare)) })
+    await renderStems(source, {
+      ...options,
+      outputPath,
+      frameCount,
+      onProgress: (fraction) => onProgress(mixShare + fraction * (1 - mixShare))
+    })
     return moveToStore(outputPath)
   }
 
@@ -37,7 +42,7 @@ export async function storeExportFiles (source, { exportDocument, keyPrefix, onP
       outputPath,
       targetLufs,
       spoolKeyPrefix: `${keyPrefix}spool-`,
-      onProgress: fraction => onProgress(fraction * mixShare)
+      onProgress: (fraction) => onProgress(fraction * mixShare)
     })
     return { ...summary, ...await moveToStore(outputPath), stems: hasStems ? await storeStems(frameCount) : null }
   } finally {

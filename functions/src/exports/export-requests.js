@@ -15,8 +15,8 @@ function enqueueExport (enqueueTask, { projectId, id: exportId }) {
 /** Refuses when the user's limit is filled by exports that were written before the one at `reference`. */
 async function requireFreeSlot (firestore, { reference, userId }) {
   const { docs } = await firestore.collectionGroup('exports').where('activeOwnerId', '==', userId).select().get()
-  const createTime = docs.find(snapshot => snapshot.ref.isEqual(reference))?.createTime
-  const earlierCount = docs.filter(snapshot => createTime === undefined || snapshot.createTime < createTime).length
+  const createTime = docs.find((snapshot) => snapshot.ref.isEqual(reference))?.createTime
+  const earlierCount = docs.filter((snapshot) => createTime === undefined || snapshot.createTime < createTime).length
   if (earlierCount >= MAX_ACTIVE_EXPORT_COUNT) {
     throw createRefusal('failed-precondition', 'exportLimit', `A user has at most ${MAX_ACTIVE_EXPORT_COUNT} unfinished exports`)
   }
@@ -47,7 +47,7 @@ export async function createExport ({ firestore, clock, enqueueTask }, { project
   await requireFreeSlot(firestore, { reference, userId })
   const isCreated = await createIfAbsent(reference, exportDocument)
   // Simultaneous requests all pass the first check. The order of their writes decides which of them stay.
-  await requireFreeSlot(firestore, { reference, userId }).catch(async error => {
+  await requireFreeSlot(firestore, { reference, userId }).catch(async (error) => {
     if (isCreated) await reference.delete()
     throw error
   })
@@ -73,12 +73,12 @@ async function resumeExport ({ clock, enqueueTask }, snapshot) {
   const nowMs = clock.getTimeMs()
   if (!isExportClaimable(exportDocument, nowMs)) return
   if (nowMs - exportDocument.createdAt < MAX_WAIT_MS) return enqueueExport(enqueueTask, exportDocument)
-  await updateExport(snapshot.ref, current => isExportClaimable(current, nowMs) ? getFailedFields('timedOut') : null)
+  await updateExport(snapshot.ref, (current) => isExportClaimable(current, nowMs) ? getFailedFields('timedOut') : null)
 }
 
 async function resumeMatchingExports (dependencies, collection) {
   const activeExports = await collection.where('activeOwnerId', '>', '').get()
-  await Promise.all(activeExports.docs.map(snapshot => resumeExport(dependencies, snapshot)))
+  await Promise.all(activeExports.docs.map((snapshot) => resumeExport(dependencies, snapshot)))
 }
 
 /** Queues a task for each of the project's exports that waited for an upload or lost its task. */

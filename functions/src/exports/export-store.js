@@ -22,7 +22,7 @@ export function getFailedFields (failureReason) {
 
 /** Writes `getChanges(document)` in a transaction unless it returns null. Resolves with the changes. */
 export function updateExport (reference, getChanges) {
-  return reference.firestore.runTransaction(async transaction => {
+  return reference.firestore.runTransaction(async (transaction) => {
     const changes = getChanges((await transaction.get(reference)).data())
     if (changes !== null) transaction.update(reference, changes)
     return changes
@@ -31,7 +31,7 @@ export function updateExport (reference, getChanges) {
 
 /** Resolves true when this task now holds the export's lease. */
 export async function claimExport (reference, { leaseId, nowMs }) {
-  const changes = await updateExport(reference, current => {
+  const changes = await updateExport(reference, (current) => {
     if (!isExportClaimable(current, nowMs)) return null
     if (current.attemptCount >= MAX_ATTEMPT_COUNT) return getFailedFields('internal')
     return { state: 'rendering', progress: 0, attemptCount: current.attemptCount + 1, leaseId, leaseExpiresAt: nowMs + LEASE_DURATION_MS }
@@ -41,5 +41,5 @@ export async function claimExport (reference, { leaseId, nowMs }) {
 
 /** Resolves false, and writes nothing, when the export was canceled or another task has taken it over. */
 export async function updateLeasedExport (reference, leaseId, changes) {
-  return await updateExport(reference, current => current?.leaseId === leaseId ? changes : null) !== null
+  return await updateExport(reference, (current) => current?.leaseId === leaseId ? changes : null) !== null
 }

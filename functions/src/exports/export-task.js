@@ -30,7 +30,7 @@ function startHeartbeat ({ reference, leaseId, clock }) {
 
   const intervalId = setInterval(() => {
     pendingWrite ??= renewLease()
-      .catch(error => logger.warn(`Lease of ${reference.path} was not renewed`, error))
+      .catch((error) => logger.warn(`Lease of ${reference.path} was not renewed`, error))
       .finally(() => { pendingWrite = null })
   }, HEARTBEAT_INTERVAL_MS)
 
@@ -39,7 +39,7 @@ function startHeartbeat ({ reference, leaseId, clock }) {
     await pendingWrite
   }
 
-  return { signal: controller.signal, setProgress: fraction => { progress = fraction }, stop }
+  return { signal: controller.signal, setProgress: (fraction) => { progress = fraction }, stop }
 }
 
 async function renderSnapshot ({ mediaStore, loadEngine }, { snapshot, exportDocument, keyPrefix, heartbeat }) {

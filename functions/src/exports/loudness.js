@@ -13,7 +13,7 @@ const MIN_LU_PER_DB = 0.1
 /** Runs `consumeChunks(meterChunk)` and returns the loudness and true peak of the chunks that it metered. */
 export async function measureLoudness ({ exports, channelCount, measuresTruePeak }, consumeChunks) {
   const meter = createLoudnessMeter(exports, { measuresTruePeak })
-  await consumeChunks(chunk => meter.process(getChannels(chunk, channelCount)))
+  await consumeChunks((chunk) => meter.process(getChannels(chunk, channelCount)))
   const measurement = { integratedLufs: meter.getIntegratedLufs(), truePeakDb: meter.getTruePeakDb() }
   meter.destroy()
   return measurement
@@ -37,7 +37,7 @@ export async function * limitChunks (chunks, { exports, gainDb, ceilingDb }) {
 }
 
 async function measureLimitedLufs ({ exports, channelCount, readChunks }, { gainDb, ceilingDb }) {
-  const { integratedLufs } = await measureLoudness({ exports, channelCount, measuresTruePeak: false }, async meterChunk => {
+  const { integratedLufs } = await measureLoudness({ exports, channelCount, measuresTruePeak: false }, async (meterChunk) => {
     for await (const chunk of limitChunks(readChunks(), { exports, gainDb, ceilingDb })) meterChunk(chunk)
   })
   return integratedLufs

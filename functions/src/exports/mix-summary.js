@@ -32,7 +32,7 @@ export function createMixSummary () {
   function getWaveform () {
     const levels = Array.from({ length: BAR_COUNT }, (_, barIndex) => getBarLevel(barIndex))
     const maxLevel = Math.max(...levels, Number.MIN_VALUE)
-    return levels.map(level => Math.round(100 * level / maxLevel) / 100)
+    return levels.map((level) => Math.round(100 * level / maxLevel) / 100)
   }
 
   return { addChunk, getWaveform, getFrameCount: () => frameCount, getIsAudible: () => isAudible }

@@ -16,7 +16,7 @@ export function partitionTracks (tracks, workerCount) {
     cheapestGroup.cost += track.cost
     cheapestGroup.trackIds.push(track.id)
   }
-  return groups.map(group => group.trackIds).filter(trackIds => trackIds.length > 0)
+  return groups.map((group) => group.trackIds).filter((trackIds) => trackIds.length > 0)
 }
 
 function startMixWorker ({ mediaStore, engineModule, plan, sizesByKey, nextKeysByKey }, trackIds) {
@@ -29,21 +29,24 @@ function startMixWorker ({ mediaStore, engineModule, plan, sizesByKey, nextKeysB
 
 /** Yields, for each position in turn, one chunk from every worker. */
 async function * renderTracks (source, { tracks, workerCount, minFrameCount, maxFrameCount }) {
-  const workers = partitionTracks(tracks, workerCount).map(trackIds => startMixWorker(source, trackIds))
-  const requestChunks = chunks => workers.map((worker, index) => ({ chunk: chunks[index], reply: worker.call('renderChunk', chunks[index]) }))
+  const workers = partitionTracks(tracks, workerCount).map((trackIds) => startMixWorker(source, trackIds))
+  const requestChunks = (chunks) => workers.map((worker, index) => ({
+    chunk: chunks[index],
+    reply: worker.call('renderChunk', chunks[index])
+  }))
   const queue = Array.from({ length: QUEUE_DEPTH }, () => requestChunks(workers.map(createSharedChunk)))
   try {
     for (let startFrame = 0; startFrame < maxFrameCount; startFrame += CHUNK_FRAME_COUNT) {
       source.signal?.throwIfAborted()
       const requests = queue.shift()
-      const replies = await Promise.all(requests.map(request => request.reply))
-      if (startFrame >= minFrameCount && replies.every(reply => reply.isSilent)) return
-      const chunks = requests.map(request => request.chunk)
+      const replies = await Promise.all(requests.map((request) => request.reply))
+      if (startFrame >= minFrameCount && replies.every((reply) => reply.isSilent)) return
+      const chunks = requests.map((request) => request.chunk)
       yield chunks.map((chunk) => sliceChunk(chunk, 0, maxFrameCount - startFrame))
       queue.push(requestChunks(chunks))
     }
   } finally {
-    await Promise.all(workers.map(worker => worker.terminate()))
+    await Promise.all(workers.map((worker) => worker.terminate()))
   }
 }
 

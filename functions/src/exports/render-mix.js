@@ -11,7 +11,7 @@ const MAX_TAIL_FRAME_COUNT = 120 * SAMPLE_RATE
 
 function createProgressCounter (totalFrameCount, onProgress) {
   let frameCount = 0
-  return chunk => {
+  return (chunk) => {
     frameCount += chunk.left.length
     onProgress?.(Math.min(1, frameCount / totalFrameCount))
   }
@@ -35,7 +35,7 @@ export async function renderMix (source, { outputPath, format, targetLufs, tags,
   const { project, plan: { endFrame }, tracks } = source
   if (endFrame === 0 || tracks.length === 0) throw new ExportError('empty')
 
-  const isMono = project.type === 'podcast' && format === 'mp3' && tracks.every(track => track.isMono)
+  const isMono = project.type === 'podcast' && format === 'mp3' && tracks.every((track) => track.isMono)
   const output = { outputPath, format, channelCount: isMono ? 1 : 2, tags }
   const summary = createMixSummary()
   const passCount = targetLufs === null ? 1 : 2

@@ -9,7 +9,7 @@ import { findActiveRanges } from '@roomtone/domain/render-plan/find-active-range
 const REQUEST_CONCURRENCY = 16
 
 export function getSegmentKeys ({ storageKey, segmentCount }) {
-  return getSegmentIndexes(segmentCount).map(segmentIndex => getSegmentKey(storageKey, segmentIndex))
+  return getSegmentIndexes(segmentCount).map((segmentIndex) => getSegmentKey(storageKey, segmentIndex))
 }
 
 function pairConsecutiveKeys (keys) {
@@ -42,24 +42,24 @@ async function listCatalogObject (mediaStore, key) {
  */
 export async function loadRenderSource ({ mediaStore, engineModule, state, assets, loopKeys, instrumentKeys, signal }) {
   const limit = pLimit(REQUEST_CONCURRENCY)
-  const hasDucking = Object.values(state.tracks).some(track => track.duckingDb > 0)
+  const hasDucking = Object.values(state.tracks).some((track) => track.duckingDb > 0)
   const [assetEntries, assetListings, catalogListings] = await Promise.all([
-    limit.map(assets, asset => describeAsset(mediaStore, asset, hasDucking)),
-    limit.map(assets, asset => mediaStore.list(`${asset.storageKey}/`)),
-    limit.map([...Object.values(loopKeys).flat(), ...Object.values(instrumentKeys)], key => listCatalogObject(mediaStore, key))
+    limit.map(assets, (asset) => describeAsset(mediaStore, asset, hasDucking)),
+    limit.map(assets, (asset) => mediaStore.list(`${asset.storageKey}/`)),
+    limit.map([...Object.values(loopKeys).flat(), ...Object.values(instrumentKeys)], (key) => listCatalogObject(mediaStore, key))
   ])
   const media = {
     assets: Object.fromEntries(assetEntries),
-    loops: mapValues(loopKeys, segmentPaths => ({ segmentPaths })),
-    instruments: mapValues(instrumentKeys, path => ({ path }))
+    loops: mapValues(loopKeys, (segmentPaths) => ({ segmentPaths })),
+    instruments: mapValues(instrumentKeys, (path) => ({ path }))
   }
-  const clips = Object.values(state.clips).filter(clip => clip.assetId === null || clip.assetId in media.assets)
-  const plan = compileRenderPlan({ state: { ...state, clips: Object.fromEntries(clips.map(clip => [clip.id, clip])) }, media })
+  const clips = Object.values(state.clips).filter((clip) => clip.assetId === null || clip.assetId in media.assets)
+  const plan = compileRenderPlan({ state: { ...state, clips: Object.fromEntries(clips.map((clip) => [clip.id, clip])) }, media })
   const tracks = listTracks(state)
-    .filter(track => clips.some(clip => clip.trackId === track.id))
-    .map(track => ({ ...plan.tracks.find(planTrack => planTrack.id === track.id), name: track.name }))
-    .filter(track => track.isAudible)
-  const sizesByKey = new Map([...assetListings, ...catalogListings].flat().map(object => [object.key, object.sizeBytes]))
+    .filter((track) => clips.some((clip) => clip.trackId === track.id))
+    .map((track) => ({ ...plan.tracks.find((planTrack) => planTrack.id === track.id), name: track.name }))
+    .filter((track) => track.isAudible)
+  const sizesByKey = new Map([...assetListings, ...catalogListings].flat().map((object) => [object.key, object.sizeBytes]))
   const nextKeysByKey = new Map(assets.map(getSegmentKeys).flatMap(pairConsecutiveKeys))
   return { mediaStore, engineModule, project: state.project, plan, tracks, sizesByKey, nextKeysByKey, signal }
 }

@@ -33,7 +33,10 @@ function createFormatChunk (channelCount) {
 
 function createInfoChunk ({ title, artist }) {
   const entries = Object.entries({ INAM: title, IART: artist }).filter(([, text]) => text)
-  return createRiffChunk('LIST', Buffer.concat([Buffer.from('INFO'), ...entries.map(([id, text]) => createRiffChunk(id, Buffer.from(`${text}\0`)))]))
+  return createRiffChunk('LIST', Buffer.concat([
+    Buffer.from('INFO'),
+    ...entries.map(([id, text]) => createRiffChunk(id, Buffer.from(`${text}\0`)))
+  ]))
 }
 
 function quantizeSample (sample) {
@@ -66,7 +69,12 @@ export function createWavEncoder ({ channelCount, tags }) {
 
   function createHeader () {
     const riffByteCount = HEADER_BYTE_COUNT - CHUNK_HEADER_BYTE_COUNT + dataByteCount + trailer.length
-    return Buffer.concat([createChunkHeader('RIFF', riffByteCount), Buffer.from('WAVE'), createFormatChunk(channelCount), createChunkHeader('data', dataByteCount)])
+    return Buffer.concat([
+      createChunkHeader('RIFF', riffByteCount),
+      Buffer.from('WAVE'),
+      createFormatChunk(channelCount),
+      createChunkHeader('data', dataByteCount)
+    ])
   }
 
   return { createHeader, encode, finish }

@@ -12,7 +12,7 @@ const PROGRESS_INTERVAL_MS = 1000
 /** Queues the conversion of an uploaded source file. Idempotent. */
 export async function startImport ({ firestore, enqueueTask }, { projectId, assetId, userId }) {
   await requireOwnAsset(firestore, { projectId, assetId, userId })
-  const asset = await updateAsset(firestore, { projectId, assetId }, current => {
+  const asset = await updateAsset(firestore, { projectId, assetId }, (current) => {
     return current.uploadState === 'uploading' ? { uploadState: 'importing' } : null
   })
   if (asset.uploadState === 'importing') await enqueueTask('convertImport', { projectId, assetId })
@@ -20,7 +20,7 @@ export async function startImport ({ firestore, enqueueTask }, { projectId, asse
 }
 
 function updateImport (firestore, ids, changes) {
-  return updateAsset(firestore, ids, asset => asset.uploadState === 'importing' ? changes : null)
+  return updateAsset(firestore, ids, (asset) => asset.uploadState === 'importing' ? changes : null)
 }
 
 // The first report tells the app the clip's length. A one-segment file has none, so its clip appears only on success.

@@ -78,7 +78,14 @@ export async function loadFfmpeg () {
   function decodeInput ({ channelCount, inputArguments = [], outputArguments = [], onSamples }) {
     writeOutput = createFrameAssembler(channelCount, onSamples)
     const formatArguments = ['-ac', String(channelCount), '-f', 'f32le', '-flush_packets', '0', OUTPUT_DEVICE_PATH]
-    return runProgram(core.exec, [...inputArguments, ...INPUT_ARGUMENTS, '-map', '0:a:0', ...outputArguments, ...formatArguments]).exitCode === 0
+    return runProgram(core.exec, [
+      ...inputArguments,
+      ...INPUT_ARGUMENTS,
+      '-map',
+      '0:a:0',
+      ...outputArguments,
+      ...formatArguments
+    ]).exitCode === 0
   }
 
   return { setInput, probeInput, measureInputSeconds, decodeInput }
@@ -89,7 +96,7 @@ function createFrameAssembler (channelCount, onSamples) {
   const frameByteCount = channelCount * Float32Array.BYTES_PER_ELEMENT
   let buffer = new Uint8Array(0)
   let pendingByteCount = 0
-  return bytes => {
+  return (bytes) => {
     const byteCount = pendingByteCount + bytes.length
     if (byteCount > buffer.length) {
       const grownBuffer = new Uint8Array(byteCount)

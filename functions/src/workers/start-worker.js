@@ -34,9 +34,9 @@ export function startWorker (url, { input, handlers = {} }) {
     for (const { reject } of pendingCalls.splice(0)) reject(failure)
   }
 
-  worker.on('message', result => pendingCalls.shift()?.resolve(result))
+  worker.on('message', (result) => pendingCalls.shift()?.resolve(result))
   worker.on('error', rejectCalls)
-  worker.on('exit', exitCode => rejectCalls(new Error(`Worker ${url} exited with code ${exitCode}`)))
+  worker.on('exit', (exitCode) => rejectCalls(new Error(`Worker ${url} exited with code ${exitCode}`)))
 
   function call (name, ...args) {
     const result = new Promise((resolve, reject) => {
