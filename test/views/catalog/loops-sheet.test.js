@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { networkStatusChanged } from '#core/connection/slice.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
-import { buildCatalogLoop } from '#test/fakes/create-fake-catalog.js'
+import { buildCatalogLoop, createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
 import { pressButton } from '#test/views/press-button.js'
 import { LoopsSheet } from '#views/components/loops/loops-sheet.js'
 import { renderSheet } from './render-sheet.js'
@@ -86,6 +86,15 @@ test('offline with no cached list, the sheet says so', async () => {
   await renderSheet(<LoopsSheet />, { isOffline: true })
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen()
+})
+
+test('a read that fails during a reconnect is repeated', async () => {
+  const { backend } = createFakeCatalog({ loops: LOOPS }).services
+  const getDocument = jest.fn(backend.getDocument).mockRejectedValueOnce({ code: 'unavailable' })
+
+  await renderSheet(<LoopsSheet />, { services: { backend: { ...backend, getDocument } } })
+
+  expect(await screen.findByText('3 found', {}, { timeout: 10000 })).toBeOnTheScreen()
 })
 
 test('a catalog that cannot be read offers Retry', async () => {
