@@ -7,7 +7,7 @@ const CHIP_PADDING = 3
 
 /** A single choice in one or two even rows. It wraps instead of scrolling, so the selected option is always in view. */
 export function ChoiceChips ({ options, value, onChange, ...props }) {
-  const columnStyle = options.length > MAX_SINGLE_ROW_COUNT && { minWidth: `${Math.floor(100 / Math.ceil(options.length / 2))}%` }
+  const columnStyle = options.length > MAX_SINGLE_ROW_COUNT && { minWidth: `${Math.floor(1000 / Math.ceil(options.length / 2)) / 10}%` }
   return (
     <RadioChips
       options={options}
