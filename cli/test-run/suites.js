@@ -33,7 +33,8 @@ export const suites = {
   lint: { command: 'eslint', commandArguments: ['.'] },
   unit: createNodeTestSuite('test/unit', 2),
   views: { command: 'jest', commandArguments: ['--maxWorkers=2', '--json', `--outputFile=${reportPath}`], parseCounts: parseJestCounts },
-  integration: createNodeTestSuite('test/integration', 2),
+  // In the emulator, a query in a transaction locks every collection of that name, so parallel files deadlock.
+  integration: createNodeTestSuite('test/integration', 1),
   e2e: {
     command: 'playwright',
     commandArguments: ['test', '--project=e2e', '--reporter=list,json'],

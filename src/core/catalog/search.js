@@ -1,18 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
-
-const NON_ASCII_PATTERN = /[^ -~]/
-
-/** Ignores case, accents and hyphens, so that "lofi" finds "Lo-fi" and "hip hop" finds "Hip-hop". */
-function normalizeText (text) {
-  const lowerCaseText = text.toLowerCase().replaceAll('-', '')
-  // Unicode normalization is a slow platform call in Hermes, and few names need it.
-  if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText
-  return lowerCaseText.normalize('NFD').replace(/[\u0300-\u036f]/g, '').replaceAll('♯', '#').replaceAll('♭', 'b')
-}
+import { normalizeSearchText } from '@roomtone/domain/search-text.js'
 
 function getSearchText ({ name, category, genre, instrument, bpm, key }) {
   const fields = [name, category, genre, instrument, bpm && `${bpm}bpm`, key]
-  return normalizeText(fields.filter(Boolean).join(' '))
+  return normalizeSearchText(fields.filter(Boolean).join(' '))
 }
 
 /** Computed once for each list of entries. Call it ahead of the first keystroke to keep that one fast. */
@@ -20,7 +11,7 @@ export const getSearchIndex = weakMapMemoize((entries) => entries.map((entry) =>
 
 function filterEntries (entries, searchText, matchesFilters) {
   let matches = getSearchIndex(entries)
-  for (const term of normalizeText(searchText).split(/\s+/)) {
+  for (const term of normalizeSearchText(searchText).split(/\s+/)) {
     matches = matches.filter(({ text }) => text.includes(term))
   }
   return matches.map(({ entry }) => entry).filter(matchesFilters)

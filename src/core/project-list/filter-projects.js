@@ -1,3 +1,5 @@
+import { normalizeSearchText } from '@roomtone/domain/search-text.js'
+
 const FILTER_PREDICATES = {
   all: () => true,
   music: (project) => project.type === 'music',
@@ -7,15 +9,11 @@ const FILTER_PREDICATES = {
 
 export const PROJECT_FILTERS = Object.keys(FILTER_PREDICATES)
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g
-
-const normalizeText = (text) => text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase()
-
 /** Keeps the projects whose title contains every word of `query`, whatever its case or accents. */
 export function filterProjects (projects, { filter, query }) {
-  const words = normalizeText(query).split(/\s+/)
+  const words = normalizeSearchText(query).split(/\s+/)
   return projects.filter((project) => {
-    const title = normalizeText(project.title)
+    const title = normalizeSearchText(project.title)
     return FILTER_PREDICATES[filter](project) && words.every((word) => title.includes(word))
   })
 }
