@@ -2,9 +2,14 @@
 // phone that records it never returns. The finished take replaces that clip.
 
 const PENDING_CLIP_LENGTH_MS = 100
+const PENDING_CLIP_ID_SUFFIX = '-pending'
 
 export function getPendingClipId (assetId) {
-  return `${assetId}-pending`
+  return `${assetId}${PENDING_CLIP_ID_SUFFIX}`
+}
+
+export function isPendingClipDeletion (operation) {
+  return operation.type === 'deleteClip' && operation.clipId.endsWith(PENDING_CLIP_ID_SUFFIX)
 }
 
 export function isPendingClip (clip) {

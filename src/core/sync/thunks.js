@@ -4,6 +4,7 @@ import { waitForState } from '#core/lifecycle/wait-for-state.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { operationRejected, projectAccessLost, projectClosed } from '#core/project/events.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
+import { isPendingClipDeletion } from '#core/recording/pending-clip.js'
 import { selectUserId } from '#core/session/selectors.js'
 
 import { writeQueue } from './queue-storage.js'
@@ -46,11 +47,18 @@ export function persistQueue (projectId) {
   }
 }
 
+/** Whether the project already has the result that the operation was meant to produce. */
+function isRedundantOperation ({ operation, reason }) {
+  // An existing id means that the same work was submitted twice, as for a take after the app was killed.
+  if (reason === 'duplicateId') return true
+  // While a guest is offline, the owner can replace the guest's pending clip with its backup.
+  return reason === 'notFound' && isPendingClipDeletion(operation)
+}
+
 export function reportRejection (rejection) {
   return (dispatch) => {
     dispatch(operationRejected(rejection))
-    // An id that exists means that the same work was submitted twice, as for a take after a kill. Nothing is lost.
-    if (rejection.reason === 'duplicateId') return
+    if (isRedundantOperation(rejection)) return
     dispatch(noticeShown({ messageKey: `sync.rejections.${rejection.reason}`, tone: 'error' }))
   }
 }

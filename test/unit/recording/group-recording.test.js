@@ -15,6 +15,7 @@ import { createPendingClip, isPendingClip } from '#core/recording/pending-clip.j
 import { selectTakeProgress } from '#core/recording/selectors.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectQueue } from '#core/sync/selectors.js'
+import { reportRejection } from '#core/sync/thunks.js'
 import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { assertNear } from '#test/support/assertions.js'
@@ -69,6 +70,13 @@ test('stopping replaces the pending clip with the whole take', async () => {
 
   assert.equal(phone.listClips().length, 1)
   assertNear(phone.listClips()[0].lengthMs, 2000, 5)
+})
+
+test('stopping closes the microphone', async () => {
+  const phone = await startGroupTake(2000)
+
+  await phone.act(stopGroupRecording())
+
   assert.equal(phone.audio.isInputOpen, false)
 })
 
@@ -160,14 +168,28 @@ test('Stop without a connection saves the user\'s take and says that the others 
   assert.equal(phone.select(selectNotice).messageKey, 'groupRecording.notices.stopFailed')
 })
 
-test('mute silences the take and talkback, without the warning about silence', async () => {
+async function startMutedTake () {
   const phone = await startGroupTake(500)
-
   await phone.act(muteToggled())
   await phone.advance(6000)
+  return phone
+}
+
+test('mute silences the take', async () => {
+  const phone = await startMutedTake()
 
   assert.ok(phone.select(selectTakeProgress).zeroFrameCount > 5 * 48000)
+})
+
+test('mute silences talkback', async () => {
+  const phone = await startMutedTake()
+
   assert.equal(phone.select(selectIsTalkbackMuted), true)
+})
+
+test('a muted take does not warn about silence', async () => {
+  const phone = await startMutedTake()
+
   assert.equal(phone.select(selectRecordingWarning), null)
 })
 
@@ -238,6 +260,26 @@ test('a take that arrives after its backup was used is kept whole on a muted tra
   const lateClip = phone.listClips().at(-1)
   assertNear(lateClip.lengthMs, 2000, 5)
   assert.equal(phone.select(selectTracks).find(({ id }) => id === lateClip.trackId).muted, true)
+})
+
+test('the server\'s refusal to delete a pending clip that is already gone shows no notice', async () => {
+  const phone = await startGroupTake(1000)
+  await phone.act(stopGroupRecording())
+  const { operation, sequenceNumber } = phone.select(selectQueue, phone.projectId).entries.at(-1)
+  const expectedNotice = phone.select(selectNotice)
+
+  await phone.act(reportRejection({ projectId: phone.projectId, operation, sequenceNumber, reason: 'notFound' }))
+
+  assert.deepEqual(phone.select(selectNotice), expectedNotice)
+})
+
+test('the server\'s refusal to delete any other missing clip shows a notice', async () => {
+  const phone = await receiveInvitation()
+  const operation = { type: 'deleteClip', clipId: 'clip-1' }
+
+  await phone.act(reportRejection({ projectId: phone.projectId, operation, sequenceNumber: 1, reason: 'notFound' }))
+
+  assert.equal(phone.select(selectNotice).messageKey, 'sync.rejections.notFound')
 })
 
 test('a take that arrives after its track was deleted is back on that track', async () => {
