@@ -57,7 +57,7 @@ function placeLoop ({ loop, trackName, startTick }) {
   }
 }
 
-/** Resolves with the loop's file, or with null after telling the user why it cannot be had. */
+/** Resolves with the loop's file, or with null after telling the user why it is unavailable. */
 export function loadLoop (loop) {
   return async (dispatch, getState) => {
     const file = await dispatch(loadCatalogItem({ kind: 'loop', id: loop.id }))

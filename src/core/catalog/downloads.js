@@ -40,7 +40,7 @@ function fetchItem (item) {
  * Makes an instrument or a loop playable: verifies the stored copy, or else downloads it.
  *
  * @param {{ kind: 'instrument' | 'loop', id: string }} item
- * @returns a thunk that resolves with `{ path, peaks }`, or with null when the item cannot be had
+ * @returns a thunk that resolves with `{ path, peaks }`, or with null when the item is unavailable
  */
 export function loadCatalogItem ({ kind, id }) {
   return async (dispatch, getState, { fileSystem }) => {

@@ -14,10 +14,10 @@ function getBackoffDelayMs (failureCount) {
 /** Resolves after the delay for `failureCount` failures in a row, or earlier when the connection returns or the user signs out. */
 export function waitForRetry (failureCount) {
   return (dispatch, getState, { clock }) => new Promise((resolve) => {
-    const timer = clock.setTimeout(finish, getBackoffDelayMs(failureCount))
-    const removeListener = dispatch(addListener({ matcher: isAnyOf(connectionRestored, userSignedOut), effect: finish }))
+    const timer = clock.setTimeout(endWait, getBackoffDelayMs(failureCount))
+    const removeListener = dispatch(addListener({ matcher: isAnyOf(connectionRestored, userSignedOut), effect: endWait }))
 
-    function finish () {
+    function endWait () {
       clock.clearTimeout(timer)
       removeListener()
       resolve()

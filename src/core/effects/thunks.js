@@ -1,6 +1,7 @@
 import { createPresetEffects } from '@roomtone/domain/effects/presets.js'
 import { isTuner } from '@roomtone/domain/operations/tuner-policy.js'
 
+import { splitKey } from '#core/instruments/scales.js'
 import { selectProject } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 
@@ -9,7 +10,8 @@ import { selectTrackEffects } from './selectors.js'
 
 function getInitialParams (type, { key }) {
   if (!isTuner({ type }) || key === null) return {}
-  return key.endsWith('m') ? { key: key.slice(0, -1), scale: 'minor' } : { key, scale: 'major' }
+  const { tonic, mode } = splitKey(key)
+  return { key: tonic, scale: mode }
 }
 
 /** Returns the new effect's id, or null if it was refused. */

@@ -1,19 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { getPendingClips } from '@roomtone/domain/assets/availability.js'
 import { selectAssets, selectMemberIds } from '#core/media/selectors.js'
-import {
-  selectConfirmed,
-  selectIsOwner,
-  selectMembers,
-  selectOpenProjectId,
-  selectProjectState,
-  selectTracks
-} from '#core/project/selectors.js'
+import { selectConfirmed, selectIsOwner, selectMembers, selectOpenProjectId, selectTracks } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { selectClips } from '#core/studio/selectors.js'
 import { selectHasUnsentOperations } from '#core/sync/selectors.js'
 import { selectUploads } from '#core/uploads/selectors.js'
-
-const selectClips = (state) => selectProjectState(state)?.clips
 
 export function selectHasClips (state) {
   return Object.keys(selectClips(state) ?? {}).length > 0

@@ -8,9 +8,10 @@
 // Phone clocks run within about 50 ppm of true time.
 const TYPICAL_SKEW = 0.00005
 const SKEW_STEP = 0.0000025
+const MAX_SKEW_STEP_COUNT = 60
 // 20 minutes. A clock's skew changes as the phone warms up.
 const MAX_SAMPLE_COUNT = 600
-const CANDIDATE_SKEWS = Array.from({ length: 121 }, (_, index) => (index - 60) * SKEW_STEP)
+const CANDIDATE_SKEWS = Array.from({ length: 2 * MAX_SKEW_STEP_COUNT + 1 }, (_, index) => (index - MAX_SKEW_STEP_COUNT) * SKEW_STEP)
 
 // The server read its clock between sending and receiving, so each sample bounds the offset from both sides. The
 // tightest bounds may come from different samples, which is far more exact than the single fastest round trip.
@@ -49,7 +50,8 @@ export function estimateClock (allSamples) {
     return { skew, offsetMs: (lowerMs + upperMs) / 2, logWeight: (upperMs - lowerMs) / boundErrorMs - (skew / TYPICAL_SKEW) ** 2 / 2 }
   })
   const maxLogWeight = Math.max(...candidates.map(({ logWeight }) => logWeight))
-  const sumWeighted = (getValue) => candidates.reduce((total, candidate) => total + Math.exp(candidate.logWeight - maxLogWeight) * getValue(candidate), 0)
+  const getWeight = ({ logWeight }) => Math.exp(logWeight - maxLogWeight)
+  const sumWeighted = (getValue) => candidates.reduce((total, candidate) => total + getWeight(candidate) * getValue(candidate), 0)
   const totalWeight = sumWeighted(() => 1)
   return {
     deviceMs: referenceMs,

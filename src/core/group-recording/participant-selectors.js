@@ -4,17 +4,16 @@ import { getGroupPositionMs } from '@roomtone/domain/group-recording.js'
 
 import { selectIsOffline } from '#core/connection/slice.js'
 import { selectAssets } from '#core/media/selectors.js'
-import { selectMembers, selectProjectState } from '#core/project/selectors.js'
+import { selectMembers } from '#core/project/selectors.js'
 import { getPendingClipId, isPendingClip } from '#core/recording/pending-clip.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { selectClips } from '#core/studio/selectors.js'
 import { selectTalkbackPeers } from '#core/talkback/selectors.js'
 
 import { selectClockEstimate, selectParticipants, selectRecordings } from './selectors.js'
 
 // Two and a half heartbeats.
 const CONNECTION_TIMEOUT_MS = 25000
-
-const selectClips = (state) => selectProjectState(state)?.clips
 
 function getBackupMs (asset) {
   return (asset?.confirmedSegmentCount ?? 0) * SEGMENT_DURATION_MS

@@ -10,7 +10,7 @@ const CALL_TIMEOUT_MS = 10000
 const RETRY_DELAY_MS = 2000
 
 /** Resolves with null if the server cannot be reached; the last estimate then stays in use. */
-async function takeSample ({ dispatch, extra: { audioEngine } }) {
+async function sampleServerClock ({ dispatch, extra: { audioEngine } }) {
   try {
     const sentMs = await readDeviceTimeMs(audioEngine)
     const { serverTimeMs } = await dispatch(callFunction('getServerTime', {}, { timeoutMs: CALL_TIMEOUT_MS }))
@@ -24,7 +24,7 @@ async function takeSample ({ dispatch, extra: { audioEngine } }) {
 export async function trackServerClock (scope) {
   const samples = []
   while (true) {
-    const sample = await scope.pause(takeSample(scope))
+    const sample = await scope.pause(sampleServerClock(scope))
     if (sample) samples.push(sample)
     if (sample && samples.length >= INITIAL_SAMPLE_COUNT) scope.dispatch(clockEstimated(estimateClock(samples)))
     await delayScope(scope, sample ? getSampleDelayMs(samples.length) : RETRY_DELAY_MS)

@@ -3,7 +3,7 @@ import { callFunction } from '#core/connection/call-function.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
 import { waitUntil } from '#core/lifecycle/watch-state.js'
-import { runWithStallTimeout } from '#core/media/stall-timeout.js'
+import { uploadFile } from '#core/media/upload-file.js'
 import { waitForDocument } from '#core/media/wait-for-document.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { waitForProjectOnServer } from '#core/sync/wait-for-project.js'
@@ -18,14 +18,12 @@ async function uploadSource (fileImport, { dispatch, getState, extra: { mediaSto
   const onProgress = (progress) => dispatch(importChanged({ assetId, progress }))
   // The server corrects channelCount when it has read the file.
   await dispatch(callFunction('createAsset', { projectId, assetId, channelCount: 2 }))
-  await runWithStallTimeout({ clock, onProgress }, (reportProgress) => mediaStore.put(key, path, reportProgress)).catch((error) => {
-    if (error.reason !== 'alreadyConfirmed') throw error
-  })
+  await uploadFile({ mediaStore, clock, key, path, onProgress })
   // An import that was canceled during its upload must not be stored.
   if (assetId in selectImports(getState())) await dispatch(unfinishedImportStorage.write(assetId, { ...fileImport, isUploaded: true }))
 }
 
-/** Adds the clip once the server has checked the file, and takes it away if the conversion then fails. */
+/** Adds the clip once the server has checked the file, and removes it if the conversion then fails. */
 async function followConversion (fileImport, listenerApi) {
   const { dispatch, getState } = listenerApi
   const { projectId, assetId } = fileImport

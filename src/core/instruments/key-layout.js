@@ -1,12 +1,13 @@
 import { DRUM_PITCHES } from '@roomtone/domain/catalog/drum-map.js'
 import { MAX_PITCH } from '@roomtone/domain/limits.js'
+import { MAJOR_SCALE_SEMITONES, SEMITONES_PER_OCTAVE } from '@roomtone/domain/pitch.js'
 
 // A key is { pitch, x, y, width, height } in points. Later keys lie on top of earlier ones.
 
 export const MIN_OCTAVE = 0
 export const MAX_OCTAVE = 7
 
-const WHITE_KEY_SEMITONES = [0, 2, 4, 5, 7, 9, 11]
+const WHITE_KEYS_PER_OCTAVE = MAJOR_SCALE_SEMITONES.length
 const MIN_WHITE_KEY_COUNT = 8
 const MIN_WHITE_KEY_WIDTH = 44
 const BLACK_KEY_WIDTH_RATIO = 0.68
@@ -27,7 +28,8 @@ export function layOutKeyboard ({ width, height, octave }) {
   const whiteKeyCount = Math.max(MIN_WHITE_KEY_COUNT, Math.floor(width / MIN_WHITE_KEY_WIDTH))
   const keyWidth = width / whiteKeyCount
   const whiteKeys = Array.from({ length: whiteKeyCount }, (_, index) => {
-    const pitch = (octave + 1 + Math.floor(index / 7)) * 12 + WHITE_KEY_SEMITONES[index % 7]
+    const keyOctave = octave + Math.floor(index / WHITE_KEYS_PER_OCTAVE)
+    const pitch = (keyOctave + 1) * SEMITONES_PER_OCTAVE + MAJOR_SCALE_SEMITONES[index % WHITE_KEYS_PER_OCTAVE]
     return { pitch, x: index * keyWidth, y: 0, width: keyWidth, height, isBlack: false }
   })
   const blackKeys = whiteKeys
@@ -45,10 +47,10 @@ export function layOutKeyboard ({ width, height, octave }) {
 
 export function layOutPads ({ width, height, bankId }) {
   const rows = PAD_BANKS[bankId]
-  const rowPitch = (height + PAD_GAP) / rows.length
+  const rowStride = (height + PAD_GAP) / rows.length
   return rows.flatMap((drumNames, rowIndex) => drumNames.map((drumName, columnIndex) => {
-    const columnPitch = (width + PAD_GAP) / drumNames.length
-    const frame = { x: columnIndex * columnPitch, y: rowIndex * rowPitch, width: columnPitch - PAD_GAP, height: rowPitch - PAD_GAP }
+    const columnStride = (width + PAD_GAP) / drumNames.length
+    const frame = { x: columnIndex * columnStride, y: rowIndex * rowStride, width: columnStride - PAD_GAP, height: rowStride - PAD_GAP }
     return { pitch: DRUM_PITCHES[drumName], drumName, ...frame }
   }))
 }

@@ -46,7 +46,9 @@ function storeTakePeriodically ({ dispatch, extra: { clock } }, getTake) {
 function stopWhenInterrupted ({ dispatch, extra: { appState, audioEngine } }) {
   const stopRecording = () => dispatch(stopNoteRecording())
   return [
-    appState.subscribe((isActive) => !isActive && stopRecording()),
+    appState.subscribe((isActive) => {
+      if (!isActive) stopRecording()
+    }),
     audioEngine.subscribe('interruptionBegan', stopRecording),
     audioEngine.subscribe('deviceFailed', stopRecording)
   ]

@@ -54,7 +54,10 @@ function runOutputWhileNeeded (scope) {
 
   startOutput()
   scope.addCleanup(stopOutput)
-  scope.addCleanup(appState.subscribe((isActive) => isActive ? startOutput() : followTransport()))
+  scope.addCleanup(appState.subscribe((isActive) => {
+    if (isActive) startOutput()
+    else followTransport()
+  }))
   return forEachValue(scope, selectTransportRequestCount, followTransport)
 }
 
@@ -69,7 +72,9 @@ function pauseOnDeviceEvents (scope) {
   }
 
   let wasOnHeadphones = false
-  scope.addCleanup(appState.subscribe((isActive) => isActive || pausePlayback()))
+  scope.addCleanup(appState.subscribe((isActive) => {
+    if (!isActive) pausePlayback()
+  }))
   scope.addCleanup(audioEngine.subscribe('interruptionBegan', pausePlayback))
   scope.addCleanup(audioEngine.subscribe('deviceFailed', pausePlayback))
   scope.addCleanup(subscribeToRoute(audioEngine, ({ output }) => {

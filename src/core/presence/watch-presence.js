@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal'
+import isEqual from 'fast-deep-equal'
 
 import { watchQuery } from '#core/connection/subscriptions.js'
 import { selectUserId } from '#core/session/selectors.js'
@@ -24,7 +24,7 @@ export const watchPresence = (projectId) => (dispatch, getState, { clock }) => {
     const nowMs = clock.getTimeMs()
     const onlinePeers = peers.filter((peer) => nowMs - peer.lastSeenAt < PRESENCE_TIMEOUT_MS)
     const entries = Object.fromEntries(onlinePeers.map(({ id, selectedClipId }) => [id, { selectedClipId }]))
-    if (!isDeepEqual(entries, publishedEntries)) dispatch(presenceChanged({ projectId, entries }))
+    if (!isEqual(entries, publishedEntries)) dispatch(presenceChanged({ projectId, entries }))
     publishedEntries = entries
 
     clock.clearTimeout(expiryTimer)

@@ -80,7 +80,7 @@ export function keepRefusedUpload (assetId) {
   }
 }
 
-/** Finishes moving the takes that the previous launch was killed in the middle of keeping. */
+/** Completes each move to Recovered recordings that was interrupted in the previous launch. */
 export function resumeKeepingTakes () {
   return async (dispatch, getState) => {
     const audioTakes = selectRecoveredTakes(getState()).filter((take) => !take.noteClip)

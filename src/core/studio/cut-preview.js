@@ -13,18 +13,18 @@ export function playAcrossCut (cut, onFinish) {
     let timer = null
     let hasSkipped = false
 
-    function poll () {
+    function pollPlayhead () {
       const playheadMs = dispatch(getPlayheadMs())
       if (!selectIsPlaying(getState()) || playheadMs >= cut.endMs + CONTEXT_MS) return onFinish()
       if (!hasSkipped && playheadMs >= cut.startMs) {
         hasSkipped = true
         dispatch(seekPlayback(cut.endMs))
       }
-      timer = clock.setTimeout(poll, POLL_INTERVAL_MS)
+      timer = clock.setTimeout(pollPlayhead, POLL_INTERVAL_MS)
     }
 
     dispatch(startPlayback({ fromMs: Math.max(0, cut.startMs - CONTEXT_MS), isLooping: false }))
-    poll()
+    pollPlayhead()
     return () => {
       clock.clearTimeout(timer)
       dispatch(stopPlayback())

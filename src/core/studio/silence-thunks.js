@@ -3,7 +3,7 @@ import { loadPeaks } from '#core/media/thunks.js'
 
 import { findSoundRanges } from './silences.js'
 
-/** Resolves to the sound ranges of each asset by id. An asset whose peaks cannot be had maps to null. */
+/** Resolves to the sound ranges of each asset by id. An asset whose peaks are unavailable maps to null. */
 export function loadSoundRanges (assetIds) {
   return async (dispatch, getState) => {
     async function loadAssetRanges (assetId) {

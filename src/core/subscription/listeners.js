@@ -41,7 +41,9 @@ function reverifyPurchases (scope) {
 
   scope.addCleanup(billing.onEntitlementChanged(submitPurchase))
   // Google Play does not report a pending payment that completes while the app is in the background.
-  scope.addCleanup(appState.subscribe((isActive) => isActive && submitCurrentPurchases()))
+  scope.addCleanup(appState.subscribe((isActive) => {
+    if (isActive) submitCurrentPurchases()
+  }))
   return forEachValue(scope, selectIsOffline, submitCurrentPurchases)
 }
 

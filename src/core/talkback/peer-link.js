@@ -77,9 +77,13 @@ export function createPeerLink ({ createPeerConnection, config, clock }, { onDes
     clock.clearTimeout(connectTimer)
     if (!isClosed) onOpen()
   })
-  channel.addEventListener('message', ({ data }) => isClosed || onMessage(data))
+  channel.addEventListener('message', ({ data }) => {
+    if (!isClosed) onMessage(data)
+  })
   channel.addEventListener('close', failLink)
-  connection.addEventListener('connectionstatechange', () => connection.connectionState === 'failed' && failLink())
+  connection.addEventListener('connectionstatechange', () => {
+    if (connection.connectionState === 'failed') failLink()
+  })
 
   return { sendOffer, answerOffer, acceptAnswer, sendPacket, close }
 }

@@ -21,6 +21,10 @@ export function createPeer (services, { isOfferer, onStateChange, onDescription,
     onStateChange('connected')
   }
 
+  function handleMessage (data) {
+    if (isAcceptedPacket(data)) onPacket(new Uint8Array(data))
+  }
+
   function handleFailure () {
     onStateChange('failed')
     if (!isOfferer) return
@@ -34,7 +38,7 @@ export function createPeer (services, { isOfferer, onStateChange, onDescription,
     link = createPeerLink(services, {
       onDescription: (description) => onDescription({ ...description, offerId }),
       onOpen: handleOpen,
-      onMessage: (data) => isAcceptedPacket(data) && onPacket(new Uint8Array(data)),
+      onMessage: handleMessage,
       onFailure: handleFailure
     })
   }

@@ -3,7 +3,7 @@ import { getSegmentFileName, PEAKS_FILE_NAME } from '@roomtone/domain/assets/lay
 import { callFunction } from '#core/connection/call-function.js'
 import { writeCacheMarker } from '#core/media/asset-cache.js'
 import { getAssetDirectory } from '#core/media/paths.js'
-import { runWithStallTimeout } from '#core/media/stall-timeout.js'
+import { uploadFile } from '#core/media/upload-file.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { selectUpload } from './selectors.js'
 import {
@@ -20,11 +20,7 @@ import {
 function putAssetFile ({ upload, directory, fileName, onProgress }) {
   return (dispatch, getState, { mediaStore, clock }) => {
     const key = `${getAssetStorageKey(upload)}/${fileName}`
-    const startTransfer = (reportProgress) => mediaStore.put(key, `${directory}/${fileName}`, reportProgress)
-    return runWithStallTimeout({ clock, onProgress }, startTransfer).catch((error) => {
-      // The server already has the file when only its earlier confirmation was lost.
-      if (error.reason !== 'alreadyConfirmed') throw error
-    })
+    return uploadFile({ mediaStore, clock, key, path: `${directory}/${fileName}`, onProgress })
   }
 }
 

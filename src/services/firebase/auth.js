@@ -8,7 +8,7 @@ import {
   updateProfile
 } from 'firebase/auth'
 
-function toUser (firebaseUser) {
+function convertFirebaseUser (firebaseUser) {
   if (!firebaseUser) return null
   const { uid, email, displayName } = firebaseUser
   // A sign-up that was interrupted before its profile was saved has no displayName.
@@ -18,8 +18,8 @@ function toUser (firebaseUser) {
 /** Wraps Firebase Authentication. Failures reject with the SDK's `auth/…` codes. */
 export function createAuth ({ auth }) {
   return {
-    getUser: () => toUser(auth.currentUser),
-    subscribe: (listener) => onAuthStateChanged(auth, (firebaseUser) => listener(toUser(firebaseUser))),
+    getUser: () => convertFirebaseUser(auth.currentUser),
+    subscribe: (listener) => onAuthStateChanged(auth, (firebaseUser) => listener(convertFirebaseUser(firebaseUser))),
     signUp: ({ email, password }) => createUserWithEmailAndPassword(auth, email, password),
     signIn: ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
     signOut: () => signOut(auth),

@@ -1,6 +1,6 @@
 import {
   Timestamp, addDoc, collection, deleteDoc, disableNetwork, doc, enableNetwork, getDocFromServer, getDocsFromServer,
-  limit, onSnapshot, orderBy, query, serverTimestamp, setDoc, startAfter, where
+  limit, onSnapshot, orderBy, query, serverTimestamp, setDoc, where
 } from 'firebase/firestore'
 import { httpsCallable } from 'firebase/functions'
 
@@ -11,7 +11,6 @@ const DEFAULT_CALL_TIMEOUT_MS = 30000
  * @property {string} path
  * @property {Array<[string, string, unknown]>} [where]
  * @property {Array<[string, 'asc' | 'desc']>} [orderBy]
- * @property {unknown[]} [startAfter]
  * @property {number} [limit]
  * @property {boolean} [includeMetadataChanges] Adds `hasPendingWrites` to each document.
  */
@@ -39,7 +38,6 @@ export function createBackend ({ firestore, functions }) {
       ...(description.where ?? []).map((clause) => where(...clause)),
       ...(description.orderBy ?? []).map((clause) => orderBy(...clause))
     ]
-    if (description.startAfter) constraints.push(startAfter(...description.startAfter))
     if (description.limit) constraints.push(limit(description.limit))
     return query(collection(firestore, description.path), ...constraints)
   }

@@ -1,4 +1,4 @@
-import { createEqBand as band } from './tone-effects.js'
+import { createEqBand } from './tone-effects.js'
 
 function createEq (...bands) {
   return { type: 'eq', params: { bands } }
@@ -11,29 +11,44 @@ function createStage (type, params = {}) {
 const voice = {
   warmVocal: [
     createStage('compressor', { thresholdDb: -18, ratio: 4, makeupDb: 7 }),
-    createEq(band('highPass', 80), band('peak', 400, -3, 1), band('peak', 3000, 3, 0.8), band('highShelf', 10000, 2)),
+    createEq(
+      createEqBand('highPass', 80),
+      createEqBand('peak', 400, -3, 1),
+      createEqBand('peak', 3000, 3, 0.8),
+      createEqBand('highShelf', 10000, 2)
+    ),
     createStage('reverb')
   ],
   popLead: [
-    createEq(band('highPass', 100), band('peak', 300, -2.5, 1.2), band('peak', 4000, 2.5, 1), band('highShelf', 11000, 4)),
+    createEq(
+      createEqBand('highPass', 100),
+      createEqBand('peak', 300, -2.5, 1.2),
+      createEqBand('peak', 4000, 2.5, 1),
+      createEqBand('highShelf', 11000, 4)
+    ),
     createStage('compressor', { thresholdDb: -22, ratio: 5, attackMs: 4, releaseMs: 80, makeupDb: 9 }),
     createStage('deEsser'),
     createStage('delay', { division: 'quarter', wetRatio: 0.1, feedback: 0.25, toneHz: 3500, isPingPong: true }),
     createStage('reverb', { wetRatio: 0.16, decaySeconds: 1.5, toneHz: 8000, preDelayMs: 30 })
   ],
   radio: [
-    createEq(band('highPass', 70), band('lowShelf', 160, 3), band('peak', 500, -3, 1), band('peak', 3500, 4, 0.8)),
+    createEq(
+      createEqBand('highPass', 70),
+      createEqBand('lowShelf', 160, 3),
+      createEqBand('peak', 500, -3, 1),
+      createEqBand('peak', 3500, 4, 0.8)
+    ),
     createStage('compressor', { thresholdDb: -26, ratio: 8, attackMs: 3, releaseMs: 70, makeupDb: 11 }),
     createStage('deEsser'),
     createStage('limiter')
   ],
   bigHall: [
-    createEq(band('highPass', 90), band('highShelf', 9000, 2)),
+    createEq(createEqBand('highPass', 90), createEqBand('highShelf', 9000, 2)),
     createStage('compressor', { ratio: 3, makeupDb: 5 }),
     createStage('reverb', { mode: 'hall', wetRatio: 0.36, decaySeconds: 3.6, size: 0.9, preDelayMs: 40 })
   ],
   telephone: [
-    createEq(band('highPass', 450, 0, 1), band('peak', 1600, 5, 1), band('lowPass', 3200, 0, 1)),
+    createEq(createEqBand('highPass', 450, 0, 1), createEqBand('peak', 1600, 5, 1), createEqBand('lowPass', 3200, 0, 1)),
     createStage('distortion', { driveDb: 12, toneHz: 4000 })
   ],
   slapback: [
@@ -41,7 +56,7 @@ const voice = {
     createStage('delay', { division: 'free', timeMs: 105, wetRatio: 0.26, feedback: 0.08, toneHz: 3500 })
   ],
   wideHarmony: [
-    createEq(band('highPass', 160), band('peak', 2500, -2, 1), band('highShelf', 9000, 3)),
+    createEq(createEqBand('highPass', 160), createEqBand('peak', 2500, -2, 1), createEqBand('highShelf', 9000, 3)),
     createStage('compressor', { thresholdDb: -24, ratio: 5, makeupDb: 10 }),
     createStage('chorus', { rateHz: 0.5, wetRatio: 0.5 }),
     createStage('reverb', { mode: 'hall', wetRatio: 0.3, decaySeconds: 2.4 })
@@ -50,23 +65,33 @@ const voice = {
 
 const podcast = {
   podcastVoice: [
-    createEq(band('highPass', 75), band('peak', 300, -2, 1), band('peak', 3500, 2, 0.8)),
+    createEq(createEqBand('highPass', 75), createEqBand('peak', 300, -2, 1), createEqBand('peak', 3500, 2, 0.8)),
     createStage('compressor', { thresholdDb: -22, ratio: 2, attackMs: 30, releaseMs: 50, makeupDb: 5, kneeDb: 8 }),
     createStage('deEsser', { reductionDb: 6 })
   ],
   deepNarrator: [
-    createEq(band('highPass', 55), band('lowShelf', 150, 4), band('peak', 450, -3, 1), band('highShelf', 8000, 2)),
+    createEq(
+      createEqBand('highPass', 55),
+      createEqBand('lowShelf', 150, 4),
+      createEqBand('peak', 450, -3, 1),
+      createEqBand('highShelf', 8000, 2)
+    ),
     createStage('compressor', { thresholdDb: -24, makeupDb: 9, kneeDb: 8 }),
     createStage('limiter')
   ],
   noisyRoom: [
     createStage('noiseReduction'),
     createStage('noiseGate', { reductionDb: 12, releaseMs: 180 }),
-    createEq(band('highPass', 100), band('peak', 350, -3, 1.2), band('peak', 3000, 2, 1)),
+    createEq(createEqBand('highPass', 100), createEqBand('peak', 350, -3, 1.2), createEqBand('peak', 3000, 2, 1)),
     createStage('compressor', { thresholdDb: -20, ratio: 2.5, makeupDb: 6.5 })
   ],
   crispInterview: [
-    createEq(band('highPass', 90), band('peak', 250, -3, 1), band('peak', 4500, 3.5, 0.8), band('highShelf', 10000, 2)),
+    createEq(
+      createEqBand('highPass', 90),
+      createEqBand('peak', 250, -3, 1),
+      createEqBand('peak', 4500, 3.5, 0.8),
+      createEqBand('highShelf', 10000, 2)
+    ),
     createStage('compressor', { thresholdDb: -22, attackMs: 5, makeupDb: 9 }),
     createStage('deEsser', { thresholdDb: -33, reductionDb: 10 })
   ]
@@ -74,12 +99,12 @@ const podcast = {
 
 const guitar = {
   acousticShine: [
-    createEq(band('highPass', 80), band('peak', 220, -3, 1.2), band('highShelf', 7000, 3.5)),
+    createEq(createEqBand('highPass', 80), createEqBand('peak', 220, -3, 1.2), createEqBand('highShelf', 7000, 3.5)),
     createStage('compressor', { ratio: 2.5, attackMs: 20, makeupDb: 2 }),
     createStage('reverb', { mode: 'room', wetRatio: 0.2, decaySeconds: 0.9 })
   ],
   crunch: [
-    createEq(band('highPass', 100), band('peak', 900, 4)),
+    createEq(createEqBand('highPass', 100), createEqBand('peak', 900, 4)),
     createStage('distortion', { driveDb: 22, asymmetry: 0.5, toneHz: 4500 }),
     createStage('reverb', { mode: 'room', wetRatio: 0.14, decaySeconds: 0.7 })
   ],
@@ -98,7 +123,7 @@ const guitar = {
 
 const keys = {
   concertPiano: [
-    createEq(band('peak', 300, -1.5, 1), band('highShelf', 6000, 2)),
+    createEq(createEqBand('peak', 300, -1.5, 1), createEqBand('highShelf', 6000, 2)),
     createStage('reverb', { mode: 'hall', wetRatio: 0.26, decaySeconds: 2.2, preDelayMs: 25 })
   ],
   vintageKeys: [
@@ -120,7 +145,7 @@ const keys = {
 
 const drums = {
   punchyKit: [
-    createEq(band('peak', 65, 3.5, 1), band('peak', 400, -3.5, 1), band('peak', 4500, 3)),
+    createEq(createEqBand('peak', 65, 3.5, 1), createEqBand('peak', 400, -3.5, 1), createEqBand('peak', 4500, 3)),
     createStage('compressor', { thresholdDb: -16, attackMs: 25, releaseMs: 90, makeupDb: 3 }),
     createStage('limiter')
   ],

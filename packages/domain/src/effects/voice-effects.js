@@ -1,19 +1,17 @@
-import { PITCH_CLASS_NAMES } from '../pitch.js'
+import { getPitchClass, MAJOR_SCALE_SEMITONES, MINOR_SCALE_SEMITONES, PITCH_CLASS_NAMES } from '../pitch.js'
 import { defineChoiceParam, defineLinearParam, definePercentParam } from './param-descriptors.js'
 
 const SCALE_INTERVALS = {
   chromatic: [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11],
-  major: [0, 2, 4, 5, 7, 9, 11],
-  minor: [0, 2, 3, 5, 7, 8, 10],
+  major: MAJOR_SCALE_SEMITONES,
+  minor: MINOR_SCALE_SEMITONES,
   pentatonic: [0, 2, 4, 7, 9]
 }
 
 /** For each pitch class from C, whether the scale contains it. */
 export function getScaleMask ({ key, scale }) {
   const rootIndex = PITCH_CLASS_NAMES.indexOf(key)
-  return PITCH_CLASS_NAMES.map((_, index) => (
-    SCALE_INTERVALS[scale].includes((index - rootIndex + PITCH_CLASS_NAMES.length) % PITCH_CLASS_NAMES.length)
-  ))
+  return PITCH_CLASS_NAMES.map((_, index) => SCALE_INTERVALS[scale].includes(getPitchClass(index - rootIndex)))
 }
 
 export const vocalTuner = {

@@ -1,8 +1,7 @@
 import { convertDbToGain } from '../decibels.js'
-import { convertMsToFrames, SAMPLE_RATE } from '../time.js'
+import { BEATS_PER_LOOP_BAR, convertMsToFrames, SAMPLE_RATE } from '../time.js'
 import { getTranspositionSemitones } from './transposition.js'
 
-const LOOP_BEATS_PER_BAR = 4
 const FRAMES_PER_MINUTE = 60 * SAMPLE_RATE
 
 // Rounding ticks to frames can leave the halves of a split clip this far apart.
@@ -11,7 +10,7 @@ const MAX_SEAMLESS_ERROR_FRAMES = 1
 function compileSource (clip, mediaEntry, project) {
   const files = { paths: mediaEntry.segmentPaths, channelCount: mediaEntry.channelCount ?? 2 }
   if (clip.loopId === null) return { ...files, loop: null }
-  const beatCount = clip.loop.bars * LOOP_BEATS_PER_BAR
+  const beatCount = clip.loop.bars * BEATS_PER_LOOP_BAR
   const loop = {
     frameCount: Math.round((beatCount * FRAMES_PER_MINUTE) / clip.loop.bpm),
     periodFrames: (beatCount * FRAMES_PER_MINUTE) / project.tempoBpm,
