@@ -28,7 +28,7 @@ test('a refused microphone is explained with a link to settings, and no clip is 
   await expect(page.getByText('Roomtone needs your microphone')).toBeVisible()
   await expectNoAccessibilityViolations(page)
   await getButton(page, 'Open settings').click()
-  expect(await getDeviceEvents(page, 'openSettings')).toHaveLength(1)
+  await expect.poll(() => getDeviceEvents(page, 'openSettings')).toHaveLength(1)
   await expect(getButton(page, 'Record')).toBeEnabled()
   await expect(getTake(page)).toHaveCount(0)
 })

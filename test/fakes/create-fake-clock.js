@@ -40,7 +40,8 @@ export function createFakeClock (startTimeMs = START_TIME_MS) {
         timer.callback()
         await flushPromises()
       }
-      timeMs = endTimeMs
+      // An overlapping call may have passed endTimeMs already.
+      timeMs = Math.max(timeMs, endTimeMs)
     }
   }
 }

@@ -94,7 +94,7 @@ test('a long file becomes 30-second segments with peaks for its whole length', a
 describe('an import is refused', () => {
   for (const outputArguments of ['-f wav', '-f aiff', '-f flac', '-f mp3', '-f ipod', '-c:a libvorbis -f ogg']) {
     test(`as truncated when a third of a "${outputArguments}" file is missing`, async () => {
-      const bytes = await synthesizeFile('anoisesrc=duration=3:sample_rate=44100', outputArguments)
+      const bytes = await synthesizeFile('anoisesrc=duration=3:sample_rate=44100:seed=1', outputArguments)
 
       await assert.rejects(importBytes(bytes.subarray(0, Math.floor(bytes.length * 2 / 3))), { reason: 'truncated' })
     })
