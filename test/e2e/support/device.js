@@ -15,10 +15,6 @@ export function setMicrophone (page, microphone) {
   return updateSettings(page, { microphone })
 }
 
-export function setFreeBytes (page, freeBytes) {
-  return updateSettings(page, { freeBytes })
-}
-
 /** Delivers a link to the running app. */
 export function openLink (page, url) {
   return page.evaluate((value) => window.roomtoneDevice.services.links.receiveUrl(value), url)

@@ -16,8 +16,12 @@ const setsByGenre = composeSets(listGenres())
 const composedLoops = setsByGenre.flat(2)
 const countDistinct = (values) => new Set(values).size
 
-test('there are at least 200 instruments with distinct ids', () => {
-  assert.ok(countDistinct(listInstruments().map(({ id }) => id)) >= 200)
+test('there are at least 200 instruments', () => {
+  assert.ok(listInstruments().length >= 200)
+})
+
+test('every instrument has an id of its own', () => {
+  assert.equal(countDistinct(listInstruments().map(({ id }) => id)), listInstruments().length)
 })
 
 test('every category has instruments', () => {

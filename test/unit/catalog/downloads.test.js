@@ -95,7 +95,9 @@ test('a failed automatic download is retried after a delay', async () => {
 })
 
 test('an id that is not a catalog id fails without a download', async () => {
-  const { store } = await startSession(createFakeCatalog().services)
+  const catalog = createFakeCatalog()
+  const { store } = await startSession(catalog.services)
 
   assert.equal(await store.dispatch(loadCatalogItem({ kind: 'loop', id: 'Not.An_Id' })), null)
+  assert.deepEqual(catalog.downloadedKeys, [])
 })

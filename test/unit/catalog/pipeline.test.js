@@ -9,6 +9,7 @@ import { buildBuiltInCatalog } from '#cli/catalog/build-built-in-catalog.js'
 import { importDirectory } from '#cli/catalog/import/import-directory.js'
 import { findLoop } from '#cli/catalog/loops/list-loops.js'
 import { startBuilder } from '#cli/catalog/start-builder.js'
+import { describeTone, synthesizeFile } from '#test/support/ffmpeg.js'
 
 const SAMPLE_PATTERN = /^(finger-bass|house-kit|house-01-(drums|bass)|recorded-classic-breakbeat)$/
 
@@ -28,11 +29,7 @@ function createMemoryDestination () {
 
 /** One bar of 120 bpm, as a mono 16-bit WAV file at 44.1 kHz. */
 function createWavFile (frequencyHz) {
-  const frames = Int16Array.from({ length: 88200 }, (_, frame) => 8000 * Math.sin(2 * Math.PI * frequencyHz * frame / 44100))
-  const header = Buffer.from('RIFF....WAVEfmt ....................data....', 'ascii')
-  Object.entries({ 4: 36 + frames.byteLength, 16: 16, 20: 0x10001, 24: 44100, 28: 88200, 32: 0x100002, 40: frames.byteLength })
-    .forEach(([offset, value]) => header.writeUInt32LE(value, Number(offset)))
-  return Buffer.concat([header, Buffer.from(frames.buffer)])
+  return synthesizeFile(describeTone({ frequencyHz, seconds: 2, sampleRate: 44100 }))
 }
 
 async function importFiles (context, files) {
@@ -71,7 +68,7 @@ test('building a loop again gives the same bytes', async () => {
 })
 
 test('a WAV loop is imported with the facts in its name', async (context) => {
-  const { entries: [{ name, genre, instrument, bpm, key, bars }] } = await importFiles(context, { 'Funk_Bass_Am_120bpm.wav': createWavFile(110) })
+  const { entries: [{ name, genre, instrument, bpm, key, bars }] } = await importFiles(context, { 'Funk_Bass_Am_120bpm.wav': await createWavFile(110) })
 
   assert.deepEqual({ name, genre, instrument, bpm, key, bars }, {
     name: 'Funk Bass',
@@ -85,11 +82,11 @@ test('a WAV loop is imported with the facts in its name', async (context) => {
 
 test('the import lists each file that it cannot use, with the reason', async (context) => {
   const { skippedFiles } = await importFiles(context, {
-    'Funk_Bass_Am_120bpm.wav': createWavFile(110).subarray(0, 5000),
+    'Funk_Bass_Am_120bpm.wav': (await createWavFile(110)).subarray(0, 5000),
     'Funk_Drums_120bpm.wav': 'not audio at all, only some text',
-    'Funk_Keys_Am_120bpm.wav': createWavFile(0),
+    'Funk_Keys_Am_120bpm.wav': await createWavFile(0),
     'Funk_Sax_Am_120bpm.mp3': '',
-    'Untitled.wav': createWavFile(220)
+    'Untitled.wav': await createWavFile(220)
   })
 
   assert.deepEqual(Object.fromEntries(skippedFiles.map(({ relativePath, reason }) => [relativePath, reason])), {

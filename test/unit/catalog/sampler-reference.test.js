@@ -8,6 +8,7 @@ import { encodeSampleSet } from '#cli/catalog/instruments/sample-set-format.js'
 import { findPreset, loadSoundBank } from '#cli/catalog/instruments/sound-banks.js'
 import { extractZones } from '#cli/catalog/instruments/soundfont-zones.js'
 import { assertNear } from '#test/support/assertions.js'
+import { measureRmsDb } from '#test/support/measurements.js'
 
 const NOTE_MS = 1200
 const FRAME_COUNT = 2 * SAMPLE_RATE
@@ -57,8 +58,7 @@ async function renderWithReference ({ pitch, velocity, ...source }) {
 const sliceMs = (samples, startMs, endMs) => samples.subarray(startMs * SAMPLE_RATE / 1000, endMs * SAMPLE_RATE / 1000)
 
 function measureLevelDb (samples, startMs, endMs) {
-  const span = sliceMs(samples, startMs, endMs)
-  return 10 * Math.log10(span.reduce((sum, value) => sum + value * value, 0) / span.length)
+  return measureRmsDb(sliceMs(samples, startMs, endMs))
 }
 
 /** The offset in cents from `pitch` of the spectrum's highest point within a quarter tone of it. */

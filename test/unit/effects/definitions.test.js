@@ -53,7 +53,13 @@ test('there are at least 20 presets, across five categories', () => {
   assert.deepEqual([...new Set(EFFECT_PRESETS.map(({ category }) => category))], ['voice', 'podcast', 'guitar', 'keys', 'drums'])
 })
 
-test('every preset is valid and needs no subscription', () => {
+test('every preset has valid params', () => {
+  for (const { type, params } of EFFECT_PRESETS.flatMap(({ chain }) => chain)) {
+    assert.ifError(getEffectParamsSchema(type).safeParse(params ?? {}).error)
+  }
+})
+
+test('no preset needs a subscription', () => {
   const effects = EFFECT_PRESETS.flatMap(({ id }) => createPresetEffects({ presetId: id, trackId: 'track-1', createId: () => id }))
 
   assert.deepEqual(effects.filter(({ type }) => type === 'vocalTuner'), [])

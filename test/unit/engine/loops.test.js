@@ -5,7 +5,7 @@ import { compileRenderPlan } from '@roomtone/domain/render-plan/compile-render-p
 import { SAMPLE_RATE } from '@roomtone/domain/time.js'
 import { buildLoopClip, buildProject } from '#test/builders.js'
 import { assertAbove, assertBelow, assertNear } from '#test/support/assertions.js'
-import { measureDifferenceDb, measurePeakDb } from '#test/support/measurements.js'
+import { measureDifferenceDb, measureFrequencyHz, measurePeakDb } from '#test/support/measurements.js'
 import { createNoise, createRandom, createSignal, createSine, sliceSeconds } from '#test/support/signals.js'
 import { createMediaLibrary } from './support/media-library.js'
 import { createLivePlayer, findOnsetFrame, measureLargestStep, renderOffline } from './support/render.js'
@@ -32,12 +32,7 @@ function renderLoop ({ seconds, tempoBpm = 120, key = null, ...clipFields }) {
 }
 
 function measureErrorCents (samples, expectedHz) {
-  const crossings = []
-  for (let frame = 1; frame < samples.length; frame++) {
-    if (samples[frame - 1] < 0 && samples[frame] >= 0) crossings.push(frame)
-  }
-  const frequencyHz = ((crossings.length - 1) * SAMPLE_RATE) / (crossings.at(-1) - crossings[0])
-  return 1200 * Math.log2(frequencyHz / expectedHz)
+  return 1200 * Math.log2(measureFrequencyHz(samples) / expectedHz)
 }
 
 test('a two-bar loop of 90 bpm lasts 4.000 s at 120 bpm', () => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import { test } from 'node:test'
@@ -116,13 +117,13 @@ test('an aborted signal stops the render', async () => {
   await assert.rejects(renderSource(source), { name: 'AbortError' })
 })
 
-test('stems have safe names, the length of the mix and only their own track', async () => {
+/** Renders two tracks that play one after the other for 1 s each. Resolves with the ZIP file's entries by name. */
+async function renderTwoStems () {
   const state = buildProject({
     tracks: [buildTrack({ name: '../Lead' }), buildTrack({ id: 'track-2', name: 'Хор', order: 1 })],
     clips: [buildClip({ lengthMs: 1000 }), buildClip({ id: 'clip-2', trackId: 'track-2', startMs: 1000, lengthMs: 1000 })]
   })
-  const outputPath = path.join(scratchDirectory, 'stems.zip')
-
+  const outputPath = path.join(scratchDirectory, `${randomUUID()}.zip`)
   await renderStems(await loadSource(state, { assets }), {
     outputPath,
     format: 'wav',
@@ -130,11 +131,22 @@ test('stems have safe names, the length of the mix and only their own track', as
     tags: { title: 'Demo' },
     workerCount: 2
   })
+  return unzipSync(await readFile(outputPath))
+}
 
-  const entries = unzipSync(await readFile(outputPath))
-  const { channels: [lead] } = await decodeFile(entries['01 Lead.wav'])
-  assert.deepEqual(Object.keys(entries), ['01 Lead.wav', '02 Хор.wav'])
+test('stems have numbered, safe file names', async () => {
+  assert.deepEqual(Object.keys(await renderTwoStems()), ['01 Lead.wav', '02 Хор.wav'])
+})
+
+test('a stem has the length of the mix', async () => {
+  const { channels: [lead] } = await decodeFile((await renderTwoStems())['01 Lead.wav'])
+
   assert.equal(lead.length, 96000)
+})
+
+test('a stem holds only its own track', async () => {
+  const { channels: [lead] } = await decodeFile((await renderTwoStems())['01 Lead.wav'])
+
   assertNear(measureSineAmplitude(sliceSeconds(lead, 0.1, 0.9)), 0.25, 0.002)
   assert.equal(measurePeakDb(sliceSeconds(lead, 1.1, 2)), -Infinity)
 })

@@ -94,7 +94,11 @@ test('a transfer that stalls for a minute is repeated', async () => {
 
 test('a failing upload retries after 5 s, 30 s and 2 min, and then fails', async () => {
   const attemptTimesMs = []
-  const app = await launchApp({ handlePut: () => failUpload(attemptTimesMs.push(app.clock.getTimeMs())) })
+  function handlePut () {
+    attemptTimesMs.push(app.clock.getTimeMs())
+    failUpload()
+  }
+  const app = await launchApp({ handlePut })
   await app.queueTake()
 
   await app.clock.advance(600000)

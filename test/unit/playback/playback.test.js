@@ -235,13 +235,20 @@ test('the output stops in the background once a recording ends', async () => {
   assert.deepEqual([nameWhilePlaying, getOutputCommandName()], ['startOutput', 'stopOutput'])
 })
 
-test('closing the project stops the transport and empties the engine', async () => {
-  const { dispatch, getTransport, audioEngine } = await openProject()
+test('closing the project stops the transport', async () => {
+  const { dispatch, getTransport } = await openProject()
   await dispatch(startPlayback())
 
   dispatch(projectClosed())
 
   assert.equal(getTransport().isPlaying, false)
+})
+
+test('closing the project empties the engine', async () => {
+  const { dispatch, audioEngine } = await openProject()
+
+  dispatch(projectClosed())
+
   assert.equal(audioEngine.getSlotTrackId(0), null)
 })
 

@@ -10,16 +10,9 @@ import { renderTestSignal } from '#dev/browser/services/test-signals.js'
 import { assertNear } from '#test/support/assertions.js'
 import { decodeFile, synthesizeFile } from '#test/support/ffmpeg.js'
 import { measureFrequencyHz } from '#test/support/measurements.js'
+import { createRandom } from '#test/support/signals.js'
 
 const module = await loadEngineModule()
-
-function createNoiseGenerator (seed) {
-  let state = seed
-  return () => {
-    state = (state * 48271) % 2147483647
-    return 2 * state / 2147483647 - 1
-  }
-}
 
 function quantize (samples, bitsPerSample) {
   const fullScale = 2 ** (bitsPerSample - 1)
@@ -50,11 +43,12 @@ async function assertBitExact (channels, bitsPerSample) {
 }
 
 const createSamples = (length, getSample) => Float32Array.from({ length }, (_, frame) => getSample(frame))
+const getRandom = createRandom(1)
 const voice = renderTestSignal({ type: 'voice' }, 48000)
 
 const SIGNALS = {
   'a voice': voice,
-  'full-scale noise': createSamples(10000, createNoiseGenerator(1)),
+  'full-scale noise': createSamples(10000, () => 2 * getRandom() - 1),
   'a full-scale square wave': createSamples(10000, (frame) => frame % 100 < 50 ? 1 : -1),
   silence: new Float32Array(5000),
   'a lone impulse': createSamples(5000, (frame) => frame === 4100 ? -1 : 0),

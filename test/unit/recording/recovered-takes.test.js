@@ -125,6 +125,7 @@ test('a partial download from a restored project does not replace the recovered 
 
   await phone.relaunch()
 
+  assert.notDeepEqual(recoveredPaths, [])
   assert.deepEqual(phone.disk.listPaths().filter((path) => path.includes('/recovered/')), recoveredPaths)
 })
 

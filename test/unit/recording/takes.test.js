@@ -118,12 +118,19 @@ test('leaving the Studio saves the take', async () => {
   assert.equal(phone.listClips().length, 1)
 })
 
-test('a take stops playback and closes the microphone that it opened', async () => {
+test('the end of a take stops playback', async () => {
   const phone = await openStudio()
 
   await phone.record(500)
 
   assert.equal(phone.select(selectIsPlaying), false)
+})
+
+test('the end of a take closes the microphone that it opened', async () => {
+  const phone = await openStudio()
+
+  await phone.record(500)
+
   assert.equal(phone.audio.isInputOpen, false)
 })
 

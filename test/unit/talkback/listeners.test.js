@@ -35,10 +35,15 @@ async function joinWithGuest () {
   }
 }
 
-test('joining sends the microphone and connects to the members who are there', async () => {
-  const { getIsSending, getPeerIds } = await joinWithGuest()
+test('joining sends the microphone', async () => {
+  const { getIsSending } = await joinWithGuest()
 
   assert.equal(getIsSending(), true)
+})
+
+test('joining connects to the members who are there', async () => {
+  const { getPeerIds } = await joinWithGuest()
+
   assert.deepEqual(getPeerIds(), ['guest'])
 })
 
@@ -58,11 +63,18 @@ test('a removed member is disconnected although their signal remains', async () 
   assert.deepEqual(getPeerIds(), [])
 })
 
-test('leaving stops sending and deletes the signal', async () => {
-  const { dispatch, backend, getIsSending } = await joinWithGuest()
+test('leaving stops sending the microphone', async () => {
+  const { dispatch, getIsSending } = await joinWithGuest()
 
   await dispatch(talkbackLeft())
 
   assert.equal(getIsSending(), false)
+})
+
+test('leaving deletes the signal', async () => {
+  const { dispatch, backend } = await joinWithGuest()
+
+  await dispatch(talkbackLeft())
+
   assert.deepEqual(backend.writes.at(-1), { type: 'delete', path: `${SIGNALS_PATH}/${TEST_USER.uid}`, data: undefined })
 })
