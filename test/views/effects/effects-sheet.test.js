@@ -7,6 +7,7 @@ import { EFFECT_PRESETS } from '@roomtone/domain/effects/presets.js'
 import { MAX_EFFECTS_PER_TRACK } from '@roomtone/domain/limits.js'
 
 import { selectTrackEffects } from '#core/effects/selectors.js'
+import { noteRecordingStarted } from '#core/instruments/slice.js'
 import { i18n } from '#locales/i18n.js'
 import { buildEffect, buildProject, buildTrack } from '#test/builders.js'
 import { openProjectState } from '#test/support/open-project-state.js'
@@ -149,4 +150,13 @@ test('after expiry the tuner can still be removed', async () => {
   await pressButton('Remove Vocal Tuner')
 
   expect(getTypes()).toEqual([])
+})
+
+test.each(['Take back the last change', 'Listen'])('"%s" is disabled during a recording', async (name) => {
+  const { store } = await renderSheet(['reverb'])
+  await userEvent.press(screen.getByRole('switch', { name: 'Reverb' }))
+
+  await act(async () => store.dispatch(noteRecordingStarted({ trackId: 'track-1', startMs: 0, loopEndMs: null })))
+
+  expect(screen.getByRole('button', { name })).toBeDisabled()
 })

@@ -6,8 +6,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { messageDequeued, messageRetried } from '#core/chat-outbox/slice.js'
 import { startPlayback } from '#core/playback/thunks.js'
 import { selectMembers, selectProject } from '#core/project/selectors.js'
-import { selectIsRecording } from '#core/recording/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { Avatar } from '#views/components/common/avatar.js'
 import { Chip } from '#views/components/common/chip.js'
@@ -21,7 +21,7 @@ function MessageChips ({ message }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const project = useSelector(selectProject)
-  const isRecording = useSelector(selectIsRecording)
+  const isLocked = useSelector(selectIsTransportLocked)
   const { positionMs = null, clientMessageId } = message
   return (
     <View style={styles.chips}>
@@ -29,7 +29,7 @@ function MessageChips ({ message }) {
         <Chip
           icon='play'
           label={formatPinnedPosition({ positionMs, project }, t)}
-          disabled={isRecording}
+          disabled={isLocked}
           onPress={() => dispatch(startPlayback({ fromMs: positionMs }))}
         />
       )}

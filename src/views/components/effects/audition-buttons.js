@@ -6,7 +6,7 @@ import { selectIsPlaying } from '#core/playback/selectors.js'
 import { togglePlayback } from '#core/playback/thunks.js'
 import { selectCanUndo } from '#core/project/selectors.js'
 import { undoEdit } from '#core/project/thunks.js'
-import { selectIsRecording } from '#core/recording/selectors.js'
+import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 
@@ -16,14 +16,20 @@ export function AuditionButtons () {
   const dispatch = useDispatch()
   const canUndo = useSelector(selectCanUndo)
   const isPlaying = useSelector(selectIsPlaying)
-  const isRecording = useSelector(selectIsRecording)
+  const isLocked = useSelector(selectIsTransportLocked)
   return (
     <View style={styles.row}>
-      <IconButton icon='undo' color='textSecondary' label={t('effects.undo')} disabled={!canUndo} onPress={() => dispatch(undoEdit())} />
+      <IconButton
+        icon='undo'
+        color='textSecondary'
+        label={t('effects.undo')}
+        disabled={!canUndo || isLocked}
+        onPress={() => dispatch(undoEdit())}
+      />
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={t(isPlaying ? 'effects.stopListening' : 'effects.listen')}
-        disabled={isRecording}
+        disabled={isLocked}
         onPress={() => dispatch(togglePlayback())}
       />
     </View>
