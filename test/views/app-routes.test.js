@@ -15,7 +15,7 @@ test('the back button leads from a settings page to Settings', async () => {
   expect(getPath()).toBe('/settings')
 })
 
-test('the back button closes a sheet and stays on its page', async () => {
+test('the back button closes a sheet', async () => {
   const { services } = await renderRoutes('/projects')
   await pressButton('New')
 

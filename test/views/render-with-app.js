@@ -68,5 +68,5 @@ export async function renderWithApp (element, {
   // Lets the effects that await a fake service finish.
   await act(async () => {})
 
-  return { ...app, getPath: () => location.pathname, getLocationState: () => location.state }
+  return { ...app, getPath: () => location.pathname }
 }

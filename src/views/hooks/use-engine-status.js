@@ -32,7 +32,7 @@ export function usePlayheadMs () {
 
   const frameCallback = useFrameCallback(() => {
     const values = readStatusValues()
-    // Until the audio thread has obeyed the last request, the status still has the old position.
+    // Until the audio thread has applied the last request, the status still has the old position.
     if (values[STATUS_INDEX.transportRevision] < revision) return
     playheadMs.value = (values[STATUS_INDEX.playheadFrame] * 1000) / SAMPLE_RATE
   }, false)

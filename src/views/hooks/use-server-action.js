@@ -9,7 +9,7 @@ export const getErrorMessageKey = (error) => CONNECTION_ERROR_CODES.includes(err
 
 /**
  * Returns a React Query mutation that dispatches `createThunk(variables)`.
- * A failure shows a notice unless `options.onError` handles it.
+ * A failure shows a notice unless `options` has `onError`. Pass `onError: undefined` to render `error` instead.
  */
 export function useServerAction (createThunk, options) {
   const dispatch = useDispatch()

@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 
-// A tap moves the finger this far without meaning to.
+// A shorter movement is the jitter of a tap.
 const DEAD_ZONE_POINTS = 3
 
 /**

@@ -13,7 +13,7 @@ import { ThemeContext } from '#views/hooks/use-theme.js'
 // Below this window height the artwork would push the form off the screen.
 const MIN_ARTWORK_WINDOW_HEIGHT = 780
 
-/** The frame of the signed-out pages: the brand on a dark ground above a form. */
+/** The frame of the signed-out pages: the brand on a dark background above a form. */
 export function AccountLayout ({ tagline, hasArtwork = true, footer, children }) {
   const { t } = useTranslation()
   const { height: windowHeight } = useWindowDimensions()

@@ -31,12 +31,12 @@ export function InvitePage ({ token }) {
   })
   const outcome = isError ? 'unreachable' : result?.outcome
 
-  function leaveFor (path) {
-    navigate(path, { replace: true })
+  function closeInvite (nextPath) {
+    navigate(nextPath, { replace: true })
     dispatch(inviteDismissed())
   }
 
-  useBackHandler(() => leaveFor('/projects'))
+  useBackHandler(() => closeInvite('/projects'))
 
   return (
     <SafeAreaView style={styles.page}>
@@ -53,14 +53,14 @@ export function InvitePage ({ token }) {
               )}
         </View>
         {['joined', 'alreadyMember'].includes(outcome) && (
-          <Button label={t('members.join.openProject')} onPress={() => leaveFor(`/projects/${result.projectId}`)} />
+          <Button label={t('members.join.openProject')} onPress={() => closeInvite(`/projects/${result.projectId}`)} />
         )}
         {outcome === 'unreachable' && <Button label={t('common.retry')} isLoading={isFetching} onPress={() => refetch()} />}
         {outcome === 'unverifiedAddress' && <VerifyEmailActions isChecking={isFetching} onCheck={() => refetch()} />}
         {outcome === 'wrongAddress' && (
           <SignOutControl renderTrigger={(onPress) => <Button label={t('members.join.switchAccount')} onPress={onPress} />} />
         )}
-        <Button variant='secondary' label={t('members.join.goToProjects')} onPress={() => leaveFor('/projects')} />
+        <Button variant='secondary' label={t('members.join.goToProjects')} onPress={() => closeInvite('/projects')} />
       </ScrollPage>
     </SafeAreaView>
   )

@@ -23,16 +23,16 @@ const PHASE_ICONS = {
 
 export function MicrophoneTestPage () {
   const { t } = useTranslation()
-  const { phase, verdict, level, ratio, start, replay } = useMicrophoneTest()
+  const { phase, verdict, level, ratio, startTest, replaySample } = useMicrophoneTest()
   const isRunning = phase === 'recording' || phase === 'playing'
   const heading = t(`recording.microphoneTest.phases.${phase}`)
   const footer = (
     <>
-      {phase === 'finished' && <Button variant='secondary' icon='play' label={t('recording.microphoneTest.replay')} onPress={replay} />}
+      {phase === 'finished' && <Button variant='secondary' icon='play' label={t('recording.microphoneTest.replay')} onPress={replaySample} />}
       <Button
         label={t(phase === 'idle' || isRunning ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')}
         disabled={isRunning}
-        onPress={start}
+        onPress={startTest}
       />
     </>
   )
@@ -41,7 +41,7 @@ export function MicrophoneTestPage () {
     <DetailLayout title={t('recording.microphoneTest.title')} footer={footer}>
       <Text variant='body' color='textSecondary'>{t('recording.microphoneTest.introduction')}</Text>
       <FramedSection title={t('recording.input.title')}>
-        <View style={styles.stage}>
+        <View style={styles.status}>
           <Icon name={PHASE_ICONS[phase]} size={40} color={isRunning ? 'accent' : 'textSecondary'} />
           <Text aria-live='polite' variant='strong' style={styles.heading}>{heading}</Text>
           <LevelMeter level={level} />
@@ -56,7 +56,7 @@ export function MicrophoneTestPage () {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  status: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
   heading: { textAlign: 'center' },
   progress: { alignSelf: 'stretch' }
 })

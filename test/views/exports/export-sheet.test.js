@@ -8,10 +8,10 @@ import { buildClip, buildTrack } from '#test/builders.js'
 import { createCallError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { buildAsset, createProjectBackend, createScriptedMediaStore, PROJECT_ID, scriptDownloads } from '#test/support/media-session.js'
+import { pressButton } from '#test/views/press-button.js'
 import { renderWithApp } from '#test/views/render-with-app.js'
 import { ExportSheet } from '#views/components/exports/export-sheet.js'
 
-const getButton = (name) => screen.findByRole('button', { name })
 // A notice is announced, and lies outside the modal sheet's accessibility tree.
 const findNotice = (text) => screen.findByText(text, { includeHiddenElements: true })
 const openStores = []
@@ -62,7 +62,7 @@ test('the chosen options are sent with the request', async () => {
 
   await userEvent.press(screen.getByRole('radio', { name: /WAV/ }))
   await userEvent.press(screen.getByRole('switch', { name: 'Match streaming loudness' }))
-  await userEvent.press(await getButton('Export WAV'))
+  await pressButton('Export WAV')
 
   await waitFor(() => expect(getCall('createExport')).toMatchObject({ format: 'wav', isNormalized: false, hasStems: false }))
 })
@@ -84,13 +84,13 @@ test('exporting is disabled offline', async () => {
 
   await act(() => store.dispatch(networkStatusChanged(false)))
 
-  expect(await getButton('Export MP3')).toBeDisabled()
+  expect(await screen.findByRole('button', { name: 'Export MP3' })).toBeDisabled()
 })
 
 test('the clips of a pending upload can be removed', async () => {
   const { store } = await renderSheet({ assets: [buildAsset({ uploadState: 'uploading' })] })
 
-  await userEvent.press(await getButton('Remove clips: Test Guest'))
+  await pressButton('Remove clips: Test Guest')
   await userEvent.press((await screen.findAllByRole('button', { name: 'Remove' })).at(-1))
 
   expect(selectProjectState(store.getState()).clips).toEqual({})
@@ -105,7 +105,7 @@ test('a rendering export shows its progress', async () => {
 test('a rendering export can be canceled', async () => {
   const { getCall } = await renderSheet({ exports: [buildExport({ state: 'rendering' })] })
 
-  await userEvent.press(await getButton('Cancel export'))
+  await pressButton('Cancel export')
 
   expect(getCall('deleteExport')).toEqual({ projectId: PROJECT_ID, exportId: 'export-1' })
 })
@@ -113,7 +113,7 @@ test('a rendering export can be canceled', async () => {
 test('a failed export is retried with its own options', async () => {
   const { getCall } = await renderSheet({ exports: [buildExport({ state: 'failed', failureReason: 'internal', hasStems: true })] })
 
-  await userEvent.press(await getButton('Retry'))
+  await pressButton('Retry')
 
   await waitFor(() => expect(getCall('createExport')).toMatchObject({ format: 'mp3', hasStems: true }))
 })
@@ -127,7 +127,7 @@ test('an export of an earlier version is listed and not offered as the result', 
 
 test('the preview stops when the sheet closes', async () => {
   const { services } = await renderSheet({ exports: [buildExport()] })
-  await userEvent.press(await getButton('Play preview'))
+  await pressButton('Play preview')
   await waitFor(() => expect(services.audioPlayer.getPlayingUri()).toBe('exports/mix.mp3'))
 
   screen.unmount()
@@ -139,7 +139,7 @@ test('a failed download is reported', async () => {
   const { services } = await renderSheet({ exports: [buildExport()] })
   scriptDownloads(services.fileSystem, () => false)
 
-  await userEvent.press(await getButton('Share'))
+  await pressButton('Share')
 
   expect(await findNotice(/couldn’t be downloaded/)).toBeOnTheScreen()
 })
@@ -147,7 +147,7 @@ test('a failed download is reported', async () => {
 test('the limit on running exports is explained', async () => {
   await renderSheet({ functions: { createExport: () => Promise.reject(createCallError({ reason: 'exportLimit' })) } })
 
-  await userEvent.press(await getButton('Export MP3'))
+  await pressButton('Export MP3')
 
   expect(await findNotice(/three exports running/)).toBeOnTheScreen()
 })

@@ -40,7 +40,7 @@ test('the playhead follows the engine without a render', async () => {
   expect(results).toHaveLength(renderCount)
 })
 
-test('the playhead does not jump back while the engine has yet to obey a seek', async () => {
+test('the playhead does not jump back while the engine has yet to apply a seek', async () => {
   const { binding, store, results } = await renderPlayingHook(usePlayheadMs)
   binding.status[STATUS_INDEX.playheadFrame] = 72000
 

@@ -63,6 +63,14 @@ test('account deletion stays disabled until DELETE is typed', async () => {
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled()
 })
 
+test('typing DELETE enables account deletion', async () => {
+  await renderWithApp(<DeleteAccountPage />)
+
+  await userEvent.paste(screen.getByLabelText('Type DELETE to confirm'), 'DELETE')
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled()
+})
+
 test('Unblock deletes the block document', async () => {
   const { services } = await renderWithApp(<BlockedPeoplePage />, { actions: [blockedUsersReceived([{ id: 'user-2', displayName: 'Test Guest' }])] })
 

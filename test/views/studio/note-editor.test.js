@@ -7,12 +7,12 @@ import { getSlider, emitLayout, pressControl, renderStudio, runAction } from './
 
 const NOTES = [buildNote({ pitch: 60, startTick: 50 }), buildNote({ pitch: 64, startTick: 1000 })]
 
-function buildKeys ({ instrumentId = 'grand-piano', clips }) {
+function buildInstrumentProject ({ instrumentId = 'grand-piano', clips }) {
   return buildProject({ tracks: [buildTrack({ id: 'instrument-track-1', name: 'Piano', kind: 'instrument', instrumentId })], clips })
 }
 
 async function openEditor ({ instrumentId, notes = NOTES } = {}) {
-  const app = await renderStudio(buildKeys({ instrumentId, clips: [buildNoteClip({ notes })] }))
+  const app = await renderStudio(buildInstrumentProject({ instrumentId, clips: [buildNoteClip({ notes })] }))
   await runAction(getSlider(/^Keys/), 'activate')
   await pressControl('Notes')
   await emitLayout('piano-roll')
@@ -105,7 +105,7 @@ test('Tall rows makes each key a 44-point target', async () => {
   expect(screen.getByRole('button', { name: 'C4' })).toHaveStyle({ height: 44 })
 })
 
-test('a kit names its rows, and a screen reader adds a hit from one', async () => {
+test('a screen reader adds a note from the named row of a drum', async () => {
   const { listValues } = await openEditor({ instrumentId: 'studio-kit', notes: [] })
 
   await runAction(screen.getByRole('button', { name: 'Snare' }), 'addNote')
@@ -114,7 +114,7 @@ test('a kit names its rows, and a screen reader adds a hit from one', async () =
 })
 
 test('a track without clips offers to start one', async () => {
-  const { getProjectState } = await renderStudio(buildKeys({ clips: [] }))
+  const { getProjectState } = await renderStudio(buildInstrumentProject({ clips: [] }))
   await pressControl('Piano track, selected')
   await pressControl('Write notes')
 

@@ -93,13 +93,22 @@ describe('Track', () => {
     expect(screen.getByRole('button', { name: 'Vocals track, selected' })).toBeOnTheScreen()
   })
 
-  test('deletes a track with clips after a confirmation, and closes', async () => {
-    const { getProjectState, getPath } = await openTrackSheet()
+  test('deletes a track with clips after a confirmation', async () => {
+    const { getProjectState } = await openTrackSheet()
     await pressControl('Delete track')
 
     await pressControl('Delete')
 
-    expect([Object.keys(getProjectState().tracks), getPath()]).toEqual([['track-2'], '/projects/project-1'])
+    expect(Object.keys(getProjectState().tracks)).toEqual(['track-2'])
+  })
+
+  test('closes when its track is deleted', async () => {
+    const { getPath } = await openTrackSheet()
+    await pressControl('Delete track')
+
+    await pressControl('Delete')
+
+    expect(getPath()).toBe('/projects/project-1')
   })
 })
 

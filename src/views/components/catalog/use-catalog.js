@@ -27,6 +27,7 @@ export function useCatalog (kind) {
   const serverQuery = useQuery({ ...getServerCatalogQuery(services, kind), enabled: !isOffline })
   const entries = serverQuery.data ?? cachedQuery.data ?? null
 
+  // Building the memoized index now keeps the first search fast.
   useEffect(() => {
     if (entries) getSearchIndex(entries)
   }, [entries])

@@ -1,6 +1,6 @@
 const HERTZ_PER_KILOHERTZ = 1000
 
-/** Keeps one decimal below 10 and two below 1. */
+/** Keeps two significant digits below 10, and rounds to an integer from there on. */
 function formatNumber (value) {
   const magnitude = Math.abs(value)
   const rounded = magnitude < 10 ? Number(magnitude.toPrecision(2)) : Math.round(magnitude)

@@ -8,13 +8,13 @@ import { moveTouch } from '#core/instruments/held-notes.js'
 import { findKey } from '#core/instruments/key-layout.js'
 import { useServices } from '#views/hooks/use-services.js'
 
-const MIN_VELOCITY = 72
-const MAX_VELOCITY = 120
+const MIN_TOUCH_VELOCITY = 72
+const MAX_TOUCH_VELOCITY = 120
 
 /** A touch nearer the front edge of a key plays louder. */
 function getVelocity (key, touch) {
   'worklet'
-  return Math.round(MIN_VELOCITY + (MAX_VELOCITY - MIN_VELOCITY) * (touch.y - key.y) / key.height)
+  return Math.round(MIN_TOUCH_VELOCITY + (MAX_TOUCH_VELOCITY - MIN_TOUCH_VELOCITY) * (touch.y - key.y) / key.height)
 }
 
 /**
@@ -46,7 +46,7 @@ export function usePlayingGesture ({ trackId, keys, isPercussive }) {
       pitchesByTouchId.set(nextPitches)
       if (endedPitch !== null) sendMidi(trackSlot, MIDI_NOTE_OFF, endedPitch, 0)
       if (startedPitch === null) return
-      sendMidi(trackSlot, MIDI_NOTE_ON, startedPitch, isPercussive ? MAX_VELOCITY : getVelocity(key, touch))
+      sendMidi(trackSlot, MIDI_NOTE_ON, startedPitch, isPercussive ? MAX_TOUCH_VELOCITY : getVelocity(key, touch))
       if (isPercussive) scheduleOnRN(playHaptic)
     }
 

@@ -29,8 +29,8 @@ export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, on
   const color = useSoundColor(loop.instrument)
   const download = useDownloadState('loop', loop.id)
 
-  const facts = t('loops.facts', { genre: loop.genre, bpm: loop.bpm, keyOrLength: loop.key ?? t('loops.bars', { count: loop.bars }) })
-  const description = download.isAvailable && download.status !== 'downloading' ? facts : download.label
+  const details = t('loops.details', { genre: loop.genre, bpm: loop.bpm, keyOrLength: loop.key ?? t('loops.bars', { count: loop.bars }) })
+  const description = download.isAvailable && download.status !== 'downloading' ? details : download.label
   return (
     <View style={[styles.row, isPreviewing && styles.previewedRow]}>
       <Touchable

@@ -21,13 +21,13 @@ export function LoopsSheet () {
   const filters = useSelector(selectLoopFilters)
   const matches = useMemo(() => catalog.entries && filterLoops(catalog.entries, filters), [catalog.entries, filters])
 
-  const count = matches && (
+  const countLabel = matches && (
     <Text aria-live='polite' variant='caption' color='textSecondary'>{t('loops.found', { count: matches.length })}</Text>
   )
   return (
     <Sheet
       title={t('loops.title')}
-      headerAccessory={count}
+      headerAccessory={countLabel}
       heightRatio={HEIGHT_RATIO}
       isScrollable={false}
       isPadded={false}

@@ -13,6 +13,8 @@ import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
 import { formatAge } from '#views/format/age.js'
 
+const PRESENCE_KEYS_BY_COUNT = { 1: 'projectList.oneIsHere', 2: 'projectList.twoAreHere' }
+
 function useOnlineNames (project) {
   const dispatch = useDispatch()
   const entries = useSelector((state) => selectPresenceEntries(state, project.id))
@@ -35,7 +37,7 @@ function describeActivity ({ project, onlineNames, unsentTakeCount, isOffline, i
   if (isOffline && !isCached) return { icon: 'cloud-off-outline', text: t('projectList.notOnThisPhone') }
   if (onlineNames.length > 0) {
     const [first, second] = onlineNames
-    const key = ['projectList.oneIsHere', 'projectList.twoAreHere'][onlineNames.length - 1] ?? 'projectList.manyAreHere'
+    const key = PRESENCE_KEYS_BY_COUNT[onlineNames.length] ?? 'projectList.manyAreHere'
     return { icon: 'circle-medium', color: 'success', text: t(key, { first, second, total: onlineNames.length }) }
   }
   return { text: formatAge(project.updatedAt, t) }

@@ -20,15 +20,15 @@ export function GroupInvitationDialog () {
   const isBusy = useSelector((state) => selectIsRecording(state) || selectRecordingDialog(state) !== null)
   const userId = useSelector(selectUserId)
   const starter = useSelector(selectMembers).find((member) => member.userId === recording?.starterId)
-  // Its starter hears of a new recording a moment before they have joined it.
+  // The starter receives a new recording's document before their own join completes.
   const isOwnLobby = recording?.starterId === userId && recording.startsAt === null
   if (!recording || isBusy || isOwnLobby) return null
 
-  const dismiss = () => dispatch(invitationDismissed({ recordingId: recording.id }))
+  const dismissInvitation = () => dispatch(invitationDismissed({ recordingId: recording.id }))
   const isNewInvitation = starter && recording.startsAt === null
   const actions = [
     { label: t('groupRecording.invitation.join'), isLoading: join.isPending, onPress: () => join.mutate() },
-    { label: t('groupRecording.invitation.decline'), onPress: dismiss }
+    { label: t('groupRecording.invitation.decline'), onPress: dismissInvitation }
   ]
   return (
     <Dialog
@@ -38,7 +38,7 @@ export function GroupInvitationDialog () {
         : t('groupRecording.invitation.underWay')}
       message={t('groupRecording.invitation.message')}
       actions={actions}
-      onClose={dismiss}
+      onClose={dismissInvitation}
     />
   )
 }

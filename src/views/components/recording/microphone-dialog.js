@@ -24,22 +24,22 @@ export function MicrophoneDialog () {
   const name = useSelector(selectRecordingDialog)
   if (!DIALOGS[name]) return null
 
-  const translate = (key) => t(`recording.dialogs.${name}.${key}`)
-  const close = () => dispatch(dialogDismissed())
+  const getDialogText = (key) => t(`recording.dialogs.${name}.${key}`)
+  const closeDialog = () => dispatch(dialogDismissed())
   const actions = Object.entries(DIALOGS[name].actions).map(([actionName, createAction]) => ({
-    label: translate(actionName),
+    label: getDialogText(actionName),
     onPress () {
-      close()
+      closeDialog()
       dispatch(createAction())
     }
   }))
   return (
     <Dialog
       icon={DIALOGS[name].icon}
-      title={translate('title')}
-      message={translate('message')}
-      actions={[...actions, { label: translate('close'), onPress: close }]}
-      onClose={close}
+      title={getDialogText('title')}
+      message={getDialogText('message')}
+      actions={[...actions, { label: getDialogText('close'), onPress: closeDialog }]}
+      onClose={closeDialog}
     />
   )
 }

@@ -63,9 +63,9 @@ export function useMicrophoneTest () {
     return () => services.audioPlayer.stop()
   }, [phase, uri, services])
 
-  async function start () {
+  async function startTest () {
     if (await dispatch(requestMicrophonePermission())) setTest({ phase: 'recording' })
   }
 
-  return { ...test, level, ratio, start, replay: () => setTest({ ...test, phase: 'playing' }) }
+  return { ...test, level, ratio, startTest, replaySample: () => setTest({ ...test, phase: 'playing' }) }
 }

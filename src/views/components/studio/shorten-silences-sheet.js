@@ -29,7 +29,7 @@ function DurationField ({ choicesMs, ...fieldProps }) {
   return <ChipField options={options} {...fieldProps} />
 }
 
-function Result ({ cuts, isLoading }) {
+function CutSummary ({ cuts, isLoading }) {
   const { t } = useTranslation()
   const foundText = cuts.length === 0
     ? t('studio.silences.none')
@@ -87,7 +87,7 @@ export function ShortenSilencesSheet () {
 
   return (
     <Sheet title={t('studio.silences.title')} isModal={false} footer={footer} onClose={closeSheet}>
-      <Result cuts={cuts} isLoading={isLoading} />
+      <CutSummary cuts={cuts} isLoading={isLoading} />
       {missingAssetCount > 0 && <Banner tone='warning' message={t('studio.silences.missing', { count: missingAssetCount })} />}
       <DurationField label={t('studio.silences.minPause')} choicesMs={MIN_PAUSE_CHOICES_MS} value={minPauseMs} onChange={setMinPauseMs} />
       <DurationField

@@ -31,7 +31,7 @@ function selectHeaderStatus (state) {
   return selectIsGroupRecording(state) ? 'recordingTogether' : 'recording'
 }
 
-function Status () {
+function HeaderStatus () {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const status = useSelector(selectHeaderStatus)
@@ -72,7 +72,7 @@ export function StudioHeader () {
     <HeaderRow>
       <Touchable accessibilityHint={t('studio.header.titleHint')} onPress={() => openSheet('project')} style={styles.titleBlock}>
         <Text variant='strong' numberOfLines={1} maxFontSizeMultiplier={1.4}>{title}</Text>
-        <Status />
+        <HeaderStatus />
       </Touchable>
       {width >= MIN_PRESENCE_WIDTH && <PresenceAvatars />}
       <ChatButton />

@@ -67,7 +67,7 @@ export function Paywall ({ onClose, onUnlocked }) {
         </View>
         <ScrollPage contentStyle={centeredContent}>
           {windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT && <PitchArtwork />}
-          <View style={styles.pitch}>
+          <View style={styles.summary}>
             <Text role='heading' variant='display'>{t('subscription.headline')}</Text>
             {BENEFITS.map((benefit) => (
               <View key={benefit} style={styles.benefit}>
@@ -92,7 +92,7 @@ export function Paywall ({ onClose, onUnlocked }) {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   header: { ...centeredContent, flexDirection: 'row', justifyContent: 'space-between', padding: spacing.xs },
-  pitch: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
+  summary: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xl },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   benefitText: { flex: 1 },
   purchase: { paddingHorizontal: spacing.lg },

@@ -43,10 +43,10 @@ export function GridButton ({ snapId, snapIds, onSnapChange, extraZoomItems = []
   const playheadMs = usePlayheadMs()
   const [isMenuOpen, setIsMenuOpen] = useState(false)
 
-  const zoom = (ratio) => scheduleOnUI(zoomBy, viewport, frame, playheadMs, ratio)
+  const scheduleZoom = (ratio) => scheduleOnUI(zoomBy, viewport, frame, playheadMs, ratio)
   const items = [
-    { label: t('studio.zoom.in'), icon: 'magnify-plus-outline', onPress: () => zoom(ZOOM_STEP_RATIO) },
-    { label: t('studio.zoom.out'), icon: 'magnify-minus-outline', onPress: () => zoom(1 / ZOOM_STEP_RATIO) },
+    { label: t('studio.zoom.in'), icon: 'magnify-plus-outline', onPress: () => scheduleZoom(ZOOM_STEP_RATIO) },
+    { label: t('studio.zoom.out'), icon: 'magnify-minus-outline', onPress: () => scheduleZoom(1 / ZOOM_STEP_RATIO) },
     { label: t('studio.zoom.fit'), icon: 'arrow-expand-horizontal', onPress: () => scheduleOnUI(zoomToFit, viewport, frame) },
     ...extraZoomItems,
     ...snapIds.map((id) => ({

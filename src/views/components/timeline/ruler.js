@@ -33,7 +33,7 @@ function useRulerGesture ({ controls, spanBlock, snapIntervalMs }) {
   const origin = useSharedValue({ x: 0, y: 0 })
 
   return useMemo(() => {
-    const seek = (timeMs) => dispatch(seekPlayback(timeMs))
+    const seekToTime = (timeMs) => dispatch(seekPlayback(timeMs))
     const pan = Gesture.Pan()
       .minDistance(TAP_DISTANCE)
       .maxPointers(1)
@@ -63,7 +63,7 @@ function useRulerGesture ({ controls, spanBlock, snapIntervalMs }) {
       .onEnd((event, didSucceed) => {
         'worklet'
         const { timeMs } = getContentPoint(viewport, frame, { x: event.x, y: 0 })
-        if (didSucceed) scheduleOnRN(seek, snapTime(timeMs, snapIntervalMs))
+        if (didSucceed) scheduleOnRN(seekToTime, snapTime(timeMs, snapIntervalMs))
       })
     return Gesture.Race(pan, tap)
   }, [dispatch, viewport, frame, controls, spanBlock, snapIntervalMs, origin])

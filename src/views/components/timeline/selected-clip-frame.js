@@ -30,7 +30,7 @@ function DraggedClip ({ clip, color, box, activeDrag }) {
   const endX = isMove ? Math.min(getX(clipStartMs + clip.lengthMs), getX(activeDrag.anchorMs) + width) : getX(renderWindow.endMs)
 
   return (
-    <View testID='dragged-clip' style={layout.dragged}>
+    <View testID='dragged-clip' style={staticStyles.dragged}>
       <ClipBackground color={color} />
       <ClipTitle title={clip.name} />
       <Animated.View style={[clipStyles.content, contentStyle]}>
@@ -52,7 +52,7 @@ export function SelectedClipFrame ({ clip, block, color, activeDrag }) {
   )
 }
 
-const layout = StyleSheet.create({
+const staticStyles = StyleSheet.create({
   dragged: { flex: 1, overflow: 'hidden' }
 })
 

@@ -8,7 +8,7 @@ const HANDLE_WIDTH = 8
 /** A view at the shared `box` of `useSpanBox`, across its parent's height unless `style` sets one. */
 export function SpanView ({ box, style, ...props }) {
   const boxStyle = useAnimatedStyle(() => ({ width: box.value.width, transform: [{ translateX: box.value.left }] }))
-  return <Animated.View style={[layout.span, style, boxStyle]} {...props} />
+  return <Animated.View style={[staticStyles.span, style, boxStyle]} {...props} />
 }
 
 /** A SpanView that also follows its row. */
@@ -17,7 +17,7 @@ export function RowSpanView ({ box, style, ...props }) {
     width: box.value.width,
     transform: [{ translateX: box.value.left }, { translateY: box.value.top }]
   }))
-  return <Animated.View style={[layout.span, style, boxStyle]} {...props} />
+  return <Animated.View style={[staticStyles.span, style, boxStyle]} {...props} />
 }
 
 /** Marks both edges of the parent as draggable. */
@@ -31,7 +31,7 @@ export function SpanHandles ({ height }) {
   )
 }
 
-const layout = StyleSheet.create({
+const staticStyles = StyleSheet.create({
   span: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'none' }
 })
 

@@ -27,18 +27,17 @@ function selectClipStatus (state, clip) {
   return { state: STATES_BY_DOWNLOAD_STATUS[status], percent: Math.floor(progress * 100) }
 }
 
-/** Returns `{ state, description, title, icon, isExplained, isSilent }`. `description` is null when there is nothing to say. */
+/** Returns `{ description, title, icon, isExplained, isSilent }`. `description` is null when there is nothing to say. */
 export function useClipStatus (clip) {
   const { t } = useTranslation()
   const { state, percent, ownerName } = useSelector((rootState) => selectClipStatus(rootState, clip), shallowEqual)
   const presentation = PRESENTATIONS[state]
   const name = clip.name || t('studio.clip.untitled')
-  if (!presentation) return { state, description: null, title: name }
+  if (!presentation) return { description: null, title: name }
 
   const key = state === 'remote' && !ownerName ? 'remoteUnknownOwner' : state
   return {
     ...presentation,
-    state,
     description: t(`studio.clip.states.${key}`, { percent, ownerName }),
     title: presentation.hasPercent ? t('studio.clip.titleWithPercent', { percent, name }) : name
   }

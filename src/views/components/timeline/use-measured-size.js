@@ -1,12 +1,12 @@
 import { useState } from 'react'
 
-/** Returns `[size, onLayout]`. `size` is null until the view has an area. */
+/** Returns `[size, handleLayout]`. `size` is null until the view has an area. */
 export function useMeasuredSize () {
   const [size, setSize] = useState(null)
 
-  function onLayout ({ nativeEvent: { layout: { width, height } } }) {
+  function handleLayout ({ nativeEvent: { layout: { width, height } } }) {
     if (width > 0 && height > 0) setSize({ width, height })
   }
 
-  return [size, onLayout]
+  return [size, handleLayout]
 }

@@ -14,8 +14,8 @@ function revealTime (viewport, frame, timeMs) {
 }
 
 /**
- * Shows the playhead when playback starts or seeks, and turns the page when it runs out of view.
- * Someone who scrolls away during playback is left there.
+ * Shows the playhead when playback starts or seeks, and scrolls to it when it moves out of view.
+ * It does not scroll back after the user scrolls away during playback.
  */
 export function usePlayheadFollow (playheadMs) {
   const viewport = useViewport()
