@@ -47,21 +47,39 @@ async function predictGoal (job, targetLufs) {
   return { targetLufs: targetLufs + Math.min(lossLu, MAX_PREDICTED_LOSS_LU), ceilingDb: MAX_TRUE_PEAK_DB - headroomDb - CEILING_MARGIN_DB }
 }
 
+function encodeMix (job, { gainDb, ceilingDb }) {
+  const { mix, onEncodedChunk } = job
+  const chunks = limitChunks(mix.readChunks(), { exports: mix.exports, gainDb, ceilingDb })
+  return encodeAndMeasure(observeChunks(chunks, onEncodedChunk), job)
+}
+
+/** Lowers the gain and the ceiling equally, which scales the audio without limiting it harder. Resolves with the final loudness. */
+async function attenuateToMaxTruePeak (job, { gainDb, ceilingDb, decoded }) {
+  let measurement = decoded
+  let attenuationDb = 0
+  while (measurement.truePeakDb > MAX_TRUE_PEAK_DB) {
+    attenuationDb += measurement.truePeakDb - MAX_TRUE_PEAK_DB + CEILING_MARGIN_DB
+    measurement = await encodeMix(job, { gainDb: gainDb - attenuationDb, ceilingDb: ceilingDb - attenuationDb })
+  }
+  return measurement.integratedLufs
+}
+
 /**
  * Encodes an MP3 that decodes to `targetLufs` and at most -1 dBTP, and resolves with its loudness. Coding noise adds to
  * peaks and the codec's low-pass filter lowers loudness, so both are predicted, then verified.
+ * If MAX_ATTEMPT_COUNT encodes cannot meet both bounds, the true-peak bound takes priority.
  */
 export async function encodeVerifiedMp3 (job, targetLufs) {
-  const { mix, onEncodedChunk } = job
+  const { mix } = job
   const goal = await predictGoal(job, targetLufs)
   for (let attemptCount = 1; ; attemptCount++) {
     const { gainDb, integratedLufs } = await findGain(mix, goal)
-    const chunks = limitChunks(mix.readChunks(), { exports: mix.exports, gainDb, ceilingDb: goal.ceilingDb })
-    const decoded = await encodeAndMeasure(observeChunks(chunks, onEncodedChunk), job)
+    const decoded = await encodeMix(job, { gainDb, ceilingDb: goal.ceilingDb })
     const excessPeakDb = decoded.truePeakDb - MAX_TRUE_PEAK_DB
     const lossLu = integratedLufs - decoded.integratedLufs
     const isLossCompensated = Math.abs(goal.targetLufs - lossLu - targetLufs) <= MAX_LOUDNESS_ERROR_LU
-    if ((excessPeakDb <= 0 && isLossCompensated) || attemptCount === MAX_ATTEMPT_COUNT) return decoded.integratedLufs
+    if (excessPeakDb <= 0 && isLossCompensated) return decoded.integratedLufs
+    if (attemptCount === MAX_ATTEMPT_COUNT) return attenuateToMaxTruePeak(job, { gainDb, ceilingDb: goal.ceilingDb, decoded })
 
     goal.targetLufs = targetLufs + lossLu
     if (excessPeakDb > 0) goal.ceilingDb = Math.min(goal.ceilingDb, mix.truePeakDb + gainDb) - excessPeakDb - CEILING_MARGIN_DB
