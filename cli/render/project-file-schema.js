@@ -13,7 +13,7 @@ const METADATA_FIELD_NAMES = [
   'storageKey', 'durationMs', 'sampleRate', 'uploadState', 'sizeBytes', 'genre', 'instrument'
 ]
 
-/** Returns the schema of PROJECT.json. A null field counts as omitted, and `onUnknownField(name)` hears of ignored ones. */
+/** Returns the schema of PROJECT.json. A null field counts as omitted, and `onUnknownField(name)` is called for each unknown one. */
 export function createProjectFileSchema (onUnknownField) {
   function createObjectSchema (optionalShape, requiredShape = {}) {
     const schema = z.object(optionalShape).partial().extend(requiredShape)

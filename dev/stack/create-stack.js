@@ -24,28 +24,28 @@ async function reportProgress (label, promise) {
 export function createStack ({ isPersistent, bundleVariant }) {
   const parts = []
 
-  function track (part) {
+  function addPart (part) {
     parts.push(part)
     return part
   }
 
   function runScript (name, commandArguments, readyPattern) {
-    return track(startProcess({ name, command: process.execPath, commandArguments, readyPattern }))
+    return addPart(startProcess({ name, command: process.execPath, commandArguments, readyPattern }))
   }
 
   async function start () {
     await checkPrerequisites()
     if (!isPersistent) await fs.rm(stateDirectory, { recursive: true, force: true })
     await writeEmulatorProject()
-    if (isPersistent) track(watchEmulatorSources())
+    if (isPersistent) addPart(watchEmulatorSources())
 
-    const mailSink = track(await startMailSink())
-    track(await startAppServer({ mailSink }))
+    const mailSink = addPart(await startMailSink())
+    addPart(await startAppServer({ mailSink }))
 
-    const emulators = track(startEmulators({ isPersistent }))
+    const emulators = addPart(startEmulators({ isPersistent }))
     const mediaStoreOptions = isPersistent ? ['--build-demo-sounds'] : []
     const mediaStore = runScript('media-store', ['dev/stack/run-media-store.js', ...mediaStoreOptions], /listening/)
-    const metro = bundleVariant && track(startMetro())
+    const metro = bundleVariant && addPart(startMetro())
 
     const backendReady = Promise.all([
       reportProgress('Audio engine', runScript('engine-build', ['cli/build-engine.js']).ready),

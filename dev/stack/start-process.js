@@ -56,7 +56,7 @@ function killProcessGroup (processId) {
   try {
     process.kill(-processId, 'SIGKILL')
   } catch (error) {
-    const isAlreadyGone = ['ESRCH', 'EPERM'].includes(error.code)
-    if (!isAlreadyGone) throw error
+    const hasAlreadyExited = ['ESRCH', 'EPERM'].includes(error.code)
+    if (!hasAlreadyExited) throw error
   }
 }

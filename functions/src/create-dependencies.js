@@ -5,7 +5,7 @@ import { getFunctions } from 'firebase-admin/functions'
 import { createTransport } from 'nodemailer'
 import { createS3MediaStore } from './media/s3-media-store.js'
 
-// Cloud Tasks would otherwise give up on a task after 10 minutes, while an export may run for 30.
+// The default dispatch deadline of Cloud Tasks is 10 minutes, while an export may run for 30.
 const TASK_DEADLINE_SECONDS = 1800
 
 /** Returns the argument of createFunctions. The default Firebase app must already be initialized. */

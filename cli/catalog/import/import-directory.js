@@ -10,7 +10,7 @@ const IMPORTED_LOOP_ORDER = -1
 const WAV_PATTERN = /\.wave?$/i
 const OTHER_AUDIO_PATTERN = /\.(aiff?|flac|mp3|m4a|ogg|rx2)$/i
 
-// Archives made on macOS hold a hidden twin of each file.
+// Archives made on macOS hold a hidden AppleDouble metadata file for each file.
 const isHidden = (relativePath) => relativePath.split(path.sep).some((name) => name.startsWith('.') || name === '__MACOSX')
 
 async function classifyFile ({ builder, directory, relativePath, defaultGenre }) {

@@ -1,6 +1,6 @@
 /**
  * Applies the worklet's file operations to the preview's file system in order. Events pass through the same queue, so
- * that the app hears of a file only once it exists.
+ * that the app receives an event about a file only once the file exists.
  */
 export function createFileMirror ({ fileSystem, postToWorklet }) {
   let queue = Promise.resolve()

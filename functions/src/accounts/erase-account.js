@@ -36,7 +36,7 @@ async function anonymizeClips (dependencies, { projectId, assetIds }) {
   } while (namedClips.length > MAX_OPERATIONS_PER_BATCH)
 }
 
-async function withdrawAssets (dependencies, assetQuery) {
+async function markAssetsUnavailable (dependencies, assetQuery) {
   const assetIdsByProjectId = {}
   await forEachDocument(assetQuery, ({ id, ref }) => {
     const projectId = ref.parent.parent.id
@@ -68,15 +68,15 @@ async function deleteAuthUser (auth, userId) {
 /** Removes a user from everything except the media store. Every step can be repeated. */
 export async function eraseAccount (dependencies, { userId, verifiedEmail }) {
   const { firestore, auth } = dependencies
-  const findOwn = (collectionGroup, fieldName) => firestore.collectionGroup(collectionGroup).where(fieldName, '==', userId)
+  const queryByUserId = (collectionGroup, fieldName) => firestore.collectionGroup(collectionGroup).where(fieldName, '==', userId)
 
   await forEachDocument(queryMembershipsOfUser(firestore, userId), (membership) => leaveOrDeleteProject(dependencies, membership.data()))
   await Promise.all([
-    ...USER_DOCUMENT_QUERIES.map((query) => deleteDocuments(findOwn(...query))),
+    ...USER_DOCUMENT_QUERIES.map((query) => deleteDocuments(queryByUserId(...query))),
     verifiedEmail && deleteDocuments(firestore.collection('invites').where('email', '==', verifiedEmail)),
-    forEachDocument(findOwn('messages', 'senderId'), ({ ref }) => ref.update({ senderId: null, senderName: DELETED_USER_NAME })),
-    forEachDocument(findOwn('tracks', 'participantId'), (track) => anonymizeVoiceTrack(dependencies, track)),
-    withdrawAssets(dependencies, findOwn('assets', 'ownerId')),
+    forEachDocument(queryByUserId('messages', 'senderId'), ({ ref }) => ref.update({ senderId: null, senderName: DELETED_USER_NAME })),
+    forEachDocument(queryByUserId('tracks', 'participantId'), (track) => anonymizeVoiceTrack(dependencies, track)),
+    markAssetsUnavailable(dependencies, queryByUserId('assets', 'ownerId')),
     firestore.recursiveDelete(firestore.collection('users').doc(userId))
   ])
   // A store notification rewrites the subscription for as long as a purchase is bound, so it goes after the purchases.

@@ -1,7 +1,7 @@
 import { getMembershipReference } from './references.js'
 import { createRefusal } from './refusal.js'
 
-/** Returns the data of a membership snapshot, or refuses. A stranger cannot tell whether the project exists. */
+/** Returns the data of a membership snapshot, or refuses. A non-member cannot tell whether the project exists. */
 export function checkMember (snapshot) {
   if (!snapshot.exists) throw createRefusal('permission-denied', 'notMember', `User ${snapshot.id} is not a member of the project`)
   const membership = snapshot.data()

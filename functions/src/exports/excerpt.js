@@ -11,7 +11,7 @@ function cloneChunk ({ left, right }) {
   return { left: left.slice(), right: right.slice() }
 }
 
-/** Keeps the chunks with the highest peaks, which are the likeliest to pass the true-peak limit once encoded. */
+/** Keeps the chunks with the highest peaks, which are the likeliest to exceed the true-peak limit once encoded. */
 export function createPeakExcerpt () {
   // Ordered from highest to lowest peak.
   const entries = []

@@ -2,6 +2,7 @@ import { getExportKeyPrefix } from '@roomtone/domain/assets/keys.js'
 import { getTargetLufs, MAX_ACTIVE_EXPORT_COUNT } from '@roomtone/domain/exports/options.js'
 import { DAY_MS } from '@roomtone/domain/limits.js'
 import { requireMember } from '#functions/common/membership.js'
+import { getProjectReference } from '#functions/common/references.js'
 import { createRefusal } from '#functions/common/refusal.js'
 import { createIfAbsent } from '#functions/media/create-if-absent.js'
 import { getExportReference, getFailedFields, isExportClaimable, updateExport } from './export-store.js'
@@ -25,7 +26,7 @@ async function requireFreeSlot (firestore, { reference, userId }) {
 /** Queues an export. The client picks `exportId`, so a repeated request makes no second export. */
 export async function createExport ({ firestore, clock, enqueueTask }, { projectId, exportId, format, isNormalized, hasStems, userId }) {
   const membership = await requireMember(firestore, { projectId, userId })
-  const project = (await firestore.doc(`projects/${projectId}`).get()).data()
+  const project = (await getProjectReference(firestore, projectId).get()).data()
   const reference = getExportReference(firestore, { projectId, exportId })
   const exportDocument = {
     id: exportId,

@@ -9,7 +9,7 @@ const QUEUE_DEPTH = 16
 const STREAMS_PER_TRACK = 2
 
 /** Splits the tracks into groups of similar cost, costliest track first. */
-export function partitionTracks (tracks, workerCount) {
+function partitionTracks (tracks, workerCount) {
   const groups = Array.from({ length: Math.min(workerCount, tracks.length) }, () => ({ cost: 0, trackIds: [] }))
   for (const track of tracks.toSorted((first, second) => second.cost - first.cost)) {
     const cheapestGroup = groups.reduce((cheapest, group) => group.cost < cheapest.cost ? group : cheapest)

@@ -1,5 +1,6 @@
 import { getAssetAvailability, getPendingClips } from '@roomtone/domain/assets/availability.js'
 import { getLoopKey, getSampleSetKey } from '@roomtone/domain/catalog/catalog-files.js'
+import { getProjectReference } from '#functions/common/references.js'
 import { readProjectState } from '#functions/sync/project-store.js'
 
 function getUniqueValues (entities, fieldName) {
@@ -14,7 +15,7 @@ export function getInstrumentKeys (state) {
 /** Reads one consistent version of a project, with the media that it uses. `isWaiting` is true while an upload is pending. */
 export async function readProjectSnapshot (firestore, projectId) {
   const state = await readProjectState(firestore, projectId)
-  const projectReference = firestore.doc(`projects/${projectId}`)
+  const projectReference = getProjectReference(firestore, projectId)
   const assetReferences = getUniqueValues(state.clips, 'assetId').map((assetId) => projectReference.collection('assets').doc(assetId))
   const [memberships, assetSnapshots] = await Promise.all([
     projectReference.collection('memberships').select().get(),

@@ -35,7 +35,7 @@ function storeInvite (firestore, invite) {
   })
 }
 
-async function sendOrWithdraw (mailer, mail, inviteReference) {
+async function sendMailOrRevoke (mailer, mail, inviteReference) {
   try {
     await mailer.sendMail(mail)
   } catch (error) {
@@ -59,7 +59,7 @@ export async function createInvite ({ firestore, auth, mailer, clock, config }, 
   const invite = { projectId, ownerId: userId, email, token, url, status: 'pending', createdAt, expiresAt }
   const reference = await storeInvite(firestore, invite)
   if (email !== null) {
-    await sendOrWithdraw(mailer, createInviteMail({ from: config.mailFrom, invite, inviterName: owner.displayName, title }), reference)
+    await sendMailOrRevoke(mailer, createInviteMail({ from: config.mailFrom, invite, inviterName: owner.displayName, title }), reference)
   }
   return { inviteId: reference.id, url, token, expiresAt }
 }

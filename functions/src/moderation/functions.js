@@ -2,9 +2,9 @@ import { idSchema } from '@roomtone/domain/entities.js'
 import { logger } from 'firebase-functions'
 import { z } from 'zod'
 
-import { defineCallable } from '../common/define-callable.js'
-import { requireMember } from '../common/membership.js'
-import { createRefusal } from '../common/refusal.js'
+import { defineCallable } from '#functions/common/define-callable.js'
+import { requireMember } from '#functions/common/membership.js'
+import { createRefusal } from '#functions/common/refusal.js'
 
 const reportSchema = z.object({ projectId: idSchema, messageId: idSchema })
 
@@ -17,10 +17,10 @@ export function createModerationFunctions (dependencies) {
     const message = await firestore.doc(`projects/${projectId}/messages/${messageId}`).get()
     if (!message.exists) throw createRefusal('not-found', 'unknownMessage', `messageId ${messageId} does not exist`)
 
-    const reportRef = firestore.doc(`reports/${projectId}.${messageId}.${userId}`)
+    const reportReference = firestore.doc(`reports/${projectId}.${messageId}.${userId}`)
     const { senderId, text } = message.data()
-    await reportRef.set({ reporterId: userId, senderId, projectId, messageId, text, createdAt: clock.getTimeMs() })
-    logger.warn('Chat message reported', { reportPath: reportRef.path })
+    await reportReference.set({ reporterId: userId, senderId, projectId, messageId, text, createdAt: clock.getTimeMs() })
+    logger.warn('Chat message reported', { reportPath: reportReference.path })
     return {}
   }
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 
-import { createRefusal } from '../common/refusal.js'
+import { createRefusal } from '#functions/common/refusal.js'
 import { findAccountUserId } from './purchase-accounts.js'
 
 const getPurchaseKey = ({ store, storeId }) => createHash('sha256').update(`${store}/${storeId}`).digest('hex')
@@ -24,11 +24,11 @@ function deriveSubscription (purchases) {
  * without an owner goes to the caller, which is how Restore works after an account is deleted.
  */
 export async function recordPurchase (firestore, { purchase, callerId }) {
-  const purchaseRef = firestore.doc(`purchases/${getPurchaseKey(purchase)}`)
+  const purchaseReference = firestore.doc(`purchases/${getPurchaseKey(purchase)}`)
   const buyerId = await findAccountUserId(firestore, purchase.accountToken)
 
   return firestore.runTransaction(async (transaction) => {
-    const storedPurchase = (await transaction.get(purchaseRef)).data()
+    const storedPurchase = (await transaction.get(purchaseReference)).data()
     const { storeId, accountToken, ...incomingPurchase } = purchase
     const latestPurchase = isNewer(incomingPurchase, storedPurchase) ? incomingPurchase : storedPurchase
     const userId = storedPurchase?.userId ?? buyerId ?? callerId
@@ -36,9 +36,9 @@ export async function recordPurchase (firestore, { purchase, callerId }) {
     if (callerId !== null && callerId !== userId) throw createRefusal('permission-denied', 'otherAccount', 'receipt is bound to another account')
 
     const userPurchases = await transaction.get(firestore.collection('purchases').where('userId', '==', userId))
-    const otherPurchases = userPurchases.docs.filter((document) => document.id !== purchaseRef.id).map((document) => document.data())
+    const otherPurchases = userPurchases.docs.filter((document) => document.id !== purchaseReference.id).map((document) => document.data())
     const subscription = deriveSubscription([latestPurchase, ...otherPurchases])
-    transaction.set(purchaseRef, { ...latestPurchase, userId })
+    transaction.set(purchaseReference, { ...latestPurchase, userId })
     transaction.set(firestore.doc(`subscriptions/${userId}`), subscription)
     return subscription
   })
