@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux'
 import { Navigate, Outlet, useNavigate } from 'react-router-native'
 
 import { selectPendingInviteToken } from '#core/invites/slice.js'
-import { selectIsRecording } from '#core/recording/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { InvitePage } from '#views/pages/invite-page.js'
 
@@ -13,7 +13,7 @@ export function SignedInLayout () {
   const navigate = useNavigate()
   const userId = useSelector(selectUserId)
   const inviteToken = useSelector(selectPendingInviteToken)
-  const isRecording = useSelector(selectIsRecording)
+  const isRecording = useSelector(selectIsTransportLocked)
 
   useEffect(() => notifications.onPressed((route) => navigate(route)), [notifications, navigate])
 

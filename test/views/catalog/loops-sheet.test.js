@@ -1,6 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import { networkStatusChanged } from '#core/connection/slice.js'
+import { noteRecordingStarted } from '#core/instruments/slice.js'
 import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { buildCatalogLoop, createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
 import { pressButton } from '#test/views/press-button.js'
@@ -101,4 +102,12 @@ test('a catalog that cannot be read offers Retry', async () => {
   await renderSheet(<LoopsSheet />, { services: { backend: createFakeBackend() } })
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
+test('a preview cannot stop the transport during a take', async () => {
+  const { store } = await renderLoops()
+
+  await act(async () => store.dispatch(noteRecordingStarted({ trackId: 'track-1', startMs: 0, loopEndMs: null })))
+
+  expect(screen.getByRole('button', { name: /Strut drums, / })).toBeDisabled()
 })

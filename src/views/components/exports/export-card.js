@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
 
 import { isExportActive } from '@roomtone/domain/exports/options.js'
 import { getMixFile, getStemsFile } from '#core/exports/export-list.js'
 import { formatTime } from '#core/studio/time-format.js'
+import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
 import { IconButton } from '#views/components/common/icon-button.js'
@@ -51,11 +53,13 @@ function ReadyExport ({ exportDocument }) {
   const { colors } = useTheme()
   const { storageKey, durationMs, sizeBytes, createdAt, waveform } = exportDocument
   const { isPlaying, positionMs, togglePreview } = useExportPreview(storageKey)
+  const isRecording = useSelector(selectIsTransportLocked)
   const description = t('exports.details', { duration: formatTime(durationMs), size: formatBytes(sizeBytes), age: formatAge(createdAt, t) })
   const playButton = (
     <IconButton
       icon={isPlaying ? 'stop' : 'play'}
       label={t(isPlaying ? 'exports.stop' : 'exports.play')}
+      disabled={isRecording}
       onPress={togglePreview}
       style={[styles.playButton, { borderColor: colors.text }]}
     />

@@ -1,8 +1,10 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
+import { useSelector } from 'react-redux'
 import { decodeThumbnail } from '@roomtone/domain/catalog/thumbnail.js'
 
+import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { useDownloadState } from '#views/components/catalog/use-download-state.js'
 import { useSoundColor } from '#views/components/catalog/use-sound-color.js'
@@ -28,6 +30,7 @@ export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, on
   const { width: windowWidth } = useWindowDimensions()
   const color = useSoundColor(loop.instrument)
   const download = useDownloadState('loop', loop.id)
+  const isRecording = useSelector(selectIsTransportLocked)
 
   const details = t('loops.details', { genre: loop.genre, bpm: loop.bpm, keyOrLength: loop.key ?? t('loops.bars', { count: loop.bars }) })
   const description = download.isAvailable && download.status !== 'downloading' ? details : download.label
@@ -35,7 +38,7 @@ export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, on
     <View style={[styles.row, isPreviewing && styles.previewedRow]}>
       <Touchable
         aria-label={t(isPreviewing ? 'loops.stopPreview' : 'loops.preview', { name: loop.name, description })}
-        disabled={!download.isAvailable}
+        disabled={!download.isAvailable || isRecording}
         onPress={() => onPreview(loop)}
         style={styles.preview}
       >
