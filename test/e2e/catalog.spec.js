@@ -79,3 +79,18 @@ test('a held key and a glissando by a second finger are heard and recorded', asy
   await sheet.getByRole('button', { name: 'Edit notes' }).click()
   await expect(page.getByTestId('note')).toHaveCount(4)
 })
+
+test('a drum kit chosen from the instrument list shows its pads', async ({ openDevice }) => {
+  const page = await openEmptyStudio(openDevice)
+  const sheet = await openSheet(page, 'Instrument')
+  await sheet.getByRole('radio', { name: 'Drums' }).click()
+  const kitRow = page.getByRole('button', { name: /^Room kit/ })
+  await expect(kitRow).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+
+  await kitRow.click()
+
+  await expect(sheet.getByText('Downloaded', { exact: true })).toBeVisible()
+  await expect(sheet.getByText('Kick', { exact: true })).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+})

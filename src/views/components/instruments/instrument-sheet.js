@@ -33,7 +33,7 @@ export function InstrumentSheet () {
     return <InstrumentPanel key={track.id} track={track} instruments={instruments} onClose={closeSheet} />
   }
   return (
-    <Sheet title={t('instruments.title')} isModal={false} isPadded={false} onClose={closeSheet}>
+    <Sheet title={t('instruments.title')} isFullWidth isModal={false} isPadded={false} onClose={closeSheet}>
       {!instruments && <CatalogPlaceholder catalog={catalog} />}
       {hasAvailableInstrument === false && (
         <EmptyState icon='cloud-off-outline' title={t('catalog.offlineTitle')} message={t('instruments.noneDownloaded')} />

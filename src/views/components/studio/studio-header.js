@@ -60,7 +60,13 @@ function HeaderRow ({ children }) {
 export function ClosedStudioHeader () {
   const { projectId } = useParams()
   const title = useSelector((state) => selectProjectSummary(state, projectId)?.title)
-  return <HeaderRow><Text variant='strong' numberOfLines={1} style={styles.titleBlock}>{title}</Text></HeaderRow>
+  return (
+    <HeaderRow>
+      <View style={styles.titleBlock}>
+        <Text variant='strong' numberOfLines={1}>{title}</Text>
+      </View>
+    </HeaderRow>
+  )
 }
 
 export function StudioHeader () {
