@@ -65,6 +65,7 @@ export function InstrumentPanel ({ track, instruments, onClose }) {
 
   return (
     <Sheet
+      isFullWidth
       title={t(isBrowsing ? 'instruments.browse' : 'instruments.title')}
       headerAccessory={!isBrowsing && <EditNotesChip track={track} />}
       heightRatio={isBrowsing ? LIST_HEIGHT_RATIO : undefined}
