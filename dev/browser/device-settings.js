@@ -1,5 +1,8 @@
 export const SETTINGS_KEY = 'roomtone-dev/device'
 
+/** Android's largest system text size. */
+export const LARGE_FONT_SCALE = 2
+
 const CHANGE_EVENT = 'roomtone-device-change'
 
 const DEFAULT_SETTINGS = {
@@ -7,6 +10,7 @@ const DEFAULT_SETTINGS = {
   isAppActive: true,
   microphonePermission: 'undetermined',
   microphone: { type: 'system' },
+  fontScale: 1,
   freeBytes: 32 * 1024 ** 3,
   login: null
 }

@@ -10,6 +10,7 @@ import { createRoot } from '#views/root.js'
 import { installAirplaneMode } from './airplane-mode.js'
 import { createWorkletBinding } from './audio/create-worklet-binding.js'
 import { getSettings, updateSettings } from './device-settings.js'
+import { FontScaleProvider, installFontScale } from './font-scale.js'
 import { createBrowserDevice } from './services/create-browser-device.js'
 import { openMicrophone } from './services/microphone.js'
 
@@ -34,6 +35,7 @@ async function applyRequestedLogin (auth) {
 
 async function launchApp () {
   installAirplaneMode()
+  installFontScale()
   const addresses = await (await fetch('/dev-api/addresses')).json()
   const config = createDevConfig(addresses)
 
@@ -57,7 +59,7 @@ async function launchApp () {
   })
 
   const Root = createRoot(services)
-  registerRootComponent(() => <><Root /><SandboxSheet /></>)
+  registerRootComponent(() => <FontScaleProvider><Root /><SandboxSheet /></FontScaleProvider>)
   window.roomtoneDevice = {
     services,
     events,

@@ -27,6 +27,7 @@
           <label><input id="airplane-mode" type="checkbox"> Airplane mode</label>
           <label><input id="deny-microphone" type="checkbox"> Deny the microphone</label>
           <label><input id="synthetic-voice" type="checkbox"> Synthetic voice input</label>
+          <label><input id="large-text" type="checkbox"> Large system text</label>
           <button id="relaunch" type="button">Quit and relaunch the app</button>
 
           <h2>Sent mail</h2>

@@ -1,6 +1,6 @@
 import { TEST_ACCOUNTS } from '../../seed/test-accounts.js'
 import { createElement } from '../create-element.js'
-import { getSettings, updateSettings } from '../device-settings.js'
+import { getSettings, LARGE_FONT_SCALE, updateSettings } from '../device-settings.js'
 
 const MAIL_POLL_INTERVAL_MS = 3000
 const MAX_MAIL_COUNT = 5
@@ -12,10 +12,11 @@ function bindCheckbox (id, isChecked, getChanges) {
 }
 
 function showDeviceControls (relaunchApp) {
-  const { isAirplaneMode, microphonePermission, microphone } = getSettings()
+  const { isAirplaneMode, microphonePermission, microphone, fontScale } = getSettings()
   bindCheckbox('airplane-mode', isAirplaneMode, (isOn) => ({ isAirplaneMode: isOn }))
   bindCheckbox('deny-microphone', microphonePermission === 'denied', (isOn) => ({ microphonePermission: isOn ? 'denied' : 'granted' }))
   bindCheckbox('synthetic-voice', microphone.type === 'voice', (isOn) => ({ microphone: { type: isOn ? 'voice' : 'system' } }))
+  bindCheckbox('large-text', fontScale > 1, (isOn) => ({ fontScale: isOn ? LARGE_FONT_SCALE : 1 }))
   document.getElementById('relaunch').onclick = relaunchApp
 }
 

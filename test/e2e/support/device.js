@@ -15,6 +15,10 @@ export function setMicrophone (page, microphone) {
   return updateSettings(page, { microphone })
 }
 
+export function setFontScale (page, fontScale) {
+  return updateSettings(page, { fontScale })
+}
+
 /** Delivers a link to the running app. */
 export function openLink (page, url) {
   return page.evaluate((value) => window.roomtoneDevice.services.links.receiveUrl(value), url)
