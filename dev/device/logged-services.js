@@ -17,6 +17,7 @@ function createBackButton () {
 /** Stand-ins for the services whose only effect is outside the app. Each call becomes an event that a test can read. */
 export function createLoggedServices (logEvent) {
   const notificationPresses = createEmitter()
+  const stopPresses = createEmitter()
   const receivedUrls = createEmitter()
   let notificationPermission = 'undetermined'
 
@@ -33,7 +34,11 @@ export function createLoggedServices (logEvent) {
       onPressed: notificationPresses.subscribe,
       press: notificationPresses.emit,
       startRecordingService: async () => logEvent({ type: 'recordingService', isRunning: true }),
-      stopRecordingService: async () => logEvent({ type: 'recordingService', isRunning: false })
+      stopRecordingService: async () => logEvent({ type: 'recordingService', isRunning: false }),
+      startPlaybackService: async ({ title }) => logEvent({ type: 'playbackService', isRunning: true, title }),
+      stopPlaybackService: async () => logEvent({ type: 'playbackService', isRunning: false }),
+      onStopPressed: stopPresses.subscribe,
+      pressStop: stopPresses.emit
     },
     haptics: {
       playImpact: (style) => logEvent({ type: 'haptic', style }),

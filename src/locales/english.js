@@ -15,6 +15,7 @@ import mediaStrings from './en/media.json'
 import membersStrings from './en/members.json'
 import notesStrings from './en/notes.json'
 import notificationChannelsStrings from './en/notification-channels.json'
+import playbackStrings from './en/playback.json'
 import projectListStrings from './en/project-list.json'
 import recordingStrings from './en/recording.json'
 import settingsStrings from './en/settings.json'
@@ -40,6 +41,7 @@ export const english = {
   members: membersStrings,
   notes: notesStrings,
   notificationChannels: notificationChannelsStrings,
+  playback: playbackStrings,
   projectList: projectListStrings,
   recording: recordingStrings,
   settings: settingsStrings,

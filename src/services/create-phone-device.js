@@ -51,7 +51,7 @@ export function createPhoneDevice () {
     filePicker: createFilePicker({ localFiles }),
     microphoneTest: createMicrophoneTest({ nativeAudio, platform: Platform.OS }),
     networkStatus: createNetworkStatus(),
-    notifications: createNotifications({ nativeNotifications, appState, channelNames, storage: AsyncStorage, platform: Platform.OS }),
+    notifications: createNotifications({ nativeNotifications, appState, channelNames, clock, storage: AsyncStorage, platform: Platform.OS }),
     share: createShare({ localFiles }),
     splashScreen: createSplashScreen()
   }

@@ -5,6 +5,7 @@ import { runWhileProjectOpen } from '#core/lifecycle/scopes.js'
 import { forEachValue } from '#core/lifecycle/watch-state.js'
 import { operationRejected } from '#core/project/events.js'
 import { selectProject } from '#core/project/selectors.js'
+import { continuePlaybackInBackground } from './background-playback.js'
 import { selectMetronome, selectPlanInputs } from './engine-selectors.js'
 import { followPlayhead } from './follow-playhead.js'
 import {
@@ -61,20 +62,14 @@ function runOutputWhileNeeded (scope) {
   return forEachValue(scope, selectTransportRequestCount, followTransport)
 }
 
-/**
- * Pauses for a phone call, a failed device, unplugged headphones, and the background, where Android stops the timer
- * that follows the playhead. A recording handles these itself.
- */
+/** Pauses for a phone call, a failed device and unplugged headphones. A recording handles these itself. */
 function pauseOnDeviceEvents (scope) {
-  const { audioEngine, appState } = scope.extra
+  const { audioEngine } = scope.extra
   function pausePlayback () {
     if (!selectIsPlayingForRecording(scope.getState())) scope.dispatch(stopPlayback())
   }
 
   let wasOnHeadphones = false
-  scope.addCleanup(appState.subscribe((isActive) => {
-    if (!isActive) pausePlayback()
-  }))
   scope.addCleanup(audioEngine.subscribe('interruptionBegan', pausePlayback))
   scope.addCleanup(audioEngine.subscribe('deviceFailed', pausePlayback))
   scope.addCleanup(subscribeToRoute(audioEngine, ({ output }) => {
@@ -102,6 +97,7 @@ export function registerPlaybackListeners (startListening) {
   runWhileProjectOpen(startListening, sendProjectToEngine)
   runWhileProjectOpen(startListening, runOutputWhileNeeded)
   runWhileProjectOpen(startListening, pauseOnDeviceEvents)
+  runWhileProjectOpen(startListening, continuePlaybackInBackground)
   startListening({ predicate: hasTempoChanged, effect: retimeLoopRegion })
   startListening({ actionCreator: operationRejected, effect: (action, { dispatch }) => dispatch(endPreview()) })
 }

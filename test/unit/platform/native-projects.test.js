@@ -54,3 +54,13 @@ test('both native projects have the version that Settings shows', () => {
 
   assert.deepEqual([iosVersion, androidVersion], [version, version])
 })
+
+// Android 14 ends the process when a service starts with a type that lacks either declaration.
+for (const [typeName, manifestType] of [['MEDIA_PLAYBACK', 'mediaPlayback'], ['MICROPHONE', 'microphone']]) {
+  test(`the Android manifest declares the foreground service type ${manifestType} and its permission`, () => {
+    const manifest = readText('android/app/src/main/AndroidManifest.xml')
+
+    assert.ok(manifest.match(/foregroundServiceType="(.+)"/)[1].split('|').includes(manifestType))
+    assert.ok(manifest.includes(`"android.permission.FOREGROUND_SERVICE_${typeName}" />`))
+  })
+}

@@ -1,50 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { createAudioEngine } from '@roomtone/native-audio/audio-engine.js'
-import { STATUS_INDEX } from '@roomtone/native-audio/status.js'
-import { createApp } from '#core/create-app.js'
-import { assetListOpened, assetsReceived } from '#core/media/slice.js'
+import { assetListOpened } from '#core/media/slice.js'
 import { selectIsPlaying, selectLoopRegion, selectPositionMs } from '#core/playback/selectors.js'
 import { loopRegionChanged, loopToggled, metronomeToggled } from '#core/playback/slice.js'
 import { getPlayheadMs, previewEffect, previewTrack, seekPlayback, startPlayback, stopPlayback } from '#core/playback/thunks.js'
-import { projectClosed, projectOpened } from '#core/project/events.js'
-import { projectRequested, visibleStateChanged } from '#core/project/slice.js'
-import { buildClip, buildEffect, buildProject, buildTrack } from '#test/builders.js'
-import { createAppServices } from '#test/fakes/create-app-services.js'
-import { createFakeAudioBinding } from '#test/fakes/create-fake-audio-binding.js'
-import { TEST_USER } from '#test/fakes/create-fake-auth.js'
-
-const FRAMES_PER_MS = 48
-
-async function openProject (state = buildProject({ clips: [buildClip({ lengthMs: 4000 })] })) {
-  const binding = createFakeAudioBinding()
-  const audioEngine = createAudioEngine({ binding })
-  const projectId = state.project.id
-  const { store, services } = createApp({
-    services: createAppServices({ audioEngine }),
-    preloadedState: { session: { user: TEST_USER } }
-  })
-  const actions = [projectRequested({ projectId }), visibleStateChanged(state), projectOpened({ projectId }), assetsReceived([])]
-  for (const action of actions) store.dispatch(action)
-  await services.clock.advance(0)
-
-  function getLastValues (name) {
-    return binding.commands.findLast((command) => command.name === name)?.values
-  }
-
-  function getTransport () {
-    const [, isPlaying, startFrame, countInFrames] = getLastValues('setTransport')
-    return { isPlaying: isPlaying === 1, positionMs: startFrame / FRAMES_PER_MS, countInMs: countInFrames / FRAMES_PER_MS }
-  }
-
-  async function movePlayheadTo (positionMs) {
-    binding.status[STATUS_INDEX.transportRevision] = audioEngine.getTransportRevision()
-    binding.status[STATUS_INDEX.playheadFrame] = positionMs * FRAMES_PER_MS
-    await services.clock.advance(200)
-  }
-
-  return { ...store, ...services, binding, getLastValues, getTransport, movePlayheadTo }
-}
+import { projectClosed } from '#core/project/events.js'
+import { visibleStateChanged } from '#core/project/slice.js'
+import { buildEffect, buildProject, buildTrack } from '#test/builders.js'
+import { openProject } from './open-project.js'
 
 test('a count-in lasts whole bars at the project tempo', async () => {
   const { dispatch, getTransport } = await openProject(buildProject({ tempoBpm: 90, timeSignature: '3/4' }))
@@ -211,28 +174,6 @@ test('unplugging headphones pauses playback', async () => {
   emitRoute('speaker')
 
   assert.equal(selectIsPlaying(getState()), false)
-})
-
-test('playback pauses in the background', async () => {
-  const { dispatch, getState, appState } = await openProject()
-  await dispatch(startPlayback())
-
-  appState.setIsActive(false)
-
-  assert.equal(selectIsPlaying(getState()), false)
-})
-
-test('the output stops in the background once a recording ends', async () => {
-  const { dispatch, appState, clock, binding } = await openProject()
-  const getOutputCommandName = () => binding.commands.findLast(({ name }) => name.endsWith('Output')).name
-  await dispatch(startPlayback({ isRecording: true }))
-
-  appState.setIsActive(false)
-  const nameWhilePlaying = getOutputCommandName()
-  dispatch(stopPlayback())
-  await clock.advance(0)
-
-  assert.deepEqual([nameWhilePlaying, getOutputCommandName()], ['startOutput', 'stopOutput'])
 })
 
 test('closing the project stops the transport', async () => {

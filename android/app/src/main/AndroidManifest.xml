@@ -3,6 +3,7 @@
 
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
@@ -60,7 +61,7 @@
     <!-- notifee declares a shortService, which Android ends after three minutes. -->
     <service
       android:name="app.notifee.core.ForegroundService"
-      android:foregroundServiceType="microphone"
+      android:foregroundServiceType="mediaPlayback|microphone"
       tools:replace="android:foregroundServiceType" />
 
     <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove" />
