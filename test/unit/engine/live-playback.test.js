@@ -88,20 +88,48 @@ test('the loop region repeats exactly', () => {
   assertBelow(measureDifferenceDb(sliceSeconds(left, 1.01, 1.25), sliceSeconds(noise, 1.01, 1.25)), -120)
 })
 
-test('a segment that arrives late is reported, and heard in place once it is there', () => {
+const SEGMENT_PATH = '/asset-1/0.flac'
+
+function playWithoutSegment () {
   const lateLibrary = createMediaLibrary()
   lateLibrary.addAsset('asset-1', tone)
-  const bytes = lateLibrary.contents.get('/asset-1/0.flac')
-  lateLibrary.contents.clear()
+  const bytes = lateLibrary.contents.get(SEGMENT_PATH)
+  const addSegment = () => lateLibrary.contents.set(SEGMENT_PATH, bytes)
+  const removeSegment = () => lateLibrary.contents.delete(SEGMENT_PATH)
+  removeSegment()
   const player = createPlayer(toneProject, lateLibrary)
   const missingPaths = []
   player.audioEngine.subscribe('segmentMissing', ({ text }) => missingPaths.push(text))
   player.play(0.2)
+  return { player, missingPaths, addSegment, removeSegment }
+}
 
-  lateLibrary.contents.set('/asset-1/0.flac', bytes)
+test('a segment that stays missing is reported once', () => {
+  const { player, missingPaths } = playWithoutSegment()
+
+  player.processSeconds(0.3)
+
+  assert.deepEqual(missingPaths, [SEGMENT_PATH])
+})
+
+test('a segment that arrives late is heard at its position', () => {
+  const { player, addSegment } = playWithoutSegment()
+
+  addSegment()
 
   assertBelow(measureDifferenceDb(sliceSeconds(player.processSeconds(0.3).left, 0.1), sliceSeconds(tone, 0.3)), -120)
-  assert.deepEqual(missingPaths, ['/asset-1/0.flac'])
+})
+
+test('a segment that arrived and is missing again is reported again', () => {
+  const { player, missingPaths, addSegment, removeSegment } = playWithoutSegment()
+  addSegment()
+  player.processSeconds(0.3)
+
+  removeSegment()
+  player.play(0.2, 600_000)
+  player.play(0.2)
+
+  assert.deepEqual(missingPaths, [SEGMENT_PATH, SEGMENT_PATH])
 })
 
 test('the master limiter keeps a loud mix under full scale without clipping it', () => {
