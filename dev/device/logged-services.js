@@ -40,6 +40,10 @@ export function createLoggedServices (logEvent) {
       onStopPressed: stopPresses.subscribe,
       pressStop: stopPresses.emit
     },
+    screenReader: {
+      announce: (message) => logEvent({ type: 'announcement', message }),
+      focusView: () => logEvent({ type: 'screenReaderFocus' })
+    },
     haptics: {
       playImpact: (style) => logEvent({ type: 'haptic', style }),
       playSelection: () => logEvent({ type: 'haptic', style: 'selection' })

@@ -21,6 +21,7 @@ import { createMicrophoneTest } from './microphone-test.js'
 import { createNetworkStatus } from './network-status.js'
 import { createNotifications } from './notifications.js'
 import { createPeerConnection } from './peer-connection.js'
+import { screenReader } from './screen-reader.js'
 import { createShare, saveToDevice } from './share.js'
 import { createSplashScreen } from './splash-screen.js'
 
@@ -45,6 +46,7 @@ export function createPhoneDevice () {
     keepAwake,
     links,
     microphonePermission,
+    screenReader,
     storage: AsyncStorage,
     audioPlayer: createPreviewPlayer({ nativeAudio, platform: Platform.OS }),
     clipboard: { setText: (text) => setStringAsync(text) },
