@@ -5,6 +5,9 @@ export const fontFamilies = {
   display: 'Doto_900Black'
 }
 
+/** The most that any text grows with the system text size. */
+export const MAX_FONT_SCALE = 2
+
 export const textVariants = {
   label: { fontFamily: fontFamilies.mono, fontSize: 11, lineHeight: 16, letterSpacing: 0.8, textTransform: 'uppercase' },
   micro: { fontFamily: fontFamilies.mono, fontSize: 11, lineHeight: 15 },

@@ -18,6 +18,7 @@ test('loop browser', async ({ openDevice }) => {
   await setAirplaneMode(page, false)
   await sheet.getByRole('radio', { name: 'Hip-hop' }).click()
   await sheet.getByRole('button', { name: 'Tempo' }).click()
+  await saveScreenshot(page, 'loops-tempo-menu')
   await page.getByRole('button', { name: '80–100 bpm' }).click()
   await sheet.getByRole('button', { name: /^Preview/ }).nth(1).click()
   await expect(sheet.getByRole('button', { name: /^Stop/ })).toContainText('bpm')
@@ -30,6 +31,12 @@ test('loop browser', async ({ openDevice }) => {
 
   await sheet.getByRole('textbox', { name: 'Search loops' }).fill('bagpipe polka with a very long description')
   await saveScreenshot(page, 'loops-empty')
+
+  await sheet.getByRole('button', { name: 'Close' }).click()
+  await page.getByRole('button', { name: 'Back to projects' }).click()
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await page.getByRole('button', { name: /^Downloaded sounds/ }).click()
+  await saveScreenshot(page, 'clear-downloads')
 })
 
 test('instrument sheet', async ({ openDevice }) => {

@@ -1,3 +1,4 @@
+import { MAX_EFFECTS_PER_TRACK } from '@roomtone/domain/limits.js'
 import { setAirplaneMode } from '#test/e2e/support/device.js'
 import { openCleanUpSheet, openEffectsSheet, setSubscriptionStatus } from '#test/e2e/support/effects.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
@@ -12,6 +13,9 @@ test.afterEach(closeClients)
 test('effects', async ({ openDevice }) => {
   const { page } = await openEffectsSheet(openDevice, [])
   await saveScreenshot(page, 'effects-empty')
+  await page.getByRole('button', { name: 'Presets for Voice' }).click()
+  await saveScreenshot(page, 'effects-presets-menu')
+  await page.getByRole('button', { name: /^Voice/ }).click()
 
   await page.getByRole('radio', { name: 'Warm vocal' }).click()
   await saveScreenshot(page, 'effects-reverb')
@@ -33,6 +37,12 @@ test('effects', async ({ openDevice }) => {
   await page.getByRole('button', { name: /^Delay/ }).click()
   await page.getByRole('switch', { name: 'EQ' }).click()
   await saveScreenshot(page, 'effects-offline-delay')
+})
+
+test('full effect chain', async ({ openDevice }) => {
+  const { page } = await openEffectsSheet(openDevice, Array(MAX_EFFECTS_PER_TRACK).fill({ type: 'noiseReduction' }))
+  await page.getByRole('alert').scrollIntoViewIfNeeded()
+  await saveScreenshot(page, 'effects-full')
 })
 
 test('Vocal Tuner', async ({ openDevice }) => {

@@ -3,6 +3,7 @@ import { expect, test } from '#test/e2e/support/fixtures.js'
 import { getButton } from '#test/e2e/support/navigation.js'
 import { openInStudio } from '#test/e2e/support/recording.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
+import { failServiceCalls, stallQuerySubscriptions } from '#test/e2e/support/service-faults.js'
 import { createStudioProject } from '#test/e2e/support/studio-project.js'
 import { addTestMember, closeClients, createTestUser } from '#test/integration/emulator-client.js'
 import { addTestClip, createTestAsset } from '#test/support/emulator-media.js'
@@ -35,6 +36,9 @@ test('export', async ({ openDevice }) => {
   await getButton(page, 'Export MP3').click()
   await expect(getButton(page, 'Share')).toBeVisible()
   await saveScreenshot(page, 'export-ready')
+  await page.getByRole('button', { name: /^Delete/ }).click()
+  await saveScreenshot(page, 'export-delete')
+  await getButton(page, 'Cancel').click()
 
   await page.getByRole('radio', { name: 'WAV' }).click()
   await page.getByRole('switch', { name: 'Include stems' }).click()
@@ -53,6 +57,20 @@ test('export waiting for an upload', async ({ openDevice }) => {
   await getButton(page, 'Export MP3').click()
   await expect(getButton(page, 'Cancel export')).toBeVisible()
   await saveScreenshot(page, 'export-waiting')
+  await getButton(page, 'Remove clips: Test Guest').scrollIntoViewIfNeeded()
+  await saveScreenshot(page, 'export-pending-uploads')
+  await getButton(page, 'Remove clips: Test Guest').click()
+  await saveScreenshot(page, 'export-remove-clips')
+})
+
+test('recent exports that fail to load', async ({ openDevice }) => {
+  const { owner, title } = await createSong('Night Bus', { volume: 1 })
+  const page = await openInStudio(openDevice, { user: owner, title })
+  await stallQuerySubscriptions(page, 'exports')
+  await failServiceCalls(page, 'backend', 'getDocuments')
+  await getButton(page, 'Export').click()
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'export-load-failed')
 })
 
 test('failed export', async ({ openDevice }) => {

@@ -1,9 +1,10 @@
+import { MAX_MESSAGE_LENGTH } from '#core/chat/message.js'
 import { buildNote } from '#test/builders.js'
 import { openLink, setAirplaneMode } from '#test/e2e/support/device.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
-import { getButton, getField, openChat, openProjectRow, openTab, sendChatMessage, submitSignIn } from '#test/e2e/support/navigation.js'
+import { getButton, getField, openChat, openProjectRow, openTab, sendChatMessage, submitNewProject, submitSignIn } from '#test/e2e/support/navigation.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
-import { failServiceCalls, stallQuerySubscriptions } from '#test/e2e/support/service-faults.js'
+import { failServiceCalls, stallQuerySubscriptions, stallServiceCalls } from '#test/e2e/support/service-faults.js'
 import { createProjectAndGuest, createSharedProject } from '#test/e2e/support/shared-project.js'
 import { createUser } from '#test/e2e/support/users.js'
 import { createTestProject, submitTestOperations } from '#test/integration/emulator-client.js'
@@ -34,6 +35,10 @@ test('empty project list', async ({ openDevice }) => {
   await getButton(page, 'New').click()
   await getField(page, 'Title').fill('Demo')
   await saveScreenshot(page, 'new-project')
+  await getField(page, 'Tempo').fill('999')
+  await saveScreenshot(page, 'new-project-tempo-error')
+  await getButton(page, 'Close').click()
+  await saveScreenshot(page, 'new-project-discard')
 })
 
 test('project list that has never loaded', async ({ openDevice }) => {
@@ -74,6 +79,15 @@ test('full project list', async ({ openDevice }) => {
   await saveScreenshot(page, 'projects-offline')
   await getButton(page, 'Options for Demo').click()
   await saveScreenshot(page, 'project-menu')
+  await getButton(page, 'Rename').click()
+  await saveScreenshot(page, 'project-rename')
+  await getButton(page, 'Cancel').click()
+  await getButton(page, `Options for ${LONG_TITLE}`).click()
+  await getButton(page, 'Delete project').click()
+  await saveScreenshot(page, 'project-delete')
+  await getButton(page, 'Delete').click()
+  await expect(page.getByText('You need a connection')).toBeVisible()
+  await saveScreenshot(page, 'error-notice', [page.viewportSize()])
 })
 
 test('invites', async ({ openDevice }) => {
@@ -89,12 +103,64 @@ test('invites', async ({ openDevice }) => {
   await getButton(guestPage, 'Open project').click()
   await getButton(guestPage, 'Invite').click()
   await saveScreenshot(guestPage, 'invite-sheet-editor')
+  await getButton(guestPage, 'Leave project').click()
+  await saveScreenshot(guestPage, 'project-leave')
 
   const ownerPage = await openDevice({ user: owner })
   await openProjectRow(ownerPage, 'Demo')
   await getButton(ownerPage, 'Invite').click()
   await expect(getButton(ownerPage, 'Copy link')).toBeVisible()
   await saveScreenshot(ownerPage, 'invite-sheet')
+  await getField(ownerPage, 'E-mail').fill(guest.email)
+  await getButton(ownerPage, 'Send').click()
+  await expect(ownerPage.getByText('already in this project')).toBeVisible()
+  await saveScreenshot(ownerPage, 'invite-sheet-error')
+  await getButton(ownerPage, 'Remove Test Guest').click()
+  await saveScreenshot(ownerPage, 'member-remove')
+})
+
+test('invites that cannot be accepted', async ({ openDevice }) => {
+  const { owner, projectId } = await createProjectAndGuest()
+  const guest = await createUser({ isEmailVerified: false })
+  const { token, url } = await owner.backend.callFunction('createInvite', { projectId, email: guest.email })
+  const page = await openDevice({ user: guest, path: `/invite/${token}` })
+  await getButton(page, 'Send confirmation e-mail').click()
+  await expect(getButton(page, 'Send again')).toBeVisible()
+  await saveScreenshot(page, 'invite-unverified')
+
+  await setAirplaneMode(page, true)
+  await openLink(page, `${url}-offline`)
+  await expect(getButton(page, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'invite-unreachable')
+  await setAirplaneMode(page, false)
+  await getButton(page, 'Retry').click()
+  await expect(page.getByText('Invite not found')).toBeVisible()
+  await saveScreenshot(page, 'invite-not-found')
+
+  await stallServiceCalls(page, 'backend', 'callFunction')
+  await openLink(page, url)
+  await saveScreenshot(page, 'invite-loading')
+})
+
+test('invite sheet of an unverified owner', async ({ openDevice }) => {
+  const page = await openDevice({ user: await createUser({ isEmailVerified: false }) })
+  await submitNewProject(page, { title: 'Demo', tempoBpm: 100 })
+  await getButton(page, 'Invite').click()
+  await getField(page, 'E-mail').fill('guest@example.test')
+  await getButton(page, 'Send').click()
+  await expect(getButton(page, 'Send confirmation e-mail')).toBeVisible()
+  await saveScreenshot(page, 'invite-sheet-unverified')
+})
+
+test('invite sheet that has never loaded', async ({ openDevice }) => {
+  const { owner } = await createSharedProject()
+  const page = await openDevice({ user: owner })
+  await stallQuerySubscriptions(page, 'invites')
+  await openProjectRow(page, 'Demo')
+  await getButton(page, 'Invite').click()
+  await saveScreenshot(page, 'invite-sheet-loading')
+  await setAirplaneMode(page, true)
+  await saveScreenshot(page, 'invite-sheet-offline')
 })
 
 test('chat', async ({ openDevice }) => {
@@ -137,8 +203,14 @@ test('chat that loads slowly and refuses a message', async ({ openDevice }) => {
   await openChat(page)
   await expect(page.getByRole('dialog').getByRole('progressbar')).toBeVisible()
   await saveScreenshot(page, 'chat-loading')
+  await setAirplaneMode(page, true)
+  await saveScreenshot(page, 'chat-never-loaded')
+  await setAirplaneMode(page, false)
   await failServiceCalls(page, 'backend', 'addDocument')
   await sendChatMessage(page, 'Take 1 is in, have a listen')
   await expect(getButton(page, 'Retry')).toBeVisible()
   await saveScreenshot(page, 'chat-failed')
+  await page.getByRole('switch', { name: 'Pin to the playhead' }).click()
+  await getField(page, 'Message').fill('a'.repeat(MAX_MESSAGE_LENGTH + 12))
+  await saveScreenshot(page, 'chat-too-long')
 })

@@ -1,7 +1,5 @@
-import { PortalProvider } from '@gorhom/portal'
 import { notifyManager } from '@tanstack/react-query'
 import { act, render } from '@testing-library/react-native'
-import { View } from 'react-native'
 import { NativeRouter, Route, Routes, useLocation } from 'react-router-native'
 
 import { createApp } from '#core/create-app.js'
@@ -11,6 +9,7 @@ import { createAppServices } from '#test/fakes/create-app-services.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { AppProviders } from '#views/components/app/app-providers.js'
 import { NoticeToast } from '#views/components/app/notice-toast.js'
+import { MenuHost } from '#views/components/common/menu-host.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 import { ROUTER_FUTURE_FLAGS } from '#views/router-flags.js'
 
@@ -50,15 +49,12 @@ export async function renderWithApp (element, {
     <AppProviders services={app.services} store={app.store}>
       <NativeRouter future={ROUTER_FUTURE_FLAGS} initialEntries={[path]}>
         <ThemeContext value={THEMES[theme]}>
-          <PortalProvider>
-            {/* As in the app, a page has its own view, so a modal sheet does not hide the menu or toast above it. */}
-            <View>
-              <Routes>
-                <Route path={routePath} element={element} />
-                <Route path='*' element={null} />
-              </Routes>
-            </View>
-          </PortalProvider>
+          <MenuHost>
+            <Routes>
+              <Route path={routePath} element={element} />
+              <Route path='*' element={null} />
+            </Routes>
+          </MenuHost>
           <NoticeToast />
           <LocationProbe />
         </ThemeContext>

@@ -1,4 +1,6 @@
-import { jest } from '@jest/globals'
+import { afterEach, jest } from '@jest/globals'
+import { cleanup } from '@testing-library/react-native/pure'
+import failOnConsole from 'jest-fail-on-console'
 import { setUpTests } from 'react-native-reanimated'
 
 // Each factory is the Jest set-up that the library itself publishes.
@@ -6,3 +8,8 @@ jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-na
 jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default)
 
 setUpTests()
+
+// The library's own cleanup yields to timers first, in which a list's first frame would update it outside act().
+afterEach(cleanup)
+
+failOnConsole()

@@ -1,9 +1,11 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
 
-/** Has a screen reader say `message` when it appears or changes. Live regions exist only on Android. */
+import { useServices } from './use-services.js'
+
+/** Has a screen reader say `message`, if truthy, when it appears or changes. Live regions exist only on Android. */
 export function useAnnouncement (message) {
+  const { screenReader } = useServices()
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+    if (message) screenReader.announce(message)
+  }, [message, screenReader])
 }

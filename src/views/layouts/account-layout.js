@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StatusBar, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { centeredContent, spacing } from '#styles/spacing.js'
 import { darkTheme } from '#styles/themes.js'
 import { BrandArtwork } from '#views/components/account/brand-artwork.js'
+import { ScreenTitle } from '#views/components/common/screen-title.js'
 import { PendingInviteBanner } from '#views/components/members/pending-invite-banner.js'
 import { ScrollPage } from '#views/components/common/scroll-page.js'
 import { Text } from '#views/components/common/text.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 
 // Below this window height the artwork would push the form off the screen.
@@ -16,7 +18,7 @@ const MIN_ARTWORK_WINDOW_HEIGHT = 780
 /** The frame of the signed-out pages: the brand on a dark background above a form. */
 export function AccountLayout ({ tagline, hasArtwork = true, footer, children }) {
   const { t } = useTranslation()
-  const { height: windowHeight } = useWindowDimensions()
+  const { height: windowHeight } = useScaledWindow()
   return (
     <>
       <StatusBar barStyle='light-content' />
@@ -27,9 +29,9 @@ export function AccountLayout ({ tagline, hasArtwork = true, footer, children })
             <View style={styles.heroContent}>
               {hasArtwork && windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT && <BrandArtwork />}
               <View style={styles.brand}>
-                <Text role='heading' variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
+                <ScreenTitle variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
                   {t('account.appName')}
-                </Text>
+                </ScreenTitle>
                 <Text variant='body' color='textSecondary'>{tagline}</Text>
               </View>
             </View>

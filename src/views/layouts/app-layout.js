@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal'
 import { useEffect } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { useColorScheme } from 'react-native'
@@ -11,6 +10,7 @@ import { darkTheme, lightTheme } from '#styles/themes.js'
 import { CrashScreen } from '#views/components/app/crash-screen.js'
 import { NoticeToast } from '#views/components/app/notice-toast.js'
 import { ThemeScope } from '#views/components/app/theme-scope.js'
+import { MenuHost } from '#views/components/common/menu-host.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { getParentPath } from '#views/parent-path.js'
@@ -38,7 +38,7 @@ export function AppLayout () {
   return (
     <ThemeScope theme={colorScheme === 'dark' ? darkTheme : lightTheme}>
       <ErrorBoundary FallbackComponent={CrashScreen} resetKeys={[pathname]} onReset={() => navigate('/projects', { replace: true })}>
-        <PortalProvider>{isSessionRestored && <Outlet />}</PortalProvider>
+        <MenuHost>{isSessionRestored && <Outlet />}</MenuHost>
         <NoticeToast />
       </ErrorBoundary>
     </ThemeScope>

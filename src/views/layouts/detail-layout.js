@@ -5,8 +5,8 @@ import { useNavigate } from 'react-router-native'
 
 import { centeredContent, spacing } from '#styles/spacing.js'
 import { IconButton } from '#views/components/common/icon-button.js'
+import { ScreenTitle } from '#views/components/common/screen-title.js'
 import { ScrollPage } from '#views/components/common/scroll-page.js'
-import { Text } from '#views/components/common/text.js'
 
 /** A page one level below a tab, with a back button and a title. */
 export function DetailLayout ({ title, backPath = '/settings', footer, isScrollable = true, children }) {
@@ -16,7 +16,7 @@ export function DetailLayout ({ title, backPath = '/settings', footer, isScrolla
     <SafeAreaView style={styles.page}>
       <View style={styles.header}>
         <IconButton icon='chevron-left' size={28} label={t('common.back')} onPress={() => navigate(backPath, { replace: true })} />
-        <Text role='heading' variant='title' numberOfLines={2} style={styles.title}>{title}</Text>
+        <ScreenTitle variant='title' numberOfLines={2} style={styles.title}>{title}</ScreenTitle>
       </View>
       {isScrollable
         ? <ScrollPage contentStyle={styles.scrollContent}>{children}</ScrollPage>

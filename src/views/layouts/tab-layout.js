@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import { Outlet, useLocation, useNavigate } from 'react-router-native'
+import { useLocation, useNavigate, useOutlet } from 'react-router-native'
 
 import { spacing } from '#styles/spacing.js'
 import { fontFamilies } from '#styles/typography.js'
+import { CoveredView } from '#views/components/common/covered-view.js'
 import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
 import { Touchable } from '#views/components/common/touchable.js'
@@ -21,32 +22,35 @@ export function TabLayout ({ children }) {
   const styles = useStyles(createStyles)
   const navigate = useNavigate()
   const { pathname } = useLocation()
+  const sheet = useOutlet()
 
   return (
     <>
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>{children}</SafeAreaView>
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
-        <View role='tablist' style={styles.tabs}>
-          {TABS.map(({ path, icon, labelKey }) => {
-            const isSelected = pathname.startsWith(path)
-            const color = isSelected ? 'text' : 'textSecondary'
-            return (
-              <Touchable
-                key={path}
-                role='tab'
-                aria-label={t(labelKey)}
-                aria-selected={isSelected}
-                onPress={() => navigate(path, { replace: true })}
-                style={styles.tab}
-              >
-                <Icon name={icon} color={color} />
-                <Text variant='label' color={color} style={isSelected && styles.selectedLabel}>{t(labelKey)}</Text>
-              </Touchable>
-            )
-          })}
-        </View>
-      </SafeAreaView>
-      <Outlet />
+      <CoveredView isCovered={sheet !== null}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>{children}</SafeAreaView>
+        <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
+          <View role='tablist' style={styles.tabs}>
+            {TABS.map(({ path, icon, labelKey }) => {
+              const isSelected = pathname.startsWith(path)
+              const color = isSelected ? 'text' : 'textSecondary'
+              return (
+                <Touchable
+                  key={path}
+                  role='tab'
+                  aria-label={t(labelKey)}
+                  aria-selected={isSelected}
+                  onPress={() => navigate(path, { replace: true })}
+                  style={styles.tab}
+                >
+                  <Icon name={icon} color={color} />
+                  <Text variant='label' color={color} style={isSelected && styles.selectedLabel}>{t(labelKey)}</Text>
+                </Touchable>
+              )
+            })}
+          </View>
+        </SafeAreaView>
+      </CoveredView>
+      {sheet}
     </>
   )
 }

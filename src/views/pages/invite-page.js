@@ -43,7 +43,7 @@ export function InvitePage ({ token }) {
       <ScrollPage contentStyle={styles.content}>
         <View style={styles.outcome}>
           {outcome
-            ? <InviteOutcome outcome={outcome} title={result?.title} />
+            ? <InviteOutcome key={outcome} outcome={outcome} title={result?.title} />
             : (
               <>
                 <Skeleton width={44} height={44} />

@@ -8,6 +8,7 @@ import { FramedSection } from '#views/components/common/framed-section.js'
 import { Icon } from '#views/components/common/icon.js'
 import { LevelMeter } from '#views/components/common/level-meter.js'
 import { ProgressBar } from '#views/components/common/progress-bar.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { Text } from '#views/components/common/text.js'
 import { MicrophoneDialog } from '#views/components/recording/microphone-dialog.js'
 import { useMicrophoneTest } from '#views/components/recording/use-microphone-test.js'
@@ -43,7 +44,7 @@ export function MicrophoneTestPage () {
       <FramedSection title={t('recording.input.title')}>
         <View style={styles.status}>
           <Icon name={PHASE_ICONS[phase]} size={40} color={isRunning ? 'accent' : 'textSecondary'} />
-          <Text aria-live='polite' variant='strong' style={styles.heading}>{heading}</Text>
+          <StatusText variant='strong' style={styles.heading}>{heading}</StatusText>
           <LevelMeter level={level} />
           <ProgressBar ratio={isRunning ? ratio : 0} label={heading} style={styles.progress} />
         </View>

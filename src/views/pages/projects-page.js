@@ -11,10 +11,11 @@ import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { IconButton } from '#views/components/common/icon-button.js'
+import { ListSkeleton } from '#views/components/common/list-skeleton.js'
 import { PageTitle } from '#views/components/common/page-title.js'
 import { JoinProjectDialog } from '#views/components/members/join-project-dialog.js'
 import { EmptyArrangement } from '#views/components/projects/empty-arrangement.js'
-import { ProjectListSkeleton } from '#views/components/projects/project-list-skeleton.js'
+import { COVER_SIZE } from '#views/components/projects/project-cover.js'
 import { ProjectList } from '#views/components/projects/project-list.js'
 
 function ProjectsContent ({ onCreate, onJoin }) {
@@ -27,6 +28,7 @@ function ProjectsContent ({ onCreate, onJoin }) {
   if (status === 'ready') {
     return (
       <EmptyState
+        isScrollable
         illustration={<EmptyArrangement />}
         title={t('projectList.emptyTitle')}
         message={t('projectList.emptyMessage')}
@@ -40,6 +42,7 @@ function ProjectsContent ({ onCreate, onJoin }) {
   if (isOffline) {
     return (
       <EmptyState
+        isScrollable
         icon='cloud-off-outline'
         title={t('projectList.offlineTitle')}
         message={t('projectList.offlineMessage')}
@@ -48,7 +51,7 @@ function ProjectsContent ({ onCreate, onJoin }) {
       />
     )
   }
-  return <ProjectListSkeleton />
+  return <ListSkeleton pictureSize={COVER_SIZE} style={styles.skeleton} />
 }
 
 export function ProjectsPage () {
@@ -73,5 +76,6 @@ export function ProjectsPage () {
 
 const styles = StyleSheet.create({
   page: { ...centeredContent, flex: 1 },
+  skeleton: { padding: spacing.lg },
   banner: { marginHorizontal: spacing.lg, marginTop: spacing.md }
 })

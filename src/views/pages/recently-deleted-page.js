@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { noticeShown } from '#core/notices/slice.js'
-import { selectDeletedProjects } from '#core/projects/selectors.js'
+import { selectDeletedProjects, selectProjectsStatus } from '#core/projects/selectors.js'
 import { restoreProject } from '#core/projects/thunks.js'
 import { Button } from '#views/components/common/button.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { ListRow } from '#views/components/common/list-row.js'
 import { Text } from '#views/components/common/text.js'
 import { ProjectCover } from '#views/components/projects/project-cover.js'
+import { UnloadedList } from '#views/components/settings/unloaded-list.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { DetailLayout } from '#views/layouts/detail-layout.js'
@@ -18,6 +20,7 @@ function DeletedProjectRow ({ project }) {
   const { t } = useTranslation()
   const { clock } = useServices()
   const dispatch = useDispatch()
+  const isNarrow = useIsNarrowLayout()
   const restoration = useServerAction(restoreProject, {
     onSuccess: () => dispatch(noticeShown({
       messageKey: 'projectList.deleted.restored',
@@ -30,7 +33,7 @@ function DeletedProjectRow ({ project }) {
     <ListRow
       title={project.title}
       description={t('projectList.deleted.daysLeft', { count: remainingDayCount })}
-      leading={<ProjectCover project={project} />}
+      leading={!isNarrow && <ProjectCover project={project} />}
       trailing={(
         <Button
           variant='secondary'
@@ -45,16 +48,23 @@ function DeletedProjectRow ({ project }) {
   )
 }
 
-export function RecentlyDeletedPage () {
+function DeletedProjects () {
   const { t } = useTranslation()
   const projects = useSelector(selectDeletedProjects)
+  const status = useSelector(selectProjectsStatus)
   const explanation = t('projectList.deleted.explanation')
+
+  if (status === 'loading') return <UnloadedList />
+  if (projects.length === 0) return <EmptyState icon='trash-can-outline' title={t('projectList.deleted.emptyTitle')} message={explanation} />
   return (
-    <DetailLayout title={t('projectList.deleted.title')}>
-      {projects.length === 0
-        ? <EmptyState icon='trash-can-outline' title={t('projectList.deleted.emptyTitle')} message={explanation} />
-        : <Text variant='body' color='textSecondary'>{explanation}</Text>}
+    <>
+      <Text variant='body' color='textSecondary'>{explanation}</Text>
       {projects.map((project) => <DeletedProjectRow key={project.id} project={project} />)}
-    </DetailLayout>
+    </>
   )
+}
+
+export function RecentlyDeletedPage () {
+  const { t } = useTranslation()
+  return <DetailLayout title={t('projectList.deleted.title')}><DeletedProjects /></DetailLayout>
 }

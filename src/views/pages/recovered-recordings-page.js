@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { selectAreRecoveredTakesLoaded, selectRecoveredTakes } from '#core/recording/selectors.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
+import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
 import { Text } from '#views/components/common/text.js'
 import { RecoveredTakeCard } from '#views/components/recording/recovered-take-card.js'
@@ -12,7 +13,7 @@ function RecoveredTakes () {
   const { t } = useTranslation()
   const isLoaded = useSelector(selectAreRecoveredTakesLoaded)
   const takes = useSelector(selectRecoveredTakes)
-  if (!isLoaded) return <Skeleton width='100%' height={116} />
+  if (!isLoaded) return <LoadingRegion><Skeleton height={116} /></LoadingRegion>
   if (takes.length === 0) {
     return <EmptyState icon='lifebuoy' title={t('recording.recovered.emptyTitle')} message={t('recording.recovered.emptyMessage')} />
   }

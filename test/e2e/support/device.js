@@ -15,6 +15,10 @@ export function setMicrophone (page, microphone) {
   return updateSettings(page, { microphone })
 }
 
+export function setFreeBytes (page, freeBytes) {
+  return updateSettings(page, { freeBytes })
+}
+
 export function setFontScale (page, fontScale) {
   return updateSettings(page, { fontScale })
 }

@@ -20,18 +20,19 @@ async function applyDisplay (page, { viewport, fontScale = 1 }) {
   }, LAYOUT_FRAME_COUNT)
 }
 
+function formatFileName (name, { viewport, fontScale }) {
+  return `${name}-${viewport.width}x${viewport.height}${fontScale ? '-large-text' : ''}.png`
+}
+
 /**
- * Writes `<name>-<width>x<height>.png` for each viewport and `<name>-large-text.png` for the first, then restores
- * the page. Small touch targets and axe violations are soft failures, so that one run lists them all.
+ * Writes a PNG file for each viewport at the normal and the largest text size, then restores the page.
+ * Small touch targets and axe violations are soft failures, so that one run lists them all.
  */
 export async function saveScreenshot (page, name, viewports = VIEWPORTS) {
   const originalViewport = page.viewportSize()
-  const displays = [
-    ...viewports.map((viewport) => ({ viewport, suffix: `${viewport.width}x${viewport.height}` })),
-    { viewport: viewports[0], fontScale: LARGE_FONT_SCALE, suffix: 'large-text' }
-  ]
+  const displays = viewports.flatMap((viewport) => [{ viewport }, { viewport, fontScale: LARGE_FONT_SCALE }])
   for (const display of displays) {
-    const fileName = `${name}-${display.suffix}.png`
+    const fileName = formatFileName(name, display)
     await applyDisplay(page, display)
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) })
     expect.soft(await findSmallTouchTargets(page), `small touch targets in ${fileName}`).toEqual([])

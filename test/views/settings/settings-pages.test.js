@@ -1,8 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
 import { messageQueued } from '#core/chat-outbox/slice.js'
+import { networkStatusChanged } from '#core/connection/slice.js'
 import { blockedUsersReceived } from '#core/moderation/slice.js'
 import { selectPreferences } from '#core/preferences/slice.js'
+import { summariesReceived } from '#core/projects/slice.js'
 import { subscriptionReceived, subscriptionStatusChanged } from '#core/subscription/slice.js'
 import { createFakeAuth, TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { pressButton } from '#test/views/press-button.js'
@@ -80,7 +82,21 @@ test('Unblock deletes the block document', async () => {
 })
 
 test('Recently deleted explains the 30 days while empty', async () => {
-  await renderWithApp(<RecentlyDeletedPage />)
+  await renderWithApp(<RecentlyDeletedPage />, { actions: [summariesReceived({ summaries: [], sentProjectIds: [] })] })
 
   expect(screen.getByText(/stay here for 30 days/)).toBeOnTheScreen()
+})
+
+describe.each([['Recently deleted', RecentlyDeletedPage], ['Blocked people', BlockedPeoplePage]])('%s, before its list arrives,', (title, Page) => {
+  test('is loading', async () => {
+    await renderWithApp(<Page />)
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+  })
+
+  test('says when the phone is offline', async () => {
+    await renderWithApp(<Page />, { actions: [networkStatusChanged(false)] })
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen()
+  })
 })

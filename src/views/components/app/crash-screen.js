@@ -4,5 +4,5 @@ import { ErrorState } from '#views/components/common/error-state.js'
 
 export function CrashScreen ({ resetErrorBoundary }) {
   const { t } = useTranslation()
-  return <ErrorState message={t('common.crashMessage')} onRetry={resetErrorBoundary} />
+  return <ErrorState isScrollable message={t('common.crashMessage')} onRetry={resetErrorBoundary} />
 }

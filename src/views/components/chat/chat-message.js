@@ -29,6 +29,7 @@ function MessageChips ({ message }) {
         <Chip
           icon='play'
           label={formatPinnedPosition({ positionMs, project }, t)}
+          accessibilityHint={t('chat.playHint')}
           disabled={isLocked}
           onPress={() => dispatch(startPlayback({ fromMs: positionMs }))}
         />
@@ -53,7 +54,7 @@ export function ChatMessage ({ message, onShowActions }) {
     <View testID='chat-message' style={styles.message}>
       <Avatar name={senderName} colorIndex={sender?.colorIndex ?? null} size={32} />
       <View style={styles.content}>
-        <View style={styles.byline}>
+        <View accessible style={styles.byline}>
           <Text variant='smallStrong' numberOfLines={1} style={styles.name}>{isOwnMessage ? t('chat.you') : senderName}</Text>
           <Text variant='caption' color={message.state === 'failed' ? 'accent' : 'textSecondary'}>
             {statusKey ? t(statusKey) : dayjs(message.sentAt).format('H:mm')}
@@ -79,7 +80,7 @@ export function ChatMessage ({ message, onShowActions }) {
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   content: { flex: 1 },
-  byline: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   name: { flexShrink: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   options: { marginTop: -spacing.sm, marginLeft: -spacing.md, marginRight: -spacing.md }

@@ -9,6 +9,7 @@ import { selectIsOffline } from '#core/connection/slice.js'
 import { selectProject } from '#core/project/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
+import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
 import { PresenceRow } from '#views/components/presence/presence-row.js'
@@ -30,11 +31,12 @@ function ChatHistory () {
   }, [dispatch, messages])
 
   if (messages.length > 0) return <MessageList messages={messages} />
-  if (isLoaded || isOffline) return <EmptyState title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />
+  if (isLoaded) return <EmptyState isScrollable title={t('chat.emptyTitle')} message={t('chat.emptyMessage')} />
+  if (isOffline) return <EmptyState isScrollable title={t('chat.unloadedTitle')} message={t('chat.unloadedMessage')} />
   return (
-    <View accessible role='progressbar' aria-label={t('common.loading')} style={styles.skeleton}>
+    <LoadingRegion style={styles.skeleton}>
       {SKELETON_WIDTHS.map((width) => <Skeleton key={width} width={width} height={36} />)}
-    </View>
+    </LoadingRegion>
   )
 }
 

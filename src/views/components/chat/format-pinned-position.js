@@ -1,7 +1,7 @@
-import { getBarPosition } from '@roomtone/domain/time.js'
-import { formatTime } from '#core/studio/time-format.js'
+import { getMeter } from '#core/studio/grid.js'
+import { formatTime, getBarPosition } from '#core/studio/time-format.js'
 
 export function formatPinnedPosition ({ positionMs, project }, t) {
   const time = formatTime(positionMs)
-  return project.type === 'music' ? t('chat.barPosition', { time, bar: getBarPosition(positionMs, project).bar }) : time
+  return project.type === 'music' ? t('chat.barPosition', { time, bar: getBarPosition(positionMs, getMeter(project)).bar }) : time
 }

@@ -45,6 +45,7 @@ export function MessageComposer () {
           icon='map-marker-outline'
           trailingIcon='close'
           label={formatPinnedPosition({ positionMs, project }, t)}
+          accessibilityHint={t('chat.unpinHint')}
           onPress={togglePin}
           style={styles.pin}
         />

@@ -3,14 +3,17 @@ import dayjs from 'dayjs'
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
 
 import { getMessageKey } from '#core/chat/message.js'
 import { selectHasOlderMessages } from '#core/chat/selectors.js'
 import { loadOlderMessages } from '#core/chat/thunks.js'
+import { selectUserId } from '#core/session/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { Button } from '#views/components/common/button.js'
 import { Text } from '#views/components/common/text.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { ChatMessage } from './chat-message.js'
 import { MessageActions } from './message-actions.js'
@@ -24,9 +27,16 @@ function formatDay (timeMs, t) {
   return day.format('D MMM YYYY')
 }
 
+function describeLastMessage ({ state, senderId, senderName, text }, userId, t) {
+  if (state === 'failed') return t('chat.sendFailed')
+  return senderId === userId ? null : t('chat.received', { name: senderName, text })
+}
+
 export function MessageList ({ messages }) {
   const { t } = useTranslation()
   const listRef = useRef(null)
+  const isMotionReduced = useReducedMotion()
+  const userId = useSelector(selectUserId)
   const hasOlderMessages = useSelector(selectHasOlderMessages)
   const paging = useServerAction(loadOlderMessages)
   const [menuMessage, setMenuMessage] = useState(null)
@@ -34,8 +44,10 @@ export function MessageList ({ messages }) {
   const queuedMessageId = lastMessage.state === 'queued' ? lastMessage.clientMessageId : null
 
   useEffect(() => {
-    if (queuedMessageId) listRef.current.scrollToEnd()
-  }, [queuedMessageId])
+    if (queuedMessageId) listRef.current.scrollToEnd({ animated: !isMotionReduced })
+  }, [queuedMessageId, isMotionReduced])
+
+  useAnnouncement(describeLastMessage(lastMessage, userId, t))
 
   function loadOlderPage () {
     if (hasOlderMessages && !paging.isPending) paging.mutate()
@@ -59,7 +71,7 @@ export function MessageList ({ messages }) {
         data={messages}
         keyExtractor={getMessageKey}
         renderItem={renderMessage}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={{ ...SCROLL_ANCHORING, animateAutoScrollToBottom: !isMotionReduced }}
         onStartReached={loadOlderPage}
         keyboardShouldPersistTaps='handled'
         ListHeaderComponent={hasOlderMessages

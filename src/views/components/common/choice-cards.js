@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 
 import { spacing } from '#styles/spacing.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { Icon } from './icon.js'
 import { Text } from './text.js'
@@ -8,20 +9,27 @@ import { Touchable } from './touchable.js'
 
 export function ChoiceCards ({ label, options, value, onChange, style }) {
   const styles = useStyles(createStyles)
+  const isNarrow = useIsNarrowLayout()
   return (
-    <View role='radiogroup' aria-label={label} style={[styles.row, style]}>
+    <View role='radiogroup' aria-label={label} style={[styles.group, !isNarrow && styles.row, style]}>
       {options.map((option) => (
-        <ChoiceCard key={option.value} option={option} isSelected={option.value === value} onPress={() => onChange(option.value)} />
+        <ChoiceCard
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={!isNarrow && styles.column}
+        />
       ))}
     </View>
   )
 }
 
-function ChoiceCard ({ option, isSelected, onPress }) {
+function ChoiceCard ({ option, isSelected, onPress, style }) {
   const styles = useStyles(createStyles)
   const color = isSelected ? 'accent' : 'text'
   return (
-    <Touchable role='radio' aria-checked={isSelected} onPress={onPress} style={[styles.card, isSelected && styles.selected]}>
+    <Touchable role='radio' aria-checked={isSelected} onPress={onPress} style={[styles.card, isSelected && styles.selected, style]}>
       {option.icon && <Icon name={option.icon} size={26} color={color} style={styles.icon} />}
       <Text variant='strong' color={color}>{option.label}</Text>
       <Text variant='caption' color='textSecondary'>{option.description}</Text>
@@ -31,8 +39,10 @@ function ChoiceCard ({ option, isSelected, onPress }) {
 }
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  card: { flex: 1, gap: 2, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  card: { gap: 2, padding: spacing.md, borderWidth: 1, borderColor: colors.border },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   icon: { marginBottom: spacing.sm },
   badge: { position: 'absolute', top: -9, left: spacing.sm, paddingHorizontal: spacing.xs, backgroundColor: colors.background }

@@ -9,14 +9,13 @@ export function FieldError ({ message }) {
   useAnnouncement(message)
   return (
     <View role='alert' style={styles.row}>
-      <Icon name='alert-circle-outline' size={16} color='accent' style={styles.icon} />
+      <Icon name='alert-circle-outline' size={16} color='accent' />
       <Text variant='bodySmall' color='accent' style={styles.message}>{message}</Text>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs },
-  icon: { marginTop: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   message: { flex: 1 }
 })

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
@@ -21,6 +22,7 @@ export function Knob ({
   label, accessibilityLabel = label, value, min, max, taper, defaultValue, isBipolar = false, formatValue = String,
   color, size = 52, isLabelHidden = false, disabled = false, onChange, onCommit, style
 }) {
+  const { t } = useTranslation()
   const { colors } = useTheme()
   const [draggedValue, setDraggedValue] = useState(null)
   const hasTurned = useRef(false)
@@ -51,8 +53,11 @@ export function Knob ({
       if (!hasTurned.current) onCommit(defaultValue)
     })
 
-  function stepValue ({ nativeEvent: { actionName } }) {
-    if (!disabled) onCommit(moveValue(value, ACTION_DISTANCES[actionName], range))
+  const resetActions = defaultValue === undefined ? [] : [{ name: 'reset', label: t('common.reset') }]
+
+  function runAction ({ nativeEvent: { actionName } }) {
+    if (disabled) return
+    onCommit(actionName === 'reset' ? defaultValue : moveValue(value, ACTION_DISTANCES[actionName], range))
   }
 
   return (
@@ -65,8 +70,8 @@ export function Knob ({
       aria-valuemax={100}
       aria-valuenow={Math.round(100 * convertValueToPosition(shownValue, range))}
       aria-valuetext={formatValue(shownValue)}
-      accessibilityActions={ADJUSTABLE_ACTIONS}
-      onAccessibilityAction={stepValue}
+      accessibilityActions={[...ADJUSTABLE_ACTIONS, ...resetActions]}
+      onAccessibilityAction={runAction}
       style={[styles.knob, style]}
     >
       <GestureDetector gesture={Gesture.Simultaneous(pan, doubleTap)}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '#styles/spacing.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { Icon } from './icon.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
@@ -20,16 +21,18 @@ export function ListRow ({
   style,
   ...props
 }) {
+  const isNarrow = useIsNarrowLayout()
   const Container = onPress ? Touchable : View
   const chevron = onPress && <Icon name='chevron-right' size={20} color='textSecondary' />
   return (
     <Container onPress={onPress} style={[styles.row, style]} {...props}>
       {leading}
       <View style={styles.text}>
-        <Text color={isDestructive ? 'accent' : titleColor} numberOfLines={titleLineCount}>{title}</Text>
+        <Text color={isDestructive ? 'accent' : titleColor} numberOfLines={isNarrow ? titleLineCount + 1 : titleLineCount}>{title}</Text>
+        {value && isNarrow && <Text variant='caption' color={valueColor}>{value}</Text>}
         {description && <Text variant='caption' color='textSecondary'>{description}</Text>}
       </View>
-      {value && <Text variant='caption' color={valueColor} style={styles.value}>{value}</Text>}
+      {value && !isNarrow && <Text variant='caption' color={valueColor} style={styles.value}>{value}</Text>}
       {trailing === undefined ? chevron : trailing}
     </Container>
   )

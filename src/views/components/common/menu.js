@@ -5,11 +5,13 @@ import { spacing } from '#styles/spacing.js'
 import { ThemeContext, useTheme } from '#views/hooks/use-theme.js'
 import { Icon } from './icon.js'
 import { ListRow } from './list-row.js'
+import { useMenuRegistration } from './menu-host.js'
 import { Sheet } from './sheet.js'
 
 // A portal, not a Modal: iOS cannot present a Dialog while another Modal is being dismissed.
 export function Menu ({ title, items, onClose }) {
   const theme = useTheme()
+  useMenuRegistration()
 
   function selectItem (item) {
     onClose()

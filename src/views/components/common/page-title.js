@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 
 import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
-import { Text } from './text.js'
+import { ScreenTitle } from './screen-title.js'
 
 /** A tab's title, with `children` as actions on its right. */
 export function PageTitle ({ title, children }) {
   return (
     <View style={styles.row}>
-      <Text role='heading' variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.title}>{title}</Text>
+      <ScreenTitle variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.title}>{title}</ScreenTitle>
       {children}
     </View>
   )

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { centeredContent, spacing } from '#styles/spacing.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 import { useSheetMotion } from '#views/hooks/use-sheet-motion.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { SheetHeader } from './sheet-header.js'
@@ -29,10 +30,13 @@ export function Sheet ({
   const styles = useStyles(createStyles)
   const insets = useSafeAreaInsets()
   const { height: windowHeight } = useWindowDimensions()
+  const { textScale } = useScaledWindow()
   const { dismissGesture, panelStyle, scrimStyle } = useSheetMotion(onClose)
   useBackHandler(onClose)
 
-  const panelSize = { height: heightRatio && windowHeight * heightRatio, marginTop: insets.top + spacing.sm, paddingBottom: insets.bottom }
+  // A modal sheet grows with its text, and shrinks to fit the window.
+  const height = heightRatio && windowHeight * heightRatio * (isModal ? textScale : 1)
+  const panelSize = { height, marginTop: insets.top + spacing.sm, paddingBottom: insets.bottom }
   const panelWidth = isFullWidth ? { paddingLeft: insets.left, paddingRight: insets.right } : centeredContent
   const contentStyle = isPadded && styles.padded
 

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 
 import { spacing } from '#styles/spacing.js'
-import { fontFamilies } from '#styles/typography.js'
+import { fontFamilies, MAX_FONT_SCALE } from '#styles/typography.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 import { FieldError } from './field-error.js'
 import { Text } from './text.js'
@@ -29,8 +29,9 @@ export function TextField ({ label, isLabelHidden = false, error, leading, acces
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || undefined}
           keyboardAppearance={theme.name}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.colors.textSecondary}
           selectionColor={theme.colors.accent}
           onFocus={handleFocus}

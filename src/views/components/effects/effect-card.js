@@ -13,6 +13,7 @@ import { Icon } from '#views/components/common/icon.js'
 import { Switch } from '#views/components/common/switch.js'
 import { Text } from '#views/components/common/text.js'
 import { Touchable } from '#views/components/common/touchable.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { EffectControls } from './effect-controls.js'
 import { EFFECT_CATALOG } from './effect-catalog.js'
@@ -29,6 +30,7 @@ export function EffectCard ({ effect, color, handle, isExpanded, onToggle }) {
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const isLocked = !useSelector(selectIsEntitled) && isTuner(effect)
+  const isNarrow = useIsNarrowLayout()
   const name = t(`effects.names.${effect.type}`)
 
   function removeCard () {
@@ -56,7 +58,7 @@ export function EffectCard ({ effect, color, handle, isExpanded, onToggle }) {
       {isExpanded && (
         <View style={styles.controls}>
           {isLocked && (
-            <View style={styles.lockNotice}>
+            <View style={!isNarrow && styles.lockNotice}>
               <Text variant='bodySmall' color='textSecondary' style={styles.lockMessage}>{t('effects.tuner.locked')}</Text>
               <UnlockChip />
             </View>
@@ -75,5 +77,5 @@ const createStyles = ({ colors }) => ({
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   lockNotice: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  lockMessage: { flex: 1 }
+  lockMessage: { flexGrow: 1, flexShrink: 1 }
 })

@@ -11,6 +11,7 @@ import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
 import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { CleanUpSection } from './clean-up-section.js'
 
 const OUTCOME_ICONS = {
@@ -32,6 +33,7 @@ export function LevelVoicesSection ({ voiceTracks }) {
   const isOffline = useSelector(selectIsOffline)
   const isListingAssets = useSelector(selectIsListingAssets)
   const leveling = useMutation({ mutationFn: () => dispatch(levelVoices(voiceTracks.map(({ id }) => id))), networkMode: 'always' })
+  useAnnouncement(leveling.isSuccess && t('cleanUp.level.finished'))
 
   function renderResult (track) {
     const result = leveling.data?.find(({ trackId }) => trackId === track.id)
@@ -46,7 +48,7 @@ export function LevelVoicesSection ({ voiceTracks }) {
 
   return (
     <CleanUpSection title={t('cleanUp.level.title')} description={t('cleanUp.level.description')}>
-      {leveling.isSuccess && <View aria-live='polite' style={styles.results}>{voiceTracks.map(renderResult)}</View>}
+      {leveling.isSuccess && <View style={styles.results}>{voiceTracks.map(renderResult)}</View>}
       {leveling.isError && <Banner tone='error' message={t(isOffline ? 'cleanUp.level.offline' : 'cleanUp.level.failed')} />}
       <Button
         variant={leveling.isSuccess ? 'secondary' : 'primary'}

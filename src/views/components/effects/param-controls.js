@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '#styles/spacing.js'
 import { Knob } from '#views/components/common/knob.js'
 import { SwitchRow } from '#views/components/common/switch-row.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 import { ChoiceChips } from './choice-chips.js'
 import { formatParam } from './format-param.js'
 
 const MAX_KNOBS_PER_ROW = 4
+const MIN_WINDOW_WIDTH_PER_KNOB = 80
 
 function listUsedParams (descriptors, params, kind) {
   return Object.entries(descriptors).filter(([, descriptor]) => descriptor.kind === kind && (descriptor.isUsed?.(params) ?? true))
@@ -20,7 +22,8 @@ function listUsedParams (descriptors, params, kind) {
 export function ParamControls ({ ownerName, descriptors, params, color, disabled, onPreview, onCommit }) {
   const { t } = useTranslation()
   const knobs = listUsedParams(descriptors, params, 'number')
-  const rowCount = Math.ceil(knobs.length / MAX_KNOBS_PER_ROW)
+  const maxColumnCount = Math.min(MAX_KNOBS_PER_ROW, Math.floor(useScaledWindow().width / MIN_WINDOW_WIDTH_PER_KNOB))
+  const rowCount = Math.ceil(knobs.length / maxColumnCount)
   const knobStyle = { width: `${Math.floor(100 / Math.ceil(knobs.length / rowCount))}%` }
   const getLabel = (name) => t(`effects.params.${name}`)
 

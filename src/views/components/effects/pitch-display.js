@@ -8,6 +8,7 @@ import { getNoteName, getPitchClass } from '@roomtone/domain/pitch.js'
 
 import { spacing } from '#styles/spacing.js'
 import { Text } from '#views/components/common/text.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 import { HISTORY_LENGTH, usePitchHistory } from './use-pitch-history.js'
 
@@ -62,6 +63,7 @@ export function PitchDisplay ({ effectId, params, color }) {
   const styles = useStyles(createStyles)
   const history = usePitchHistory(effectId)
   const [width, setWidth] = useState(0)
+  const isNarrow = useIsNarrowLayout()
   const latest = history.at(-1)
 
   return (
@@ -71,7 +73,7 @@ export function PitchDisplay ({ effectId, params, color }) {
           ? <PitchTraces history={history} scaleMask={getScaleMask(params)} width={width} color={color} />
           : <Text variant='bodySmall' color='textSecondary' style={styles.hint}>{t('effects.tuner.hint')}</Text>}
       </View>
-      <View style={styles.readouts}>
+      <View style={!isNarrow && styles.readouts}>
         <Readout label={t('effects.tuner.sung')} text={formatPitch(t, latest?.sungPitch)} color={colors.textSecondary} />
         <Readout label={t('effects.tuner.corrected')} text={formatPitch(t, latest?.correctedPitch)} color={color} />
       </View>
@@ -83,6 +85,6 @@ const createStyles = ({ colors }) => ({
   graph: { minHeight: HEIGHT, justifyContent: 'center', backgroundColor: colors.surfaceSunken },
   hint: { padding: spacing.lg, textAlign: 'center' },
   readouts: { flexDirection: 'row' },
-  readout: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  readout: { flexGrow: 1, minWidth: '50%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   swatch: { width: 3, height: 12 }
 })

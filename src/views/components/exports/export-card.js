@@ -11,9 +11,11 @@ import { FramedSection } from '#views/components/common/framed-section.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { ListRow } from '#views/components/common/list-row.js'
 import { ProgressBar } from '#views/components/common/progress-bar.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { Text } from '#views/components/common/text.js'
 import { formatAge } from '#views/format/age.js'
 import { formatBytes } from '#views/format/bytes.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { DeleteExportButton } from './delete-export-button.js'
 import { ExportWaveform } from './export-waveform.js'
@@ -25,8 +27,10 @@ const TITLE_COLORS = { queued: 'textSecondary', rendering: 'warning', ready: 'su
 export function ExportCard ({ exportDocument, isWaitingForUploads }) {
   const { t } = useTranslation()
   const { state, stems } = exportDocument
+  const stateName = t(`exports.states.${state}`)
+  useAnnouncement(t('exports.stateAnnouncement', { state: stateName }))
   return (
-    <FramedSection title={t(`exports.states.${state}`)} titleColor={TITLE_COLORS[state]}>
+    <FramedSection title={stateName} titleColor={TITLE_COLORS[state]}>
       {state === 'ready' && <ReadyExport exportDocument={exportDocument} />}
       {state === 'failed' && <FailedExport exportDocument={exportDocument} />}
       {isExportActive(exportDocument) && <ActiveExport exportDocument={exportDocument} isWaitingForUploads={isWaitingForUploads} />}
@@ -90,7 +94,7 @@ function FailedExport ({ exportDocument }) {
   return (
     <View style={styles.body}>
       <ExportHeading exportDocument={exportDocument} description={formatAge(exportDocument.createdAt, t)} />
-      <Text role='alert' variant='bodySmall'>{t(`exports.failures.${exportDocument.failureReason}`)}</Text>
+      <StatusText role='alert' variant='bodySmall'>{t(`exports.failures.${exportDocument.failureReason}`)}</StatusText>
     </View>
   )
 }

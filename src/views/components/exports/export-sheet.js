@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { isExportActive } from '@roomtone/domain/exports/options.js'
@@ -13,6 +12,7 @@ import { selectProject } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { Banner } from '#views/components/common/banner.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
+import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
 import { PendingTakes } from '#views/components/recording/pending-takes.js'
@@ -95,7 +95,7 @@ function ProjectExportSheet ({ project }) {
       {hasUsableBackup && <PendingTakes />}
       {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
       {shownExport && isExportActive(shownExport) && <NotificationPrompt />}
-      {isPending && !isOffline && <View testID='export-skeleton'><Skeleton height={50} /></View>}
+      {isPending && !isOffline && <LoadingRegion testID='export-skeleton'><Skeleton height={50} /></LoadingRegion>}
       {isError && !isOffline && (
         <Banner tone='error' message={t('exports.loadFailed')} actionLabel={t('common.retry')} onAction={() => refetch()} />
       )}

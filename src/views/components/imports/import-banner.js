@@ -11,7 +11,11 @@ import { IconButton } from '#views/components/common/icon-button.js'
 import { Icon } from '#views/components/common/icon.js'
 import { ProgressBar } from '#views/components/common/progress-bar.js'
 import { Text } from '#views/components/common/text.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useStyles } from '#views/hooks/use-theme.js'
+
+// The banner takes its height from the timeline.
+const MAX_FONT_SCALE = 1.4
 
 /** Shows each of the open project's imports until its clip appears. */
 export function ImportBanner () {
@@ -26,13 +30,14 @@ function ImportRow ({ fileImport }) {
   const styles = useStyles(createStyles)
   const { fileName, phase, progress } = fileImport
   const isFailed = phase === 'failed'
+  useAnnouncement(isFailed && t('imports.failed'))
   return (
     <View style={styles.banner}>
       <View style={styles.row}>
         <Icon name={isFailed ? 'alert-circle-outline' : 'file-music-outline'} size={20} color={isFailed ? 'accent' : 'textSecondary'} />
         <View style={styles.text}>
-          <Text variant='smallStrong' numberOfLines={1}>{fileName}</Text>
-          <Text variant='caption' color={isFailed ? 'accent' : 'textSecondary'}>
+          <Text variant='smallStrong' numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{fileName}</Text>
+          <Text variant='caption' color={isFailed ? 'accent' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(`imports.${phase}`, { percent: Math.floor(progress * 100) })}
           </Text>
         </View>

@@ -42,6 +42,7 @@ export function LoopList ({ loops }) {
   if (loops.length === 0) {
     return (
       <EmptyState
+        isScrollable
         title={t('loops.emptyTitle')}
         message={t('loops.emptyMessage')}
         actionLabel={t('catalog.clearFilters')}

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { decodeThumbnail } from '@roomtone/domain/catalog/thumbnail.js'
 
@@ -13,6 +13,7 @@ import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
 import { Touchable } from '#views/components/common/touchable.js'
 import { Waveform } from '#views/components/common/waveform.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 
 const MIN_WINDOW_WIDTH_FOR_WAVEFORM = 360
@@ -27,7 +28,7 @@ function PreviewIcon ({ download, isPreviewing }) {
 export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, onPreview, onAdd }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { width: windowWidth } = useWindowDimensions()
+  const { width: windowWidth } = useScaledWindow()
   const color = useSoundColor(loop.instrument)
   const download = useDownloadState('loop', loop.id)
   const isRecording = useSelector(selectIsTransportLocked)

@@ -7,7 +7,7 @@ import { selectLoopFilters } from '#core/catalog/selectors.js'
 import { CatalogPlaceholder } from '#views/components/catalog/catalog-placeholder.js'
 import { useCatalog } from '#views/components/catalog/use-catalog.js'
 import { Sheet } from '#views/components/common/sheet.js'
-import { Text } from '#views/components/common/text.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
 import { LoopFilters } from './loop-filters.js'
 import { LoopList } from './loop-list.js'
@@ -22,7 +22,7 @@ export function LoopsSheet () {
   const matches = useMemo(() => catalog.entries && filterLoops(catalog.entries, filters), [catalog.entries, filters])
 
   const countLabel = matches && (
-    <Text aria-live='polite' variant='caption' color='textSecondary'>{t('loops.found', { count: matches.length })}</Text>
+    <StatusText variant='caption' color='textSecondary'>{t('loops.found', { count: matches.length })}</StatusText>
   )
   return (
     <Sheet

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectUser } from '#core/session/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { Icon } from '#views/components/common/icon.js'
+import { ScreenTitle } from '#views/components/common/screen-title.js'
 import { Text } from '#views/components/common/text.js'
 
 const APPEARANCES = {
@@ -27,7 +28,7 @@ export function InviteOutcome ({ outcome, title }) {
   return (
     <View style={styles.outcome}>
       <Icon name={icon} size={44} color={color} />
-      <Text role='heading' variant='display'>{t(`members.outcomes.${outcome}.title`)}</Text>
+      <ScreenTitle variant='display'>{t(`members.outcomes.${outcome}.title`)}</ScreenTitle>
       <Text variant='body' color='textSecondary'>{t(`members.outcomes.${outcome}.message`, { title, email })}</Text>
     </View>
   )

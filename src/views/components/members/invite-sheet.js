@@ -8,6 +8,7 @@ import { selectIsOwner, selectProject } from '#core/project/selectors.js'
 import { selectIsProjectOnServer } from '#core/sync/selectors.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
+import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
 import { Text } from '#views/components/common/text.js'
@@ -32,7 +33,7 @@ function OwnerContent ({ project }) {
       {isOffline && <Banner icon='cloud-off-outline' message={t('members.offline')} />}
       {isLoaded && <EmailInviteForm projectId={project.id} />}
       {isLoaded && <InviteLinkSection project={project} linkInvites={invites.filter((invite) => !invite.email)} />}
-      {!isLoaded && !isOffline && <><Skeleton height={70} /><Skeleton height={72} /></>}
+      {!isLoaded && !isOffline && <LoadingRegion><Skeleton height={158} /></LoadingRegion>}
       <MemberList projectId={project.id} emailInvites={invites?.filter((invite) => invite.email) ?? []} />
     </>
   )

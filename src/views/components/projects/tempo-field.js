@@ -13,6 +13,9 @@ import { Text } from '#views/components/common/text.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
+// TalkBack activates a button without a press-in.
+const TAP_ACTIONS = [{ name: 'activate' }]
+
 /** A tempo that is typed, stepped or tapped. `onChange` only receives valid tempos. */
 export function TempoField ({ value, onChange }) {
   const { t } = useTranslation()
@@ -65,7 +68,14 @@ export function TempoField ({ value, onChange }) {
             <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={1.2}>{t('projectList.bpm')}</Text>
           </View>
         </Stepper>
-        <Button variant='secondary' size='compact' label={t('projectList.tap')} onPressIn={registerTap} />
+        <Button
+          variant='secondary'
+          size='compact'
+          label={t('projectList.tap')}
+          accessibilityActions={TAP_ACTIONS}
+          onAccessibilityAction={registerTap}
+          onPressIn={registerTap}
+        />
       </View>
       {isDraftOutOfRange && <FieldError message={t('projectList.tempoRange', { min: MIN_TEMPO_BPM, max: MAX_TEMPO_BPM })} />}
     </View>

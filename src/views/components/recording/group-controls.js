@@ -11,6 +11,7 @@ import { selectUser } from '#core/session/selectors.js'
 import { formatTime } from '#core/studio/time-format.js'
 import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { Text } from '#views/components/common/text.js'
 import { useInputLevel, useTalkbackLevel } from '#views/hooks/use-engine-status.js'
 
@@ -69,9 +70,9 @@ export function GroupControls () {
   return (
     <>
       {phase === 'countdown' && (
-        <Text role='alert' aria-live='assertive' variant='display' color='accent' style={styles.countdown}>
+        <StatusText role='alert' variant='display' color='accent' style={styles.countdown}>
           {t('groupRecording.countdown', { seconds: countdownSeconds })}
-        </Text>
+        </StatusText>
       )}
       <ScrollView tabIndex={0} contentContainerStyle={styles.list}>
         <RecordingWarning />

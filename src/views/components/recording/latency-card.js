@@ -8,7 +8,9 @@ import { selectRoute } from '#core/recording/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
 import { ListRow } from '#views/components/common/list-row.js'
+import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { Stepper } from '#views/components/common/stepper.js'
 import { Text } from '#views/components/common/text.js'
 
@@ -19,7 +21,7 @@ export function LatencyCard ({ isLocked }) {
   const dispatch = useDispatch()
   const route = useSelector(selectRoute)
   const latency = useSelector(selectCurrentLatency)
-  if (!latency) return <Skeleton width='100%' height={170} />
+  if (!latency) return <LoadingRegion><Skeleton height={170} /></LoadingRegion>
   return (
     <FramedSection title={t('calibration.delay')}>
       <Stepper
@@ -30,7 +32,7 @@ export function LatencyCard ({ isLocked }) {
         onIncrease={() => dispatch(adjustLatency(1))}
         style={styles.stepper}
       >
-        <Text aria-live='polite' variant='display'>{t('calibration.value', { latencyMs: latency.latencyMs })}</Text>
+        <StatusText variant='display'>{t('calibration.value', { latencyMs: latency.latencyMs })}</StatusText>
         <Text variant='caption' color={latency.isCalibrated ? 'success' : 'textSecondary'} style={styles.source}>
           {t(latency.isCalibrated ? 'calibration.calibrated' : 'calibration.reported')}
         </Text>

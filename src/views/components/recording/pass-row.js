@@ -58,6 +58,6 @@ const createStyles = ({ colors }) => ({
     borderColor: colors.border
   },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  labels: { width: 84 },
+  labels: { minWidth: 84, maxWidth: '60%' },
   waveform: { flex: 1, height: WAVEFORM_HEIGHT }
 })

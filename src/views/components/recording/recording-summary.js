@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsGroupRecording, selectParticipants } from '#core/group-recording/selectors.js'
 import { selectSecondsLeft, selectTake } from '#core/recording/selectors.js'
 import { formatTime } from '#core/studio/time-format.js'
 import { Text } from '#views/components/common/text.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 
 const MIN_WIDTH_FOR_SUBJECT = 360
 
 export function RecordingSummary () {
   const { t } = useTranslation()
-  const { width, fontScale } = useWindowDimensions()
+  const { width } = useScaledWindow()
   const take = useSelector(selectTake)
   const secondsLeft = useSelector(selectSecondsLeft)
   const isGroupRecording = useSelector(selectIsGroupRecording)
@@ -20,7 +20,7 @@ export function RecordingSummary () {
   const subject = isGroupRecording ? t('groupRecording.voiceCount', { count: Math.max(1, voiceCount) }) : take.name
   return (
     <Text variant='caption' color='textSecondary' numberOfLines={1}>
-      {t(width / fontScale < MIN_WIDTH_FOR_SUBJECT
+      {t(width < MIN_WIDTH_FOR_SUBJECT
         ? 'recording.timeLeft'
         : 'recording.summary', { subject, timeLeft: formatTime(secondsLeft * 1000) })}
     </Text>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -15,9 +15,11 @@ import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { Icon } from '#views/components/common/icon.js'
+import { ScreenTitle } from '#views/components/common/screen-title.js'
 import { ScrollPage } from '#views/components/common/scroll-page.js'
 import { Text } from '#views/components/common/text.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { PitchArtwork } from './pitch-artwork.js'
 import { PurchaseOptions } from './purchase-options.js'
@@ -38,7 +40,7 @@ const OUTCOME_TONES = {
 export function Paywall ({ onClose, onUnlocked }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { height: windowHeight } = useWindowDimensions()
+  const { height: windowHeight } = useScaledWindow()
   const isEntitled = useSelector(selectIsEntitled)
   const [outcome, setOutcome] = useState(null)
   const outcomeHandlers = { onMutate: () => setOutcome(null), onSuccess: setOutcome, onError: () => setOutcome('unreachable') }
@@ -68,7 +70,7 @@ export function Paywall ({ onClose, onUnlocked }) {
         <ScrollPage contentStyle={centeredContent}>
           {windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT && <PitchArtwork />}
           <View style={styles.summary}>
-            <Text role='heading' variant='display'>{t('subscription.headline')}</Text>
+            <ScreenTitle variant='display'>{t('subscription.headline')}</ScreenTitle>
             {BENEFITS.map((benefit) => (
               <View key={benefit} style={styles.benefit}>
                 <Icon name='check' size={18} color='accent' />

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
+import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
 import { Text } from '#views/components/common/text.js'
 import { useServices } from '#views/hooks/use-services.js'
@@ -26,10 +27,10 @@ export function PurchaseOptions ({ isPurchasing, onPurchase }) {
 
   if (isPending) {
     return (
-      <View accessible role='progressbar' aria-label={t('common.loading')} style={styles.options}>
+      <LoadingRegion style={styles.options}>
         <Skeleton height={65} />
         <Skeleton height={48} />
-      </View>
+      </LoadingRegion>
     )
   }
   if (!product) {

@@ -1,6 +1,5 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsOffline } from '#core/connection/slice.js'
@@ -8,9 +7,6 @@ import { selectPresenceEntries } from '#core/presence/selectors.js'
 import { watchPresence } from '#core/presence/watch-presence.js'
 import { selectIsProjectCached } from '#core/projects/selectors.js'
 import { selectUnsentTakeCount } from '#core/uploads/selectors.js'
-import { spacing } from '#styles/spacing.js'
-import { Icon } from '#views/components/common/icon.js'
-import { Text } from '#views/components/common/text.js'
 import { formatAge } from '#views/format/age.js'
 
 const PRESENCE_KEYS_BY_COUNT = { 1: 'projectList.oneIsHere', 2: 'projectList.twoAreHere' }
@@ -43,23 +39,12 @@ function describeActivity ({ project, onlineNames, unsentTakeCount, isOffline, i
   return { text: formatAge(project.updatedAt, t) }
 }
 
-/** The most useful current fact about a project: uploads, who is in it, or its last edit. */
-export function ProjectActivity ({ project }) {
+/** The `{ icon, text, color }` of the most useful current fact about a project: uploads, who is in it, or its last edit. */
+export function useProjectActivity (project) {
   const { t } = useTranslation()
   const onlineNames = useOnlineNames(project)
   const unsentTakeCount = useSelector((state) => selectUnsentTakeCount(state, project.id))
   const isOffline = useSelector(selectIsOffline)
   const isCached = useSelector((state) => selectIsProjectCached(state, project.id))
-  const { icon, text, color = 'textSecondary' } = describeActivity({ project, onlineNames, unsentTakeCount, isOffline, isCached }, t)
-  return (
-    <View style={styles.row}>
-      {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant='caption' color={color} numberOfLines={1} style={styles.text}>{text}</Text>
-    </View>
-  )
+  return { color: 'textSecondary', ...describeActivity({ project, onlineNames, unsentTakeCount, isOffline, isCached }, t) }
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.xl },
-  text: { flex: 1 }
-})

@@ -1,0 +1,26 @@
+import { PortalProvider } from '@gorhom/portal'
+import { createContext, useContext, useEffect, useState } from 'react'
+
+import { CoveredView } from './covered-view.js'
+
+const SetMenuCountContext = createContext(null)
+
+/** Draws each open Menu above `children`, which a screen reader cannot reach meanwhile. */
+export function MenuHost ({ children }) {
+  const [menuCount, setMenuCount] = useState(0)
+  return (
+    <SetMenuCountContext value={setMenuCount}>
+      <PortalProvider>
+        <CoveredView isCovered={menuCount > 0}>{children}</CoveredView>
+      </PortalProvider>
+    </SetMenuCountContext>
+  )
+}
+
+export function useMenuRegistration () {
+  const setMenuCount = useContext(SetMenuCountContext)
+  useEffect(() => {
+    setMenuCount((count) => count + 1)
+    return () => setMenuCount((count) => count - 1)
+  }, [setMenuCount])
+}
