@@ -31,7 +31,7 @@ export function createPhoneDevice () {
   const localFiles = createLocalFiles({ nativeFiles, platform: Platform.OS, createId })
   const fileSystem = {
     ...localFiles,
-    ...createFileTransfers({ nativeFiles, localFiles, platform: Platform.OS, clock }),
+    ...createFileTransfers({ nativeFiles, localFiles }),
     saveToDevice: (file) => saveToDevice(localFiles, file)
   }
 

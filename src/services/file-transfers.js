@@ -1,10 +1,10 @@
 import { checkTransferStatus } from './transfer-error.js'
 
 const PROGRESS_INTERVAL_MS = 200
-export const STALL_TIMEOUT_MS = 60000
+const DOWNLOAD_TIMEOUT_MS = 60000
 
 /** The download and upload of the fileSystem service. `nativeFiles` is the react-native-fs module. */
-export function createFileTransfers ({ nativeFiles, localFiles, platform, clock }) {
+export function createFileTransfers ({ nativeFiles, localFiles }) {
   /** Resolves with the response's status. */
   function receiveFile ({ url, path, onProgress }) {
     return new Promise((resolve, reject) => {
@@ -12,8 +12,8 @@ export function createFileTransfers ({ nativeFiles, localFiles, platform, clock 
         fromUrl: url,
         toFile: path,
         cacheable: false,
-        connectionTimeout: STALL_TIMEOUT_MS,
-        readTimeout: STALL_TIMEOUT_MS,
+        connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+        readTimeout: DOWNLOAD_TIMEOUT_MS,
         progressInterval: PROGRESS_INTERVAL_MS,
         progress ({ bytesWritten, contentLength }) {
           if (contentLength > 0) onProgress?.(bytesWritten / contentLength)
@@ -31,43 +31,24 @@ export function createFileTransfers ({ nativeFiles, localFiles, platform, clock 
     })
   }
 
-  /** Resolves with the response's status, which iOS leaves undefined on a network failure. */
-  function sendFile ({ url, path, headers, onProgress }) {
+  /** Resolves with the response's status, which iOS leaves undefined on a network failure. Android has no timeout. */
+  async function sendFile ({ url, path, headers, onProgress }) {
     const contentType = headers?.['content-type'] ?? 'application/octet-stream'
-
-    return new Promise((resolve, reject) => {
-      let stallTimeoutId = null
-
-      // An Android upload has no timeout and cannot be aborted, so a stalled one is abandoned.
-      function restartStallTimeout () {
-        clock.clearTimeout(stallTimeoutId)
-        stallTimeoutId = clock.setTimeout(() => {
-          if (platform === 'ios') nativeFiles.stopUpload(job.jobId)
-          reject(new Error(`PUT made no progress for ${STALL_TIMEOUT_MS} ms`))
-        }, STALL_TIMEOUT_MS)
+    const job = nativeFiles.uploadFiles({
+      toUrl: url,
+      method: 'PUT',
+      binaryStreamOnly: true,
+      headers: { ...headers, 'content-type': contentType },
+      files: [{ filename: 'body', filepath: path, filetype: contentType }],
+      progress ({ jobId, totalBytesSent, totalBytesExpectedToSend }) {
+        // Every upload's listener receives the events of all uploads.
+        if (jobId === job.jobId) onProgress?.(totalBytesSent / totalBytesExpectedToSend)
       }
-
-      const job = nativeFiles.uploadFiles({
-        toUrl: url,
-        method: 'PUT',
-        binaryStreamOnly: true,
-        headers: { ...headers, 'content-type': contentType },
-        files: [{ filename: 'body', filepath: path, filetype: contentType }],
-        progress ({ jobId, totalBytesSent, totalBytesExpectedToSend }) {
-          // Every upload's listener receives the events of all uploads.
-          if (jobId !== job.jobId) return
-          restartStallTimeout()
-          onProgress?.(totalBytesSent / totalBytesExpectedToSend)
-        }
-      })
-      restartStallTimeout()
-
-      // The library rejects a 4xx or 5xx response with the response in `error.result`.
-      job.promise
-        .then(({ statusCode }) => resolve(statusCode))
-        .catch((error) => error.result ? resolve(error.result.statusCode) : reject(error))
-        .finally(() => clock.clearTimeout(stallTimeoutId))
     })
+
+    // The library rejects a 4xx or 5xx response with the response in `error.result`.
+    const { statusCode } = await job.promise.catch((error) => error.result ?? Promise.reject(error))
+    return statusCode
   }
 
   async function upload (options) {

@@ -4,7 +4,6 @@ import os from 'node:os'
 import path from 'node:path'
 import { createLocalFiles } from '#services/file-system.js'
 import { createFileTransfers } from '#services/file-transfers.js'
-import { createFakeClock } from '#test/fakes/create-fake-clock.js'
 import { createFakeNativeFiles } from '#test/fakes/create-fake-native-files.js'
 
 /** The phone's fileSystem adapter on a temporary directory. `nativeOverrides` replaces functions of react-native-fs. */
@@ -12,8 +11,7 @@ export function createPhoneFiles (context, platform, nativeOverrides = {}) {
   const directory = mkdtempSync(path.join(os.tmpdir(), 'roomtone-files-'))
   context.after(() => rmSync(directory, { recursive: true }))
 
-  const clock = createFakeClock()
   const nativeFiles = { ...createFakeNativeFiles({ platform, directory }), ...nativeOverrides }
   const localFiles = createLocalFiles({ nativeFiles, platform, createId: randomUUID })
-  return { clock, directory, files: { ...localFiles, ...createFileTransfers({ nativeFiles, localFiles, platform, clock }) } }
+  return { directory, files: { ...localFiles, ...createFileTransfers({ nativeFiles, localFiles }) } }
 }
