@@ -13,11 +13,16 @@ export function writeCacheMarker ({ fileSystem, directory, projectId, origin }) 
   return writeCacheFile(fileSystem, `${directory}/${MARKER_FILE_NAME}`, { projectId, origin })
 }
 
+/** Resolves with `{ projectId, origin }`, or with null if `directory` has no marker. */
+export function readCacheMarker ({ fileSystem, directory }) {
+  return readCacheFile(fileSystem, `${directory}/${MARKER_FILE_NAME}`)
+}
+
 /** Returns `{ assetId, directory, projectId, origin }` for each asset directory that has a marker. */
 export async function listCachedAssets ({ fileSystem, userId }) {
   const entries = await fileSystem.listDirectory(getAssetsDirectory({ fileSystem, userId }))
   const cachedAssets = await Promise.all(entries.filter((entry) => entry.isDirectory).map(async (entry) => {
-    const marker = await readCacheFile(fileSystem, `${entry.path}/${MARKER_FILE_NAME}`)
+    const marker = await readCacheMarker({ fileSystem, directory: entry.path })
     return marker && { ...marker, assetId: entry.name, directory: entry.path }
   }))
   return cachedAssets.filter(Boolean)

@@ -11,7 +11,8 @@ import { selectIsEntitled } from '#core/subscription/selectors.js'
 import { selectAreQueuesLoaded } from '#core/sync/selectors.js'
 
 import { applyRoute, closeMicrophone, refreshRoute } from './input-thunks.js'
-import { loadRecoveredTakes, resumeKeepingTakes } from './recovered-list.js'
+import { resumeKeepingTakes } from './keep-take.js'
+import { loadRecoveredTakes } from './recovered-list.js'
 import { registerRefusalListeners } from './refusal-listeners.js'
 import { resumeAwaitedUploads } from './resume-uploads.js'
 import { interruptTake, stopTake } from './run-take.js'
@@ -60,7 +61,7 @@ async function restoreTakes (scope) {
   await scope.pause(scope.dispatch(loadRecoveredTakes()))
   await waitUntil(scope, selectAreQueuesLoaded)
   await scope.pause(scope.dispatch(restoreUnfinishedTakes()))
-  await scope.pause(scope.dispatch(resumeKeepingTakes()))
+  await resumeKeepingTakes(scope)
   await resumeAwaitedUploads(scope)
 }
 

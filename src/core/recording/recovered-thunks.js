@@ -1,17 +1,17 @@
 import { getAssetDurationMs } from '@roomtone/domain/assets/layout.js'
+import { getSafeBaseName } from '@roomtone/domain/exports/file-name.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { exportCapture, recoverCapture } from '@roomtone/native-audio/capture-client.js'
 
 import { saveNoteTake } from '#core/instruments/note-takes.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { submitOperation } from '#core/project/thunks.js'
+import { createSessionCheck } from '#core/session/session-check.js'
 
 import { getRecoveredDirectory, getTakeDirectory } from './directories.js'
 import { discardRecoveredTake } from './recovered-list.js'
 import { saveTake } from './save-take.js'
 import { unfinishedTakeStorage } from './take-storage.js'
-
-const UNSAFE_FILE_NAME_CHARACTERS = /[\\/:*?"<>|]/g
 
 function showStorageError () {
   return noticeShown({ messageKey: 'recording.recovered.storageError', tone: 'error' })
@@ -34,19 +34,23 @@ function placeNotes ({ name, noteClip, instrumentId }, projectId) {
 
 function placeAudio (recoveredTake, projectId) {
   return async (dispatch, getState, { audioEngine, createId, fileSystem }) => {
-    const directory = dispatch(getRecoveredDirectory(recoveredTake.id))
-    const frameCount = await recoverCapture(audioEngine, directory)
-    if (!frameCount) return false
+    const isSameSession = createSessionCheck(getState)
+    // A new id, because the server may hold a refused or discarded asset under the old one.
+    const assetId = createId()
+    const recoveredDirectory = dispatch(getRecoveredDirectory(recoveredTake.id))
+    const takeDirectory = dispatch(getTakeDirectory(assetId))
+    const frameCount = await recoverCapture(audioEngine, recoveredDirectory)
+    if (!frameCount || !isSameSession()) return false
 
     const { name } = recoveredTake
     const earlierStartMs = projectId === recoveredTake.projectId ? recoveredTake.startMs : 0
     const startMs = Math.min(earlierStartMs, Math.max(0, MAX_PROJECT_LENGTH_MS - getAssetDurationMs(frameCount)))
     const trackId = dispatch(addOwnTrack({ projectId, name, kind: 'audio' }))
-    // A new id, because the server may hold a refused or discarded asset under the old one.
-    const take = { assetId: createId(), projectId, trackId, name, startMs }
-    await dispatch(unfinishedTakeStorage.write(take.assetId, take))
-    await fileSystem.move(directory, dispatch(getTakeDirectory(take.assetId)))
-    return dispatch(saveTake(take, frameCount))
+    const take = { assetId, projectId, trackId, name, startMs }
+    await dispatch(unfinishedTakeStorage.write(assetId, take))
+    await fileSystem.move(recoveredDirectory, takeDirectory)
+    // After a sign-out, the next sign-in restores the take.
+    return isSameSession() && dispatch(saveTake(take, frameCount))
   }
 }
 
@@ -67,7 +71,7 @@ export function saveRecoveredTakeToDevice ({ id, name }) {
     const path = frameCount && await exportCapture(audioEngine, { directory, frameCount })
     if (!path) return dispatch(showStorageError())
     try {
-      const fileName = `${name.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')}.wav`
+      const fileName = `${getSafeBaseName(name)}.wav`
       const { isSaved } = await fileSystem.saveToDevice({ path, fileName, mimeType: 'audio/wav' })
       if (isSaved) dispatch(noticeShown({ messageKey: 'recording.recovered.saved', tone: 'success' }))
     } catch {

@@ -4,14 +4,14 @@ import { recoverCapture } from '@roomtone/native-audio/capture-client.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { selectOpenProjectId, selectProjectState } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
-import { selectUserId } from '#core/session/selectors.js'
+import { createSessionCheck } from '#core/session/session-check.js'
 import { persistQueue } from '#core/sync/thunks.js'
 import { selectUpload } from '#core/uploads/selectors.js'
 import { discardUpload, queueAssetUpload, restoreUploads } from '#core/uploads/thunks.js'
 
 import { getTakeDirectory } from './directories.js'
+import { keepRecoveredTake } from './keep-take.js'
 import { getPendingClipId } from './pending-clip.js'
-import { keepRecoveredTake } from './recovered-list.js'
 import { selectTake } from './selectors.js'
 import { createTakeClips } from './take-clips.js'
 import { unfinishedTakeStorage } from './take-storage.js'
@@ -71,12 +71,12 @@ export function saveTake (take, frameCount) {
 /** Saves the takes that the previous launch did not finish. */
 export function restoreUnfinishedTakes () {
   return async (dispatch, getState, { audioEngine }) => {
-    const userId = selectUserId(getState())
+    const isSameSession = createSessionCheck(getState)
     const takes = await dispatch(unfinishedTakeStorage.readAll())
     await dispatch(restoreUploads())
     for (const take of takes.filter(({ assetId }) => assetId !== selectTake(getState())?.assetId)) {
       const frameCount = await recoverCapture(audioEngine, dispatch(getTakeDirectory(take.assetId)))
-      if (selectUserId(getState()) !== userId) return
+      if (!isSameSession()) return
       if (!await dispatch(saveTake(take, frameCount))) continue
       dispatch(noticeShown({ messageKey: 'recording.notices.takeRestored', values: { name: take.name }, tone: 'success' }))
     }

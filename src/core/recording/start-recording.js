@@ -88,9 +88,13 @@ export function startRecording () {
   return async (dispatch, getState) => {
     if (selectIsMicrophoneInUse(getState())) return
     dispatch(takeRequested())
-    const take = await dispatch(createTake())
+    let take = null
+    try {
+      take = await dispatch(createTake())
+    } finally {
+      if (!take) dispatch(takeRequestEnded())
+    }
     if (take) await dispatch(runTake(take, { onArmed: () => dispatch(startTransport(take)) }))
-    else dispatch(takeRequestEnded())
     dispatch(releaseMicrophone())
   }
 }

@@ -45,13 +45,20 @@ export function retryUpload (assetId) {
   return uploadRetried({ assetId })
 }
 
+/** Removes a take from the queue, and leaves its files. */
+export function dequeueUpload (assetId) {
+  return (dispatch) => {
+    dispatch(uploadDiscarded({ assetId }))
+    return dispatch(persistUpload(assetId))
+  }
+}
+
 /** Deletes a take from this device, and what the server has received of an unfinished one. */
 export function discardUpload (assetId) {
   return async (dispatch, getState, { fileSystem, mediaStore }) => {
     const upload = selectUpload(getState(), assetId)
     const directory = getAssetDirectory({ fileSystem, userId: selectUserId(getState()), assetId })
-    dispatch(uploadDiscarded({ assetId }))
-    await Promise.all([dispatch(persistUpload(assetId)), fileSystem.remove(directory)])
+    await Promise.all([dispatch(dequeueUpload(assetId)), fileSystem.remove(directory)])
     // The purge deletes an unreferenced asset too, so this request may fail.
     if (upload?.isRegistered) await Promise.allSettled([mediaStore.delete(getAssetStorageKey(upload))])
   }

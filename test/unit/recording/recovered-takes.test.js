@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { loopRegionChanged, loopToggled } from '#core/playback/slice.js'
 import { operationRejected, projectClosed } from '#core/project/events.js'
 import { openProject } from '#core/project/thunks.js'
 import { createProject } from '#core/projects/thunks.js'
@@ -13,6 +14,7 @@ import { userSignedOut } from '#core/session/slice.js'
 import { loseAccess } from '#core/sync/thunks.js'
 import { selectUploads } from '#core/uploads/selectors.js'
 import { buildNoteClip } from '#test/builders.js'
+import { createFakeBackend } from '#test/fakes/create-fake-backend.js'
 import { assertNear } from '#test/support/assertions.js'
 import { decodeFile } from '#test/support/ffmpeg.js'
 import { measureFrequencyHz } from '#test/support/measurements.js'
@@ -149,4 +151,36 @@ test('a rejected take that storage refuses is kept once there is space', async (
   await phone.advance(1000)
 
   assert.equal(phone.select(selectRecoveredTakes).length, 1)
+})
+
+test('a saved take is named by the rules for exports', async () => {
+  const { phone, take } = await loseUnsentTake()
+
+  await phone.dispatch(saveRecoveredTakeToDevice({ ...take, name: '.Verse/Chorus' }))
+
+  assert.equal(phone.disk.savedFiles[0].fileName, 'Verse Chorus.wav')
+})
+
+test('a recovered loop recording starts where its first pass did', async () => {
+  const phone = await openStudio()
+  await phone.act(loopRegionChanged({ startMs: 0, endMs: 2000 }))
+  await phone.act(loopToggled())
+  await phone.record(5500)
+
+  await removeUser(phone)
+
+  assertNear(phone.select(selectRecoveredTakes)[0].startMs, 0, 30)
+})
+
+test('a take that fills the disk keeps its backup on the server', async () => {
+  const backend = createFakeBackend({ functions: { createProject: () => ({}), createAsset: () => ({}) } })
+  const phone = await openStudio({ backend })
+  await phone.act(toggleRecording())
+  await phone.advance(2000)
+  phone.disk.fileSystem.setFreeBytes(0)
+
+  await phone.advance(500)
+
+  const mediaCallNames = backend.calls.map(({ name }) => name).filter((name) => ['createAsset', 'deleteMedia'].includes(name))
+  assert.deepEqual(mediaCallNames, ['createAsset'])
 })

@@ -10,7 +10,7 @@ import { closeProject, openProject, submitOperation } from '#core/project/thunks
 import { chooseInput } from '#core/recording/input-thunks.js'
 import { selectLivePass } from '#core/recording/live-peaks.js'
 import { choosePass, deleteOtherPasses, selectPasses } from '#core/recording/passes.js'
-import { selectIsRecording, selectRecordingDialog, selectRoute } from '#core/recording/selectors.js'
+import { selectIsRecording, selectRecordingDialog, selectRoute, selectTake } from '#core/recording/selectors.js'
 import { punchToggled } from '#core/recording/slice.js'
 import { openInput, toggleRecording } from '#core/recording/thunks.js'
 import { selectUploads } from '#core/uploads/selectors.js'
@@ -243,4 +243,57 @@ test('deleting the other passes leaves the chosen one', async () => {
   await phone.act(deleteOtherPasses())
 
   assert.deepEqual(phone.listClips().map(({ id }) => id), [firstPass.id])
+})
+
+test('a take that starts while the previous one is being saved keeps both', async (context) => {
+  const phone = await openStudio()
+  await phone.act(toggleRecording())
+  await phone.advance(1000)
+  let endRemoval
+  const removal = new Promise((resolve) => { endRemoval = resolve })
+  context.mock.method(phone.services.storage, 'removeItem', () => removal, { times: 1 })
+  await phone.act(toggleRecording())
+  await phone.act(toggleRecording())
+
+  endRemoval()
+  await phone.advance(0)
+  await phone.advance(2000)
+  await phone.act(toggleRecording())
+
+  assert.deepEqual(phone.listClips().map(({ lengthMs }) => Math.round(lengthMs / 1000)), [1, 2])
+})
+
+test('a take whose track is deleted meanwhile brings the track back', async () => {
+  const phone = await openStudio()
+  await phone.act(toggleRecording())
+  await phone.advance(500)
+  const { trackId } = phone.select(selectTake)
+  await phone.act(submitOperation({ type: 'deleteTrack', trackId }))
+
+  await phone.act(toggleRecording())
+
+  assert.deepEqual(phone.listClips().map((clip) => clip.trackId), [trackId])
+})
+
+test('a change of tempo during a take does not move it', async () => {
+  const phone = await openStudio()
+  await phone.act(seekPlayback(5000))
+  await phone.act(toggleRecording())
+  await phone.advance(500)
+
+  await phone.act(submitOperation({ type: 'updateProject', fields: { tempoBpm: 60 } }))
+  await phone.advance(500)
+  await phone.act(toggleRecording())
+
+  assertNear(phone.listClips()[0].startMs, 5000 - ROUND_TRIP_MS, 2)
+})
+
+test('Record works again after the permission request has failed', async (context) => {
+  const phone = await openStudio()
+  context.mock.method(phone.services.microphonePermission, 'getStatus', () => Promise.reject(new Error('No activity')), { times: 1 })
+  await Promise.allSettled([phone.dispatch(toggleRecording())])
+
+  await phone.record(500)
+
+  assert.equal(phone.listClips().length, 1)
 })

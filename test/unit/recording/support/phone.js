@@ -12,6 +12,8 @@ import { createSimulatedAudio } from '#test/fakes/create-simulated-audio.js'
 import { createSimulatedDisk } from '#test/fakes/create-simulated-disk.js'
 import { flushTasks, startSession } from '#test/fakes/start-session.js'
 
+import { createInterrupter } from './interruptions.js'
+
 const module = await loadEngineModule()
 
 export function createToneInput (amplitude = 0.25) {
@@ -23,16 +25,23 @@ export function createToneInput (amplitude = 0.25) {
 async function launchPhone ({ disk, storage, backend = createFakeBackend() }) {
   const audio = createSimulatedAudio({ module, engineFiles: disk.engineFiles })
   audio.fillInput = createToneInput()
-  const { store, services } = await startSession({ storage, backend, fileSystem: disk.fileSystem, audioEngine: audio.audioEngine })
+  const interrupter = createInterrupter()
+  const { store, services } = await startSession({
+    backend,
+    storage: interrupter.wrapService(storage),
+    fileSystem: interrupter.wrapService(disk.fileSystem),
+    audioEngine: audio.audioEngine
+  })
   const select = (selector, ...parameters) => selector(store.getState(), ...parameters)
 
   const phone = {
     audio,
     disk,
+    interrupter,
     services,
     select,
     listClips: () => Object.values(select(selectProjectState).clips).sort((first, second) => first.stackOrder - second.stackOrder),
-    relaunch: () => launchPhone({ disk, storage }),
+    relaunch: (options) => launchPhone({ disk, storage, ...options }),
     /** Dispatches without waiting for the thunk, which may last as long as a take, and lets its effects run. */
     async act (action) {
       store.dispatch(action)
@@ -55,8 +64,8 @@ async function launchPhone ({ disk, storage, backend = createFakeBackend() }) {
 /** Returns a phone that has a new project open, with the count-in off. */
 export async function openStudio ({ type = 'music', backend } = {}) {
   const phone = await launchPhone({ disk: createSimulatedDisk(), storage: createFakeDevice().storage, backend })
-  const projectId = phone.dispatch(createProject({ type, title: 'Demo' }))
   await phone.act(preferencesChanged({ countInBars: 0 }))
+  const projectId = phone.dispatch(createProject({ type, title: 'Demo' }))
   await phone.act(openProject(projectId))
   return Object.assign(phone, { projectId })
 }
