@@ -9,18 +9,45 @@ import { submitOperation } from '#core/project/thunks.js'
 import { waitForProjectOnServer } from '#core/sync/wait-for-project.js'
 import { unfinishedImportStorage } from './import-storage.js'
 import { placeImport } from './place-import.js'
-import { importChanged, importStarted, selectImports } from './slice.js'
-import { endImport, reportImportFailure } from './thunks.js'
+import { importChanged, importStarted, selectIsImportActive } from './slice.js'
+import { cancelImport, endImport, reportImportFailure } from './thunks.js'
 
-async function uploadSource (fileImport, { dispatch, getState, extra: { mediaStore, clock } }) {
-  const { projectId, assetId, path } = fileImport
-  const key = getImportSourceKey(getAssetStorageKey(fileImport))
-  const onProgress = (progress) => dispatch(importChanged({ assetId, progress }))
-  // The server corrects channelCount when it has read the file.
-  await dispatch(callFunction('createAsset', { projectId, assetId, channelCount: 2 }))
-  await uploadFile({ mediaStore, clock, key, path, onProgress })
-  // An import that was canceled during its upload must not be stored.
-  if (assetId in selectImports(getState())) await dispatch(unfinishedImportStorage.write(assetId, { ...fileImport, isUploaded: true }))
+function uploadSource (fileImport) {
+  return (dispatch, getState, { mediaStore, clock }) => {
+    const { assetId, path } = fileImport
+    const key = getImportSourceKey(getAssetStorageKey(fileImport))
+    return uploadFile({ mediaStore, clock, key, path, onProgress: (progress) => dispatch(importChanged({ assetId, progress })) })
+  }
+}
+
+function markUploaded (fileImport) {
+  return (dispatch) => {
+    dispatch(importChanged({ assetId: fileImport.assetId, isUploaded: true }))
+    return dispatch(unfinishedImportStorage.write(fileImport.assetId, { ...fileImport, isUploaded: true }))
+  }
+}
+
+/** Returns the thunks that remain before the server converts the file, in order. */
+function listSubmissionSteps (fileImport) {
+  const { projectId, assetId, isUploaded } = fileImport
+  const startConversion = callFunction('startImport', { projectId, assetId })
+  if (isUploaded) return [startConversion]
+  return [
+    unfinishedImportStorage.write(assetId, fileImport),
+    // The server corrects channelCount when it has read the file.
+    callFunction('createAsset', { projectId, assetId, channelCount: 2 }),
+    uploadSource(fileImport),
+    markUploaded(fileImport),
+    startConversion
+  ]
+}
+
+/** Ends an import that a retry cannot complete. */
+function abandonImport (fileImport) {
+  return (dispatch) => {
+    dispatch(reportImportFailure(fileImport, 'internal'))
+    return dispatch(cancelImport(fileImport))
+  }
 }
 
 /** Adds the clip once the server has checked the file, and removes it if the conversion then fails. */
@@ -32,7 +59,7 @@ async function followConversion (fileImport, listenerApi) {
   const asset = await waitForDocument(listenerApi, `projects/${projectId}/assets/${assetId}`, {
     isFinal: ({ uploadState }) => uploadState !== 'uploading' && uploadState !== 'importing',
     onChange: ({ confirmedSegmentCount, durationMs }) => {
-      if (confirmedSegmentCount === 0 || !(assetId in selectImports(getState()))) return
+      if (confirmedSegmentCount === 0 || !selectIsImportActive(getState(), assetId)) return
       removal = dispatch(placeImport(fileImport, durationMs))
       // If storage fails, the next launch submits the clip again, and its id is refused as a duplicate.
       Promise.allSettled([dispatch(endImport(fileImport))])
@@ -47,24 +74,37 @@ async function followConversion (fileImport, listenerApi) {
 }
 
 async function runImport ({ payload: fileImport }, listenerApi) {
-  const { dispatch, extra: { fileSystem } } = listenerApi
+  const { dispatch, getState, extra: { fileSystem } } = listenerApi
   const { projectId, assetId, path } = fileImport
+  const isActive = () => selectIsImportActive(getState(), assetId)
   try {
     await waitForProjectOnServer(listenerApi, projectId)
-    if (!fileImport.isUploaded) await uploadSource(fileImport, listenerApi)
-    await dispatch(callFunction('startImport', { projectId, assetId }))
-  } catch {
-    dispatch(importChanged({ assetId, phase: 'failed' }))
+    for (const step of listSubmissionSteps(fileImport)) {
+      if (isActive()) await dispatch(step)
+    }
+  } catch (error) {
+    if (error.code === 'permission-denied' && isActive()) await dispatch(abandonImport(fileImport))
+    else dispatch(importChanged({ assetId, phase: 'failed' }))
     return
   }
+  if (!isActive()) return
   dispatch(importChanged({ assetId, phase: 'checking', progress: 1 }))
   await Promise.all([fileSystem.remove(path), followConversion(fileImport, listenerApi)])
 }
 
 async function resumeImports (scope) {
-  const fileImports = await scope.pause(scope.dispatch(unfinishedImportStorage.readAll()))
+  const { dispatch, pause, extra: { fileSystem } } = scope
+  const fileImports = await pause(dispatch(unfinishedImportStorage.readAll()))
   await waitUntil(scope, (state) => !selectIsOffline(state))
-  for (const fileImport of fileImports) scope.dispatch(importStarted(fileImport))
+  for (const fileImport of fileImports) {
+    // The picked file is a copy in the caches, which the system may delete.
+    if (fileImport.isUploaded || await pause(fileSystem.exists(fileImport.path))) {
+      dispatch(importStarted(fileImport))
+    } else {
+      dispatch(reportImportFailure(fileImport, 'internal'))
+      await pause(dispatch(unfinishedImportStorage.remove(fileImport.assetId)))
+    }
+  }
 }
 
 export function registerImportsListeners (startListening) {

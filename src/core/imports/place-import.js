@@ -17,7 +17,8 @@ export function placeImport ({ projectId, assetId, trackId, startMs, clipName: n
     }
     const track = { id: clip.trackId, kind: 'audio', name, colorIndex: selectTracks(getState()).length % COLOR_COUNT }
     const trackOperations = trackId === null ? [{ type: 'addTrack', track }] : []
-    dispatch(submitOperation({ type: 'batch', operations: [...trackOperations, { type: 'addClip', clip }] }, { projectId }))
+    // Like a take, it brings back a track that someone deleted in the meantime.
+    dispatch(submitOperation({ type: 'batch', operations: [...trackOperations, { type: 'addClip', clip, isTake: true }] }, { projectId }))
     return trackId === null ? { type: 'deleteTrack', trackId: track.id } : { type: 'deleteClip', clipId: clip.id }
   }
 }

@@ -20,3 +20,6 @@ export const importsSlice = createSlice({
 export const { importStarted, importChanged, importEnded } = importsSlice.actions
 
 export const selectImports = (state) => state.imports
+
+/** False once the import has its clip, was canceled, or its user has signed out. */
+export const selectIsImportActive = (state, assetId) => assetId in selectImports(state)

@@ -6,7 +6,7 @@ import { noticeShown } from '#core/notices/slice.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
 import { persistQueue } from '#core/sync/thunks.js'
 import { unfinishedImportStorage } from './import-storage.js'
-import { importEnded, importStarted, selectImports } from './slice.js'
+import { importEnded, importStarted, selectIsImportActive } from './slice.js'
 
 export function reportImportFailure ({ fileName }, reason) {
   return noticeShown({ messageKey: `imports.failures.${reason}`, values: { fileName }, tone: 'error' })
@@ -53,7 +53,7 @@ export function retryImport (fileImport) {
 /** Removes the stored import once any clip of it is stored. After a sign-out it does nothing, so the import resumes. */
 export function endImport ({ projectId, assetId }) {
   return async (dispatch, getState) => {
-    if (!(assetId in selectImports(getState()))) return
+    if (!selectIsImportActive(getState(), assetId)) return
     dispatch(importEnded({ assetId }))
     await dispatch(persistQueue(projectId))
     await dispatch(unfinishedImportStorage.remove(assetId))

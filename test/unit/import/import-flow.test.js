@@ -2,15 +2,22 @@ import assert from 'node:assert/strict'
 import { afterEach, test } from 'node:test'
 import { selectImports } from '#core/imports/slice.js'
 import { cancelImport, importAudioFile, retryImport } from '#core/imports/thunks.js'
+import { writeCacheMarker } from '#core/media/asset-cache.js'
+import { getAssetDirectory } from '#core/media/paths.js'
+import { operationRejected } from '#core/project/events.js'
 import { selectProjectState } from '#core/project/selectors.js'
-import { closeProject, openProject } from '#core/project/thunks.js'
-import { buildTrack } from '#test/builders.js'
+import { closeProject, openProject, submitOperation } from '#core/project/thunks.js'
+import { selectRecoveredTakes } from '#core/recording/selectors.js'
+import { userSignedIn, userSignedOut } from '#core/session/slice.js'
+import { buildClip, buildTrack } from '#test/builders.js'
+import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { startSession } from '#test/fakes/start-session.js'
 import { buildAsset, createProjectBackend, createScriptedMediaStore, PROJECT_ID } from '#test/support/media-session.js'
 
 const FILE_PATH = '/caches/picked'
 const HALF_CONVERTED = { uploadState: 'importing', segmentCount: 2, confirmedSegmentCount: 1 }
 
+const stallUpload = () => new Promise(() => {})
 const openStores = []
 
 afterEach(() => openStores.splice(0).forEach((store) => store.dispatch(closeProject())))
@@ -161,4 +168,63 @@ test('a canceled import is not resumed', async () => {
   const { clips } = await relaunchAfterConversion(app, fileImport.assetId)
 
   assert.deepEqual(clips, [])
+})
+
+test('an import whose app is killed during the upload is uploaded at the next launch', async () => {
+  const { storage, fileSystem } = await startImport({ handlePut: stallUpload })
+
+  const { services: { clock, mediaStore } } = await launchStudio({ storage, fileSystem })
+  await clock.advance(0)
+
+  assert.deepEqual(mediaStore.attemptedFileNames, ['source'])
+})
+
+test('an interrupted import whose file the system has deleted is reported', async () => {
+  const { storage, fileSystem } = await startImport({ handlePut: stallUpload })
+  await fileSystem.remove(FILE_PATH)
+
+  const { store, services: { clock } } = await launchStudio({ storage, fileSystem })
+  await clock.advance(0)
+
+  assert.match(JSON.stringify(store.getState().notices), /imports\.failures\.internal/)
+})
+
+test('an upload that ends after an account switch is not continued by the next user', async () => {
+  let endUpload
+  const app = await startImport({ handlePut: () => new Promise((resolve) => { endUpload = resolve }) })
+  app.store.dispatch(userSignedOut())
+  app.store.dispatch(userSignedIn({ uid: 'guest', email: 'guest@example.test', displayName: 'Test Guest' }))
+
+  endUpload()
+  await app.clock.advance(0)
+
+  assert.ok(app.backend.calls.every(({ name }) => name !== 'startImport'))
+})
+
+test('an import that the project refuses ends', async () => {
+  const refusal = Object.assign(new Error('Not a member'), { code: 'permission-denied', reason: 'notMember' })
+
+  const app = await startImport({ handlePut: () => Promise.reject(refusal) })
+
+  assert.deepEqual(selectImports(app.store.getState()), {})
+})
+
+test('an import whose track is deleted meanwhile brings the track back', async () => {
+  const app = await startImport({ trackId: 'track-1' })
+  app.store.dispatch(submitOperation({ type: 'deleteTrack', trackId: 'track-1' }))
+
+  await app.publishAsset()
+
+  assert.deepEqual(app.getClips().map(({ trackId }) => trackId), ['track-1'])
+})
+
+test('the downloaded part of a rejected import is not listed as a recovered recording', async () => {
+  const { store, fileSystem, clock } = await startImport()
+  const directory = getAssetDirectory({ fileSystem, userId: TEST_USER.uid, assetId: 'asset-1' })
+  await writeCacheMarker({ fileSystem, directory, projectId: PROJECT_ID, origin: 'download' })
+
+  store.dispatch(operationRejected({ projectId: PROJECT_ID, operation: { type: 'addClip', clip: buildClip(), isTake: true }, reason: 'clipLimit' }))
+  await clock.advance(0)
+
+  assert.deepEqual(selectRecoveredTakes(store.getState()), [])
 })
