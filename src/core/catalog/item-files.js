@@ -1,5 +1,7 @@
 import { z } from 'zod'
 import { CATALOG_KEY_PREFIX, getItemKey, getManifestKey, parseCatalogKey } from '@roomtone/domain/catalog/catalog-files.js'
+import { downloadFile } from '#core/media/download-file.js'
+import { getDownloadUrl } from '#core/media/download-urls.js'
 
 const manifestSchema = z.object({ sha256: z.string(), peaks: z.array(z.number()).nullable() })
 
@@ -41,14 +43,15 @@ export async function loadStoredItem (fileSystem, item) {
 }
 
 /** Gives the file its final name only after its checksum matches the manifest. */
-export async function downloadItem ({ fileSystem, mediaStore }, item, onProgress) {
+export async function downloadItem ({ fileSystem, mediaStore, clock }, item, onProgress) {
   const key = getItemKey(item)
   const { path, manifestPath } = getPaths(fileSystem, item)
   const partialPath = `${path}.partial`
-  const [url, manifestUrl] = await mediaStore.getUrls([key, getManifestKey(key)])
+  const getUrl = (fileKey) => getDownloadUrl({ mediaStore, projectId: null, key: fileKey })
+  const [url, manifestUrl] = await Promise.all([getUrl(key), getUrl(getManifestKey(key))])
   try {
-    await fileSystem.download({ url: manifestUrl, path: manifestPath })
-    await fileSystem.download({ url, path: partialPath, onProgress })
+    await downloadFile({ fileSystem, clock, url: manifestUrl, path: manifestPath })
+    await downloadFile({ fileSystem, clock, url, path: partialPath, onProgress })
     const manifest = await verifyFile(fileSystem, { path: partialPath, manifestPath })
     if (!manifest) throw new CorruptDownloadError(`The SHA-256 of ${key} differs from its manifest`)
     await fileSystem.move(partialPath, path)

@@ -28,7 +28,7 @@ export const catalogSlice = createSlice({
       state.downloads[kind][id] = DOWNLOADED
       state.verifiedFiles[kind][id] = { path, peaks }
     },
-    catalogDownloadsCleared: () => initialState,
+    catalogDownloadsCleared: ({ loopFilters }) => ({ ...initialState, loopFilters }),
     loopFiltersChanged (state, { payload: filters }) {
       state.loopFilters = filters
     }

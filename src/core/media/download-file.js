@@ -1,4 +1,5 @@
 import { writeCacheMarker } from './asset-cache.js'
+import { getDownloadUrl } from './download-urls.js'
 import { runWithStallTimeout } from './stall-timeout.js'
 
 /** Downloads to `path`. The file system gives the file that name only once it is complete. */
@@ -7,8 +8,9 @@ export function downloadFile ({ fileSystem, clock, url, path, onProgress }) {
 }
 
 /** Downloads one file of an asset. A directory that the download creates is marked as clearable. */
-export function downloadAssetFile ({ url, path, projectId }) {
-  return async (dispatch, getState, { fileSystem, clock }) => {
+export function downloadAssetFile ({ key, path, projectId }) {
+  return async (dispatch, getState, { fileSystem, mediaStore, clock }) => {
+    const url = await getDownloadUrl({ mediaStore, projectId, key })
     const directory = path.slice(0, path.lastIndexOf('/'))
     if (!await fileSystem.exists(directory)) await writeCacheMarker({ fileSystem, directory, projectId, origin: 'download' })
     await downloadFile({ fileSystem, clock, url, path })

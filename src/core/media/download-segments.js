@@ -1,5 +1,5 @@
 import { getSegmentKey } from '@roomtone/domain/assets/keys.js'
-import { getSegmentFileName, MAX_DOWNLOAD_URL_COUNT, parseSegmentIndex } from '@roomtone/domain/assets/layout.js'
+import { getSegmentFileName, parseSegmentIndex } from '@roomtone/domain/assets/layout.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { downloadAssetFile } from './download-file.js'
@@ -35,19 +35,19 @@ function requireDiskSpace () {
 }
 
 function startDownloads (segments) {
-  return (dispatch, getState, { mediaStore }) => {
+  return (dispatch, getState) => {
     const { projectId, assetsDirectory } = getState().media
-    const urlsPromise = dispatch(requireDiskSpace()).then(() => mediaStore.getUrls(segments.map((segment) => segment.key)))
-    segments.forEach(({ assetId, segmentIndex, path }, index) => {
-      const download = urlsPromise
-        .then((urls) => dispatch(downloadAssetFile({ url: urls[index], path, projectId })))
+    const diskCheck = dispatch(requireDiskSpace())
+    for (const { assetId, segmentIndex, path, key } of segments) {
+      const download = diskCheck
+        .then(() => dispatch(downloadAssetFile({ key, path, projectId })))
         .then(() => segmentDownloaded, () => segmentDownloadFailed)
         .then((createAction) => {
           downloadsByPath.delete(path)
           dispatch(createAction({ assetsDirectory, assetId, segmentIndex }))
         })
       downloadsByPath.set(path, download)
-    })
+    }
   }
 }
 
@@ -67,9 +67,7 @@ export function downloadSegments (segments) {
       missingSegments.set(path, { assetId, segmentIndex, path, key: getSegmentKey(assets[assetId].storageKey, segmentIndex) })
     }
     const unstartedSegments = [...missingSegments.values()].filter((segment) => !downloadsByPath.has(segment.path))
-    for (let index = 0; index < unstartedSegments.length; index += MAX_DOWNLOAD_URL_COUNT) {
-      dispatch(startDownloads(unstartedSegments.slice(index, index + MAX_DOWNLOAD_URL_COUNT)))
-    }
+    if (unstartedSegments.length > 0) dispatch(startDownloads(unstartedSegments))
     await Promise.all([...missingSegments.keys()].map((path) => downloadsByPath.get(path)))
   }
 }

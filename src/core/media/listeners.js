@@ -3,9 +3,11 @@ import { findActiveRanges } from '@roomtone/domain/render-plan/find-active-range
 import { selectIsOffline } from '#core/connection/slice.js'
 import { runWhileProjectOpen } from '#core/lifecycle/scopes.js'
 import { projectAccessLost } from '#core/project/events.js'
+import { projectRequested } from '#core/project/slice.js'
 import { uploadCompleted } from '#core/uploads/slice.js'
 import { downloadSegments } from './download-segments.js'
 import { selectAssetIdWithoutActiveRanges, selectQueuedSegments } from './download-selectors.js'
+import { warmUpUrlSigning } from './download-urls.js'
 import { selectPeaksVersion } from './selectors.js'
 import { activeRangesFound, assetsReceived, downloadRetryElapsed, segmentDownloadFailed } from './slice.js'
 import { loadPeaks } from './thunks.js'
@@ -48,6 +50,10 @@ export function registerMediaListeners (startListening) {
   runWhileProjectOpen(startListening, watchAssets)
   startListening({ matcher: isAnyOf(assetsReceived, uploadCompleted), effect: saveAssetList })
   startListening({ actionCreator: projectAccessLost, effect: deleteProjectDownloads })
+  startListening({
+    predicate: (action, state) => projectRequested.match(action) && !selectIsOffline(state),
+    effect: ({ payload: { projectId } }, { extra: { mediaStore } }) => warmUpUrlSigning({ mediaStore, projectId })
+  })
   startListening(createQueueListener(selectHasQueuedSegments, downloadNextBatch))
   startListening(createQueueListener((state) => selectAssetIdWithoutActiveRanges(state) !== undefined, findNextActiveRanges))
 

@@ -27,7 +27,7 @@ export function prepareAudioAt (positionMs) {
 
 /** Reads an asset's peaks, after downloading them if necessary. Resolves null while the asset has none. */
 export function loadPeaks (assetId) {
-  return async (dispatch, getState, { fileSystem, mediaStore }) => {
+  return async (dispatch, getState, { fileSystem }) => {
     if (selectPeaksVersion(getState(), assetId) === null) return null
     const asset = selectAssets(getState())[assetId]
     const directory = getAssetDirectory({ fileSystem, userId: selectUserId(getState()), assetId })
@@ -35,8 +35,7 @@ export function loadPeaks (assetId) {
     const path = `${directory}/${getPeaksFileName({ isPartial })}`
     if (!await fileSystem.exists(path)) {
       const { projectId } = getState().media
-      const url = await mediaStore.getUrl(getPeaksKey(asset.storageKey, { isPartial }))
-      await dispatch(downloadAssetFile({ url, path, projectId }))
+      await dispatch(downloadAssetFile({ key: getPeaksKey(asset.storageKey, { isPartial }), path, projectId }))
     }
     return parsePeaks(await fileSystem.readBytes(path))
   }

@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { getLoopKey } from '@roomtone/domain/catalog/catalog-files.js'
-import { loadCatalogItem } from '#core/catalog/downloads.js'
-import { selectCatalogDownload, selectIsItemAvailable, selectPlaybackInstruments, selectPlaybackLoops } from '#core/catalog/selectors.js'
+import { clearCatalogDownloads, loadCatalogItem } from '#core/catalog/downloads.js'
+import {
+  selectCatalogDownload,
+  selectIsItemAvailable,
+  selectLoopFilters,
+  selectPlaybackInstruments,
+  selectPlaybackLoops
+} from '#core/catalog/selectors.js'
+import { loopFiltersChanged } from '#core/catalog/slice.js'
 import { networkStatusChanged } from '#core/connection/slice.js'
 import { buildTrack } from '#test/builders.js'
 import { FAKE_AUDIO_TEXT, createFakeCatalog } from '#test/fakes/create-fake-catalog.js'
@@ -100,4 +107,24 @@ test('an id that is not a catalog id fails without a download', async () => {
 
   assert.equal(await store.dispatch(loadCatalogItem({ kind: 'loop', id: 'Not.An_Id' })), null)
   assert.deepEqual(catalog.downloadedKeys, [])
+})
+
+test('a download that makes no progress for a minute fails', async () => {
+  const { store, services: { clock, fileSystem } } = await startSession(createFakeCatalog().services)
+  fileSystem.download = () => new Promise(() => {})
+  store.dispatch(loadCatalogItem(LOOP))
+  await clock.advance(0)
+
+  await clock.advance(60000)
+
+  assert.equal(selectCatalogDownload(store.getState(), LOOP.kind, LOOP.id).status, 'failed')
+})
+
+test('clearing the downloads keeps the filters of the loop browser', async () => {
+  const { store } = await launchAndLoadLoop(createFakeCatalog())
+  store.dispatch(loopFiltersChanged({ genre: 'funk' }))
+
+  await store.dispatch(clearCatalogDownloads())
+
+  assert.deepEqual(selectLoopFilters(store.getState()), { genre: 'funk' })
 })

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { afterEach, test } from 'node:test'
+import { getPeaksKey } from '@roomtone/domain/assets/keys.js'
 import { selectAssetStatus, selectPlaybackAssets } from '#core/media/selectors.js'
-import { clearDownloads, getDownloadedBytes, prepareAudioAt } from '#core/media/thunks.js'
+import { clearDownloads, getDownloadedBytes, loadPeaks, prepareAudioAt } from '#core/media/thunks.js'
 import { projectAccessLost } from '#core/project/events.js'
 import { closeProject, openProject } from '#core/project/thunks.js'
 import { userSignedIn, userSignedOut } from '#core/session/slice.js'
@@ -79,6 +80,39 @@ test('a failed download does not hold up the others, and is repeated', async () 
   await studio.clock.advance(10000)
 
   assert.deepEqual(studio.urls, [getSegmentUrl(1), getSegmentUrl(0)])
+})
+
+/** Returns a MediaStore that records the keys of each request for URLs, and answers none until `endColdStart`. */
+function createColdMediaStore () {
+  const requestedKeyLists = []
+  let endColdStart
+  const coldStart = new Promise((resolve) => { endColdStart = resolve })
+
+  async function getUrls (keys) {
+    requestedKeyLists.push(keys)
+    await coldStart
+    return keys
+  }
+
+  return { ...createScriptedMediaStore(), getUrls, requestedKeyLists, endColdStart }
+}
+
+test('the function that signs URLs is started before the project has loaded', async () => {
+  const { mediaStore } = await openStudio({ backend: createFakeBackend(), mediaStore: createColdMediaStore() })
+
+  assert.deepEqual(mediaStore.requestedKeyLists, [[]])
+})
+
+test('the files that are needed during one request for URLs share the next', async () => {
+  const { store, mediaStore, clock } = await openStudio({ mediaStore: createColdMediaStore() })
+  // The scripted download is not a valid peaks file.
+  Promise.allSettled([store.dispatch(loadPeaks('asset-1'))])
+  await clock.advance(0)
+
+  mediaStore.endColdStart()
+  await clock.advance(0)
+
+  assert.deepEqual(mediaStore.requestedKeyLists.slice(1), [[getSegmentUrl(0), getPeaksKey(buildAsset().storageKey)]])
 })
 
 test('a segment on this device is not downloaded again', async () => {

@@ -57,7 +57,7 @@ test('Level voices says so when a recording cannot be read', async () => {
   await renderSheet({
     clips: [buildClip()],
     assets: [{ id: 'asset-1', uploadState: 'uploaded', frameCount: 48000, storageKey: 'asset-1' }],
-    services: { mediaStore: { getUrl: () => Promise.reject(new Error('The media store is unreachable')) } }
+    services: { mediaStore: { getUrls: () => Promise.reject(new Error('The media store is unreachable')) } }
   })
 
   await pressButton('Level voices')
