@@ -40,3 +40,14 @@ test('an invite link opened while signed out asks to sign in first', async () =>
 
   expect(screen.getByText(/You’ve been invited/)).toBeOnTheScreen()
 })
+
+test('a page that throws gives way to the crash screen, whose Retry leads to Projects', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {})
+  const config = { get appVersion () { throw new Error('appVersion failed in a test') } }
+  const { getPath } = await renderWithApp(<AppRoutes />, { path: '/settings', routePath: '/*', services: { config } })
+  logError.mockRestore()
+
+  await pressButton('Retry')
+
+  expect(getPath()).toBe('/projects')
+})

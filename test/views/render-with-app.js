@@ -8,7 +8,7 @@ import { darkTheme, lightTheme } from '#styles/themes.js'
 import { createAppServices } from '#test/fakes/create-app-services.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { AppProviders } from '#views/components/app/app-providers.js'
-import { NoticeToast } from '#views/components/app/notice-toast.js'
+import { NoticeHost } from '#views/components/app/notice-host.js'
 import { MenuHost } from '#views/components/common/menu-host.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 import { ROUTER_FUTURE_FLAGS } from '#views/router-flags.js'
@@ -49,13 +49,14 @@ export async function renderWithApp (element, {
     <AppProviders services={app.services} store={app.store}>
       <NativeRouter future={ROUTER_FUTURE_FLAGS} initialEntries={[path]}>
         <ThemeContext value={THEMES[theme]}>
-          <MenuHost>
-            <Routes>
-              <Route path={routePath} element={element} />
-              <Route path='*' element={null} />
-            </Routes>
-          </MenuHost>
-          <NoticeToast />
+          <NoticeHost>
+            <MenuHost>
+              <Routes>
+                <Route path={routePath} element={element} />
+                <Route path='*' element={null} />
+              </Routes>
+            </MenuHost>
+          </NoticeHost>
           <LocationProbe />
         </ThemeContext>
       </NativeRouter>
@@ -64,5 +65,9 @@ export async function renderWithApp (element, {
   // Lets the effects that await a fake service finish.
   await act(async () => {})
 
-  return { ...app, getPath: () => location.pathname }
+  return {
+    ...app,
+    getPath: () => location.pathname,
+    getAnnouncements: () => app.services.deviceEvents.filter(({ type }) => type === 'announcement').map(({ message }) => message)
+  }
 }

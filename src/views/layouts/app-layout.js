@@ -8,7 +8,7 @@ import { watchInviteLinks } from '#core/invites/thunks.js'
 import { selectIsSessionRestored } from '#core/session/selectors.js'
 import { darkTheme, lightTheme } from '#styles/themes.js'
 import { CrashScreen } from '#views/components/app/crash-screen.js'
-import { NoticeToast } from '#views/components/app/notice-toast.js'
+import { NoticeHost } from '#views/components/app/notice-host.js'
 import { ThemeScope } from '#views/components/app/theme-scope.js'
 import { MenuHost } from '#views/components/common/menu-host.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
@@ -38,8 +38,9 @@ export function AppLayout () {
   return (
     <ThemeScope theme={colorScheme === 'dark' ? darkTheme : lightTheme}>
       <ErrorBoundary FallbackComponent={CrashScreen} resetKeys={[pathname]} onReset={() => navigate('/projects', { replace: true })}>
-        <MenuHost>{isSessionRestored && <Outlet />}</MenuHost>
-        <NoticeToast />
+        <NoticeHost>
+          <MenuHost>{isSessionRestored && <Outlet />}</MenuHost>
+        </NoticeHost>
       </ErrorBoundary>
     </ThemeScope>
   )

@@ -5,6 +5,7 @@ import { useLocation, useNavigate, useOutlet } from 'react-router-native'
 
 import { spacing } from '#styles/spacing.js'
 import { fontFamilies } from '#styles/typography.js'
+import { NoticeArea } from '#views/components/app/notice-area.js'
 import { CoveredView } from '#views/components/common/covered-view.js'
 import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
@@ -27,7 +28,10 @@ export function TabLayout ({ children }) {
   return (
     <>
       <CoveredView isCovered={sheet !== null}>
-        <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>{children}</SafeAreaView>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
+          {children}
+          <NoticeArea />
+        </SafeAreaView>
         <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
           <View role='tablist' style={styles.tabs}>
             {TABS.map(({ path, icon, labelKey }) => {

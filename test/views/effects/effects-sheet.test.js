@@ -1,8 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
-import { View } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
-import { EFFECT_TYPES } from '@roomtone/domain/effects/definitions.js'
+import { EFFECT_TYPES, getEffectDefinition } from '@roomtone/domain/effects/definitions.js'
 import { EFFECT_PRESETS } from '@roomtone/domain/effects/presets.js'
 import { MAX_EFFECTS_PER_TRACK } from '@roomtone/domain/limits.js'
 
@@ -19,8 +18,7 @@ const SHEET_PATH = '/projects/project-1/effects'
 
 async function renderSheet (types, { subscriptionStatus, tracks = [buildTrack()], routerState } = {}) {
   const effects = types.map((type, order) => buildEffect({ id: `effect-${order}`, type, order }))
-  // As in the Studio page, the sheet is not a sibling of its menus: two modal siblings would hide each other.
-  const app = await renderWithApp(<View><EffectsSheet /></View>, {
+  const app = await renderWithApp(<EffectsSheet />, {
     actions: [openProjectState(buildProject({ tracks, effects }), { subscriptionStatus })],
     path: { pathname: SHEET_PATH, state: routerState },
     routePath: '/projects/:projectId/effects',
@@ -92,6 +90,15 @@ test('a screen reader turns a knob', async () => {
   expect(getEffects()[0].params.wetRatio).toBe(0.29)
 })
 
+test('a screen reader resets a knob', async () => {
+  const { getEffects } = await renderSheet(['reverb'])
+  adjustSlider('Reverb Mix', 'increment')
+
+  adjustSlider('Reverb Mix', 'reset')
+
+  expect(getEffects()[0].params.wetRatio).toBe(getEffectDefinition('reverb').params.wetRatio.defaultValue)
+})
+
 test('a screen reader reorders the chain', async () => {
   const { getTypes } = await renderSheet(['reverb', 'delay'])
 
@@ -125,6 +132,14 @@ test('the tuner leads a non-subscriber to the paywall', async () => {
   expect(getPath()).toBe('/projects/project-1/paywall')
 })
 
+test('the name of the locked tuner also leads to the paywall', async () => {
+  const { getPath } = await renderSheet([])
+
+  await userEvent.press(screen.getByText('Vocal Tuner'))
+
+  expect(getPath()).toBe('/projects/project-1/paywall')
+})
+
 test('returning from a purchase adds the tuner once', async () => {
   const { getTypes } = await renderSheet([], { subscriptionStatus: 'active', routerState: { unlockedEffectType: 'vocalTuner' } })
 
@@ -152,7 +167,7 @@ test('after expiry the tuner can still be removed', async () => {
   expect(getTypes()).toEqual([])
 })
 
-test.each(['Take back the last change', 'Listen'])('"%s" is disabled during a recording', async (name) => {
+test.each(['Undo', 'Listen'])('"%s" is disabled during a recording', async (name) => {
   const { store } = await renderSheet(['reverb'])
   await userEvent.press(screen.getByRole('switch', { name: 'Reverb' }))
 

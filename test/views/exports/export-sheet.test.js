@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { networkStatusChanged } from '#core/connection/slice.js'
 import { selectProjectState } from '#core/project/selectors.js'
 import { closeProject, openProject } from '#core/project/thunks.js'
+import { createPendingClip } from '#core/recording/pending-clip.js'
 import { userSignedIn } from '#core/session/slice.js'
 import { buildClip, buildTrack } from '#test/builders.js'
 import { createCallError } from '#test/fakes/call-errors.js'
@@ -94,6 +95,23 @@ test('the clips of a pending upload can be removed', async () => {
   await userEvent.press((await screen.findAllByRole('button', { name: 'Remove' })).at(-1))
 
   expect(selectProjectState(store.getState()).clips).toEqual({})
+})
+
+test('a guest take that has not arrived is one row that offers its backup', async () => {
+  const clip = buildClip(createPendingClip({ assetId: 'asset-1', trackId: 'track-1', name: 'Test Guest', startMs: 0 }))
+
+  await renderSheet({ clips: [clip], assets: [buildAsset({ uploadState: 'uploading', confirmedSegmentCount: 1 })] })
+
+  await screen.findByRole('button', { name: 'Use backup' })
+  expect(screen.getAllByText('Test Guest')).toHaveLength(1)
+})
+
+test('a finished export is announced', async () => {
+  const { getAnnouncements } = await renderSheet({ exports: [buildExport()] })
+
+  await screen.findByRole('button', { name: 'Share' })
+
+  expect(getAnnouncements()).toContain('Export: Ready')
 })
 
 test('a rendering export shows its progress', async () => {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
 
 import { selectProjects } from '#core/projects/selectors.js'
 import { createProject } from '#core/projects/thunks.js'
@@ -34,6 +34,24 @@ test('a renamed project shows its new title', async () => {
   await pressButton('Save')
 
   expect(screen.getByRole('button', { name: 'Final mix' })).toBeOnTheScreen()
+})
+
+test('a screen reader hears the details of a project', async () => {
+  await renderProjectList()
+
+  expect(screen.getByRole('button', { name: 'Demo' })).toHaveAccessibilityValue({ text: /^Music · 100 bpm, \w/ })
+})
+
+test('a screen reader can tap a tempo', async () => {
+  const { services } = await renderSignedIn(<NewProjectSheet />)
+  const activateTap = () => fireEvent(screen.getByRole('button', { name: 'Tap' }), 'accessibilityAction')
+
+  for (let tapIndex = 0; tapIndex < 4; tapIndex++) {
+    activateTap()
+    await act(() => services.clock.advance(750))
+  }
+
+  expect(screen.getByLabelText('Tempo')).toHaveDisplayValue('80')
 })
 
 test('the owner is not offered Leave project', async () => {

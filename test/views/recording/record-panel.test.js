@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 
+import { networkStatusChanged } from '#core/connection/slice.js'
 import { clockEstimated, groupJoined, participantsReceived, recordingsReceived } from '#core/group-recording/slice.js'
 import { membersReceived } from '#core/project/slice.js'
 import { createPendingClip } from '#core/recording/pending-clip.js'
@@ -167,4 +168,12 @@ test('the group panel says when talkback cannot reach a peer', async () => {
   await act(async () => store.dispatch(talkbackPeerChanged({ userId: GUEST.userId, state: 'failed', slot: 0 })))
 
   expect(screen.getByText('You can’t hear each other')).toBeOnTheScreen()
+})
+
+test('the group panel does not blame a peer when this phone is offline', async () => {
+  const { store } = await renderLobby()
+
+  await act(async () => store.dispatch(networkStatusChanged(false)))
+
+  expect(screen.getByText('No news until you’re online')).toBeOnTheScreen()
 })

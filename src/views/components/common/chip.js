@@ -6,16 +6,24 @@ import { Icon } from './icon.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
-export function Chip ({ label, isSelected = false, icon, trailingIcon, style, ...props }) {
+/** The drawing of a chip, for use inside a larger control. */
+export function ChipLabel ({ label, isSelected = false, icon, trailingIcon }) {
   const styles = useStyles(createStyles)
   const color = isSelected ? 'accent' : 'textSecondary'
   return (
+    <View style={[styles.chip, isSelected && styles.selected]}>
+      {icon && <Icon name={icon} size={15} color={color} />}
+      <Text variant='caption' color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+      {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
+    </View>
+  )
+}
+
+export function Chip ({ label, isSelected, icon, trailingIcon, style, ...props }) {
+  const styles = useStyles(createStyles)
+  return (
     <Touchable aria-label={label} style={[styles.target, style]} {...props}>
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant='caption' color={color} numberOfLines={1} style={styles.label}>{label}</Text>
-        {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
-      </View>
+      <ChipLabel label={label} isSelected={isSelected} icon={icon} trailingIcon={trailingIcon} />
     </Touchable>
   )
 }

@@ -26,7 +26,8 @@ export function ExportFooter ({ projectId, options, shownExport, onRequested }) 
   const buttonProps = { disabled: isOffline, isLoading: request.isPending, onPress: () => request.mutate({ projectId, ...options }) }
 
   if (shownExport === undefined) {
-    return <Button label={t('exports.start', { format: t(`exports.formats.${options.format}.name`) })} {...buttonProps} />
+    const format = t(`exports.formats.${options.format}.name`)
+    return <Button label={request.isPending ? t('exports.starting') : t('exports.start', { format })} {...buttonProps} />
   }
   if (isExportActive(shownExport)) return <CancelButton exportDocument={shownExport} />
   if (shownExport.state === 'failed') return <Button icon='refresh' label={t('common.retry')} {...buttonProps} />

@@ -7,7 +7,6 @@ import { selectIsOffline } from '#core/connection/slice.js'
 import { findMatchingExport, getExportOptions } from '#core/exports/export-list.js'
 import { selectExportableVersion, selectHasClips, selectPendingUploaders, selectSoloTrackNames } from '#core/exports/selectors.js'
 import { exportSheetToggled } from '#core/exports/slice.js'
-import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { selectProject } from '#core/project/selectors.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { Banner } from '#views/components/common/banner.js'
@@ -15,7 +14,6 @@ import { EmptyState } from '#views/components/common/empty-state.js'
 import { LoadingRegion } from '#views/components/common/loading-region.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Skeleton } from '#views/components/common/skeleton.js'
-import { PendingTakes } from '#views/components/recording/pending-takes.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
 import { ExportCard } from './export-card.js'
 import { ExportFooter } from './export-footer.js'
@@ -57,7 +55,6 @@ function ProjectExportSheet ({ project }) {
   const hasClips = useSelector(selectHasClips)
   const soloTrackNames = useSelector(selectSoloTrackNames)
   const uploaders = useSelector(selectPendingUploaders)
-  const hasUsableBackup = useSelector((state) => selectPendingTakes(state).some((take) => take.backupMs > 0))
   const { data: recentExports = [], isPending, isError, refetch } = useRecentExports(project.id)
   const { options, shownExport, setSelection } = useExportSelection(recentExports)
   const otherExports = recentExports.filter((exportDocument) => exportDocument !== shownExport)
@@ -76,13 +73,19 @@ function ProjectExportSheet ({ project }) {
     )
   }
 
+  const isActive = shownExport !== undefined && isExportActive(shownExport)
+  const card = shownExport && <ExportCard key={shownExport.id} exportDocument={shownExport} isWaitingForUploads={uploaders.length > 0} />
+  // Progress is in the footer, where it cannot scroll out of view.
   const footer = (
-    <ExportFooter
-      projectId={project.id}
-      options={options}
-      shownExport={shownExport}
-      onRequested={(exportId) => setSelection({ options, exportId })}
-    />
+    <>
+      {isActive && card}
+      <ExportFooter
+        projectId={project.id}
+        options={options}
+        shownExport={shownExport}
+        onRequested={(exportId) => setSelection({ options, exportId })}
+      />
+    </>
   )
   return (
     <Sheet title={t('exports.title')} onClose={closeSheet} footer={footer}>
@@ -91,10 +94,9 @@ function ProjectExportSheet ({ project }) {
         <Banner tone='warning' message={t('exports.solo', { count: soloTrackNames.length, names: soloTrackNames.join(', ') })} />
       )}
       <ExportOptions project={project} options={options} onChange={(nextOptions) => setSelection({ options: nextOptions })} />
-      {shownExport && <ExportCard key={shownExport.id} exportDocument={shownExport} isWaitingForUploads={uploaders.length > 0} />}
-      {hasUsableBackup && <PendingTakes />}
+      {!isActive && card}
       {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
-      {shownExport && isExportActive(shownExport) && <NotificationPrompt />}
+      {isActive && <NotificationPrompt />}
       {isPending && !isOffline && <LoadingRegion testID='export-skeleton'><Skeleton height={50} /></LoadingRegion>}
       {isError && !isOffline && (
         <Banner tone='error' message={t('exports.loadFailed')} actionLabel={t('common.retry')} onAction={() => refetch()} />

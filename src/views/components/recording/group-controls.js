@@ -49,13 +49,13 @@ function OwnRow () {
 function PeerRow ({ peer }) {
   const { t } = useTranslation()
   const level = useTalkbackLevel(peer.userId)
-  const status = t(`groupRecording.statuses.${peer.status}`, { time: formatTime(peer.backupMs) })
+  const status = useSelector(selectIsOffline) ? 'unknown' : peer.status
   return (
     <ParticipantRow
       member={peer}
       title={peer.displayName}
-      status={status}
-      isWarning={WARNING_STATUSES.includes(peer.status)}
+      status={t(`groupRecording.statuses.${status}`, { time: formatTime(peer.backupMs) })}
+      isWarning={WARNING_STATUSES.includes(status)}
       level={level}
     />
   )

@@ -32,7 +32,7 @@ const createStyles = ({ colors }) => ({
     borderColor: colors.border
   },
   details: { flex: 1, gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  name: { flexShrink: 0, maxWidth: '45%' },
-  status: { flexShrink: 1, textAlign: 'right' }
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm },
+  name: { maxWidth: '100%' },
+  status: { flexShrink: 1 }
 })

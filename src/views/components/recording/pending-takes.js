@@ -3,35 +3,20 @@ import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
-import { finalizePendingTake } from '#core/group-recording/thunks.js'
-import { selectIsOwner } from '#core/project/selectors.js'
 import { formatTime } from '#core/studio/time-format.js'
-import { Button } from '#views/components/common/button.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
 import { ListRow } from '#views/components/common/list-row.js'
-import { useServerAction } from '#views/hooks/use-server-action.js'
+import { BackupButton } from './backup-button.js'
 
 function PendingTakeRow ({ clip, backupMs }) {
   const { t } = useTranslation()
-  const isOwner = useSelector(selectIsOwner)
-  const finalize = useServerAction(finalizePendingTake)
-  const hasBackup = backupMs > 0
-  const button = (
-    <Button
-      variant='secondary'
-      size='compact'
-      label={t('groupRecording.pending.useBackup')}
-      isLoading={finalize.isPending}
-      onPress={() => finalize.mutate(clip)}
-    />
-  )
   return (
     <ListRow
       title={clip.name}
-      description={hasBackup
+      description={backupMs > 0
         ? t('groupRecording.statuses.backedUp', { time: formatTime(backupMs) })
         : t('groupRecording.pending.noBackup')}
-      trailing={isOwner && hasBackup ? button : null}
+      trailing={<BackupButton clip={clip} backupMs={backupMs} />}
       style={styles.row}
     />
   )
