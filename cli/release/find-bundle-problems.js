@@ -6,17 +6,25 @@ const FORBIDDEN_SOURCE_PATTERNS = [
   /node_modules\/(react-native-web|firebase-admin|@ffmpeg|wasm-media-encoders)\//
 ]
 
-// Each stands for a real service that no stand-in may replace in a release.
+// No stand-in or browser substitute may replace one of these in a release.
 const REQUIRED_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@firebase/auth',
   '@firebase/firestore',
+  '@firebase/functions',
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/netinfo',
+  '@react-native-vector-icons/material-design-icons',
+  '@tanstack/react-query',
+  'dayjs',
   'expo-audio',
+  'react-i18next',
+  'react-native-gesture-handler',
+  'react-native-keyboard-controller',
   'react-native-share',
-  'react-native-webrtc'
+  'react-native-webrtc',
+  'react-router-native'
 ]
 
 /** `sourcePaths` are a bundle's source files, relative to the project's root. Returns one sentence for each problem. */

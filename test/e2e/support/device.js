@@ -15,6 +15,10 @@ export function setMicrophone (page, microphone) {
   return updateSettings(page, { microphone })
 }
 
+export function setIsAppActive (page, isAppActive) {
+  return updateSettings(page, { isAppActive })
+}
+
 export function setFreeBytes (page, freeBytes) {
   return updateSettings(page, { freeBytes })
 }
