@@ -1,84 +1,125 @@
 import { MAX_PARTICIPANT_COUNT } from '@roomtone/domain/group-recording.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 
-import { callFunction } from '#core/connection/call-function.js'
+import { waitForRetry } from '#core/connection/backoff.js'
+import { callFunction, isTransientError } from '#core/connection/call-function.js'
 import { noticeShown } from '#core/notices/slice.js'
 import { getPlayheadMs, stopPlayback } from '#core/playback/thunks.js'
 import { selectOpenProjectId } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
-import { releaseMicrophone } from '#core/recording/input-thunks.js'
-import { selectIsRecording } from '#core/recording/selectors.js'
+import { reserveMicrophone } from '#core/recording/input-thunks.js'
+import { selectIsRecording, selectIsTakeStarting } from '#core/recording/selectors.js'
 import { dialogShown } from '#core/recording/slice.js'
 import { prepareToRecord } from '#core/recording/start-recording.js'
 import { createTakeClips } from '#core/recording/take-clips.js'
 import { selectUserId } from '#core/session/selectors.js'
+import { createSessionCheck } from '#core/session/session-check.js'
 import { finalizeAsset } from '#core/uploads/thunks.js'
 
 import { selectActiveRecording, selectGroupPhase, selectJoinedRecordingId, selectParticipants } from './selectors.js'
 import { groupJoined, groupLeft, recordingReceived } from './slice.js'
 
-const STOP_TIMEOUT_MS = 5000
+const NOTICE_BY_REFUSAL = { recordingFull: 'full', recordingEnded: 'ended' }
 
-function callForRecording (name, data, options) {
+/** Calls a function that resolves with the changed recording. */
+function callForRecording (name, data) {
   return async (dispatch, getState) => {
-    const projectId = selectOpenProjectId(getState())
-    const recording = await dispatch(callFunction(name, { projectId, ...data }, options))
-    if (selectOpenProjectId(getState()) === projectId) dispatch(recordingReceived(recording))
+    const recording = await dispatch(callFunction(name, data))
+    if (selectOpenProjectId(getState()) === data.projectId) dispatch(recordingReceived(recording))
     return recording
   }
+}
+
+function selectJoinedIds (state) {
+  return { projectId: selectOpenProjectId(state), recordingId: selectJoinedRecordingId(state) }
 }
 
 function selectOtherParticipantCount (state) {
   return selectParticipants(state).filter(({ id }) => id !== selectUserId(state)).length
 }
 
+function showJoinFailure (reason) {
+  const messageKey = `groupRecording.notices.${NOTICE_BY_REFUSAL[reason] ?? 'joinFailed'}`
+  return noticeShown({ messageKey, values: { count: MAX_PARTICIPANT_COUNT }, tone: 'error' })
+}
+
+/** Resolves whether the server admitted the user. */
+function requestAdmission (ids) {
+  return async (dispatch) => {
+    try {
+      await dispatch(callFunction('joinGroupRecording', ids))
+      return true
+    } catch (error) {
+      dispatch(showJoinFailure(error.reason))
+      return false
+    }
+  }
+}
+
+/** Without an `activeRecording` it creates one. */
+function enterRecording (activeRecording) {
+  return async (dispatch, getState) => {
+    if (!await dispatch(prepareToRecord())) return false
+    dispatch(stopPlayback())
+    const projectId = selectOpenProjectId(getState())
+    const positionMs = Math.min(Math.round(dispatch(getPlayheadMs())), MAX_PROJECT_LENGTH_MS - 1)
+    const { id: recordingId } = activeRecording ?? await dispatch(callForRecording('createGroupRecording', { projectId, positionMs }))
+    const isAdmitted = await dispatch(requestAdmission({ projectId, recordingId }))
+    if (!isAdmitted || selectOpenProjectId(getState()) !== projectId) return false
+    dispatch(groupJoined({ recordingId }))
+    return true
+  }
+}
+
 /** Joins the project's group recording, which it creates if there is none. Resolves with whether the user is in it. */
 export function joinGroupRecording () {
   return async (dispatch, getState, { clock }) => {
-    if (selectIsRecording(getState())) {
+    if (selectIsRecording(getState()) || selectIsTakeStarting(getState())) {
       dispatch(noticeShown({ messageKey: 'groupRecording.notices.finishTakeFirst' }))
       return false
     }
     const activeRecording = selectActiveRecording(getState(), clock.getTimeMs())
     if (activeRecording && selectOtherParticipantCount(getState()) >= MAX_PARTICIPANT_COUNT) {
-      dispatch(noticeShown({ messageKey: 'groupRecording.notices.full', values: { count: MAX_PARTICIPANT_COUNT }, tone: 'error' }))
+      dispatch(showJoinFailure('recordingFull'))
       return false
     }
-    if (!await dispatch(prepareToRecord())) return false
-
-    dispatch(stopPlayback())
-    try {
-      const positionMs = Math.min(Math.round(dispatch(getPlayheadMs())), MAX_PROJECT_LENGTH_MS - 1)
-      const recording = activeRecording ?? await dispatch(callForRecording('createGroupRecording', { positionMs }))
-      dispatch(groupJoined({ recordingId: recording.id }))
-      return true
-    } catch (error) {
-      dispatch(releaseMicrophone())
-      throw error
-    }
+    return dispatch(reserveMicrophone(enterRecording(activeRecording)))
   }
 }
 
 export function startGroupCountdown () {
   return async (dispatch, getState) => {
     try {
-      await dispatch(callForRecording('startGroupCountdown', { recordingId: selectJoinedRecordingId(getState()) }))
+      await dispatch(reserveMicrophone(callForRecording('startGroupCountdown', selectJoinedIds(getState()))))
     } catch {
       dispatch(noticeShown({ messageKey: 'groupRecording.notices.startFailed', tone: 'error' }))
     }
   }
 }
 
-/** Stops everyone's take. Without a connection it stops only the user's own. */
-export function stopGroupRecording () {
+function sendStop (ids) {
   return async (dispatch, getState) => {
-    const recordingId = selectJoinedRecordingId(getState())
-    try {
-      await dispatch(callForRecording('stopGroupRecording', { recordingId }, { timeoutMs: STOP_TIMEOUT_MS }))
-    } catch {
-      dispatch(groupLeft())
-      dispatch(noticeShown({ messageKey: 'groupRecording.notices.stopFailed' }))
+    const isSameSession = createSessionCheck(getState)
+    for (let failureCount = 1; isSameSession(); failureCount++) {
+      try {
+        await dispatch(callForRecording('stopGroupRecording', ids))
+        dispatch(noticeShown({ messageKey: 'groupRecording.notices.ended' }))
+        return
+      } catch (error) {
+        if (failureCount === 1) dispatch(noticeShown({ messageKey: 'groupRecording.notices.stopFailed' }))
+        if (!isTransientError(error)) return
+        await dispatch(waitForRetry(failureCount))
+      }
     }
+  }
+}
+
+/** Ends the user's own take at once, and everyone else's when the server can be reached. */
+export function stopGroupRecording () {
+  return (dispatch, getState) => {
+    const ids = selectJoinedIds(getState())
+    dispatch(groupLeft())
+    dispatch(sendStop(ids))
   }
 }
 

@@ -4,7 +4,16 @@ import { noticeShown } from '#core/notices/slice.js'
 import { preferencesChanged, selectPreferences } from '#core/preferences/slice.js'
 
 import { selectIsInputKeptOpen, selectIsMonitoring, selectIsSpeakerOutput } from './selectors.js'
-import { dialogShown, freeBytesMeasured, inputClosed, inputOpened, monitoringChanged, routeChanged } from './slice.js'
+import {
+  dialogShown,
+  freeBytesMeasured,
+  inputClosed,
+  inputOpened,
+  monitoringChanged,
+  routeChanged,
+  takeRequested,
+  takeRequestEnded
+} from './slice.js'
 import { selectIsMicrophoneInUse } from './track-selectors.js'
 
 export function refreshRoute () {
@@ -55,6 +64,19 @@ export function closeMicrophone () {
 export function releaseMicrophone () {
   return (dispatch, getState) => {
     if (!selectIsMicrophoneInUse(getState()) && !selectIsInputKeptOpen(getState())) dispatch(closeMicrophone())
+  }
+}
+
+/** While `thunk` runs, Record shows as busy and no take can be started. Resolves with its result. */
+export function reserveMicrophone (thunk) {
+  return async (dispatch) => {
+    dispatch(takeRequested())
+    try {
+      return await dispatch(thunk)
+    } finally {
+      dispatch(takeRequestEnded())
+      dispatch(releaseMicrophone())
+    }
   }
 }
 

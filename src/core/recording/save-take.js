@@ -16,6 +16,9 @@ import { selectTake } from './selectors.js'
 import { createTakeClips } from './take-clips.js'
 import { unfinishedTakeStorage } from './take-storage.js'
 
+// A group take has no clip if it began after the group's Stop. One this long was recorded unaware of that Stop.
+const MIN_UNPLACED_GROUP_TAKE_MS = 5000
+
 export function queueTakeUpload ({ projectId, assetId, name }, { segmentCount, frameCount }) {
   return queueAssetUpload({ projectId, assetId, name, channelCount: 1, segmentCount, frameCount })
 }
@@ -43,6 +46,14 @@ function submitTake (take, { clips, frameCount }) {
   }
 }
 
+function endTakeWithoutClips (take, durationMs) {
+  return (dispatch) => {
+    dispatch(removePendingClip(take))
+    const isKept = take.groupRecordingId && durationMs >= MIN_UNPLACED_GROUP_TAKE_MS
+    return dispatch(isKept ? keepRecoveredTake({ ...take, id: take.assetId, durationMs }) : discardUpload(take.assetId))
+  }
+}
+
 /**
  * Turns a captured take into clips and an upload. `frameCount` is null if its files could not be completed.
  * Resolves with whether it went into its project.
@@ -60,8 +71,7 @@ export function saveTake (take, frameCount) {
     } else if (frameCount === null || clips.length > 0) {
       await dispatch(keepRecoveredTake({ ...take, id: assetId, durationMs }))
     } else {
-      if (frameCount > 0) dispatch(removePendingClip(take))
-      await dispatch(discardUpload(assetId))
+      await dispatch(endTakeWithoutClips(take, durationMs))
     }
     await dispatch(unfinishedTakeStorage.remove(assetId))
     return isPlaced

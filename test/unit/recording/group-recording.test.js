@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { COUNTDOWN_MS } from '@roomtone/domain/group-recording.js'
 
 import { selectPeers, selectPendingTakes } from '#core/group-recording/participant-selectors.js'
-import { selectCountdownSeconds, selectGroupPhase, selectInvitation } from '#core/group-recording/selectors.js'
+import { selectActiveRecording, selectCountdownSeconds, selectGroupPhase, selectInvitation } from '#core/group-recording/selectors.js'
 import { muteToggled, participantsReceived } from '#core/group-recording/slice.js'
 import { finalizePendingTake, leaveGroupRecording, stopGroupRecording } from '#core/group-recording/thunks.js'
 import { selectNotice } from '#core/notices/slice.js'
@@ -12,11 +12,13 @@ import { getPlayheadMs } from '#core/playback/thunks.js'
 import { selectTracks } from '#core/project/selectors.js'
 import { openProject, submitOperation } from '#core/project/thunks.js'
 import { createPendingClip, isPendingClip } from '#core/recording/pending-clip.js'
-import { selectTakeProgress } from '#core/recording/selectors.js'
+import { selectIsRecording, selectIsTakeStarting, selectRecoveredTakes, selectTakeProgress } from '#core/recording/selectors.js'
+import { toggleRecording } from '#core/recording/thunks.js'
 import { selectRecordingWarning } from '#core/recording/warnings.js'
 import { selectQueue } from '#core/sync/selectors.js'
 import { reportRejection } from '#core/sync/thunks.js'
 import { selectIsTalkbackMuted } from '#core/talkback/selectors.js'
+import { createCallError } from '#test/fakes/call-errors.js'
 import { TEST_USER } from '#test/fakes/create-fake-auth.js'
 import { assertNear } from '#test/support/assertions.js'
 
@@ -168,6 +170,63 @@ test('Stop without a connection saves the user\'s take and says that the others 
   assert.equal(phone.select(selectNotice).messageKey, 'groupRecording.notices.stopFailed')
 })
 
+test('Stop ends the user\'s own take without waiting for the server', async () => {
+  const phone = await startGroupTake(1000)
+  phone.server.isAnswering = false
+
+  await phone.act(stopGroupRecording())
+
+  assertNear(phone.listClips()[0].lengthMs, 1000, 5)
+})
+
+test('a Stop that did not reach the server is sent again', async () => {
+  const phone = await startGroupTake(1000)
+  phone.server.isReachable = false
+  await phone.act(stopGroupRecording())
+  phone.server.isReachable = true
+
+  await phone.run(1000)
+
+  assert.equal(phone.select(selectActiveRecording, phone.getServerTimeMs()), null)
+})
+
+test('Record starts no solo take while the user is joining', async () => {
+  const phone = await receiveInvitation()
+  phone.server.isAnswering = false
+  await phone.join()
+
+  await phone.act(toggleRecording())
+
+  assert.equal(phone.select(selectIsRecording), false)
+})
+
+test('Record shows as busy until the server has started the countdown', async () => {
+  const phone = await receiveInvitation()
+  await phone.join()
+
+  await phone.act(toggleRecording())
+
+  assert.equal(phone.select(selectIsTakeStarting), true)
+})
+
+test('a guest who records on, unaware of a Stop during the countdown, gets a recovered take', async () => {
+  const phone = await startGroupTake(6000)
+
+  await phone.updateRecording({ stoppedAt: phone.getServerTimeMs() - 6200 })
+
+  assertNear(phone.select(selectRecoveredTakes)[0]?.durationMs, 6000, STEP_MS)
+})
+
+test('a kill before the first audio of a take leaves no pending clip', async () => {
+  const killedPhone = await startGroupTake(STEP_MS)
+  assert.ok(isPendingClip(killedPhone.listClips()[0]))
+
+  const phone = await killedPhone.relaunch()
+
+  await phone.act(openProject(killedPhone.projectId))
+  assert.deepEqual(phone.listClips(), [])
+})
+
 async function startMutedTake () {
   const phone = await startGroupTake(500)
   await phone.act(muteToggled())
@@ -212,14 +271,22 @@ test('a seventh person cannot join', async () => {
   assert.equal(phone.audio.isInputOpen, false)
 })
 
-test('a seventh person who joined at the same moment as the sixth gets their take', async () => {
-  const phone = await startGroupTake(500)
-  await phone.act(participantsReceived(SIX_PARTICIPANTS))
-  await phone.run(500)
+test('a person whom the server refuses as the seventh is told so', async (context) => {
+  const phone = await receiveInvitation()
+  context.mock.method(phone.services.backend, 'callFunction', () => Promise.reject(createCallError({ reason: 'recordingFull' })))
 
-  await phone.act(stopGroupRecording())
+  await phone.join()
 
-  assertNear(phone.listClips()[0].lengthMs, 1000, 5)
+  assert.equal(phone.select(selectNotice).messageKey, 'groupRecording.notices.full')
+})
+
+test('a join that does not reach the server closes the microphone again', async () => {
+  const phone = await receiveInvitation()
+  phone.server.isReachable = false
+
+  await phone.join()
+
+  assert.equal(phone.audio.isInputOpen, false)
 })
 
 test('a group take stays within Node\'s limit of listeners on one abort signal', async (context) => {

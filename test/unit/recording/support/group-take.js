@@ -13,13 +13,15 @@ export const HOST = { userId: 'host', displayName: 'Test Host', colorIndex: 1, r
 
 /** Returns a guest's phone in a project whose host has opened a group recording. */
 export async function receiveInvitation ({ type = 'podcast' } = {}) {
-  const server = { isReachable: true }
+  const server = { isReachable: true, isAnswering: true }
   const createServerFunction = (getResult) => async () => {
     if (!server.isReachable) throw createNetworkError()
+    if (!server.isAnswering) return new Promise(() => {})
     return getResult()
   }
   const functions = {
     getServerTime: createServerFunction(() => ({ serverTimeMs: getServerTimeMs() })),
+    joinGroupRecording: createServerFunction(() => null),
     stopGroupRecording: createServerFunction(() => ({ ...recording, stoppedAt: getServerTimeMs() })),
     finalizeAsset: createServerFunction(() => ({ durationMs: 90000 }))
   }
