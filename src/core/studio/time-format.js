@@ -10,10 +10,17 @@ export function formatTime (timeMs, fractionDigitCount = 0) {
   return `${minutes}:${seconds}.${fraction}`
 }
 
-/** Formats `timeMs` as a 1-based bar and beat: "6.4". */
-export function formatBarPosition (timeMs, { beatMs, beatsPerBar }) {
+/** Returns the 1-based bar and beat that contain `timeMs`. */
+export function getBarPosition (timeMs, { beatMs, beatsPerBar }) {
   'worklet'
   // Positions are rounded to whole milliseconds, so a position on a beat can precede it by 0.5 ms.
   const beatIndex = Math.floor((Math.max(0, timeMs) + 0.5) / beatMs)
-  return `${Math.floor(beatIndex / beatsPerBar) + 1}.${(beatIndex % beatsPerBar) + 1}`
+  return { bar: Math.floor(beatIndex / beatsPerBar) + 1, beat: (beatIndex % beatsPerBar) + 1 }
+}
+
+/** Formats `timeMs` as its bar and beat: "6.4". */
+export function formatBarPosition (timeMs, meter) {
+  'worklet'
+  const { bar, beat } = getBarPosition(timeMs, meter)
+  return `${bar}.${beat}`
 }

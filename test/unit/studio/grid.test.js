@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { getSnapIntervalMs, listRulerTicks } from '#core/studio/grid.js'
-import { formatBarPosition, formatTime } from '#core/studio/time-format.js'
+import { formatBarPosition, formatTime, getBarPosition } from '#core/studio/time-format.js'
 
 const SONG = { type: 'music', tempoBpm: 120, timeSignature: '4/4' }
 const EPISODE = { ...SONG, type: 'podcast' }
@@ -35,4 +35,8 @@ test('a time is truncated, so that it never shows a second that has not begun', 
 
 test('a position rounded down to whole milliseconds stays in its beat', () => {
   assert.equal(formatBarPosition(652, { beatMs: 60000 / 92, beatsPerBar: 4 }), '1.2')
+})
+
+test('a bar line that was rounded down is in its own bar', () => {
+  assert.deepEqual(getBarPosition(2474, { beatMs: 60000 / 97, beatsPerBar: 4 }), { bar: 2, beat: 1 })
 })
