@@ -9,6 +9,7 @@ import { NoteEditorSheet } from '#views/components/notes/note-editor-sheet.js'
 import { TakesSheet } from '#views/components/recording/takes-sheet.js'
 import { GroupRecordingSheet } from '#views/components/recording/group-recording-sheet.js'
 import { AddTrackSheet } from '#views/components/studio/add-track-sheet.js'
+import { AwaitedTakesSheet } from '#views/components/studio/awaited-takes-sheet.js'
 import { TrackSheet } from '#views/components/studio/track-sheet.js'
 import { ClipSheet } from '#views/components/studio/clip-sheet.js'
 import { MixerSheet } from '#views/components/studio/mixer-sheet.js'
@@ -35,5 +36,6 @@ export const studioSheetRoutes = [
   { path: 'project', element: <ProjectSheet /> },
   { path: 'markers', element: <MarkersSheet /> },
   { path: 'shorten-silences', element: <ShortenSilencesSheet /> },
+  { path: 'awaited-takes', element: <AwaitedTakesSheet /> },
   { path: 'paywall', element: <PaywallSheet /> }
 ]

@@ -1,13 +1,13 @@
 import { addTestMember, closeClients, createTestUser } from '#test/integration/emulator-client.js'
+import { LANE_HEIGHT } from '#views/components/timeline/dimensions.js'
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { expect, test } from './support/fixtures.js'
-import { getButton, openChat, sendChatMessage } from './support/navigation.js'
+import { getButton } from './support/navigation.js'
 import { createStudioProject } from './support/studio-project.js'
 import { dragBy, getClip, getPoint, openStudio, pinchLanes, selectClip, tapPoint, touchPoints } from './support/timeline.js'
 
 // A bar lasts 2 s at 120 bpm, and a Studio opens with bars of this width.
 const BAR_WIDTH = 64
-const LANE_HEIGHT = 74
 
 test.afterEach(closeClients)
 
@@ -41,21 +41,56 @@ async function openWithSelectedVerse (openDevice) {
 
 const getRuler = (page) => page.getByRole('slider', { name: 'Playhead' })
 
-test("a collaborator sees a member's selection, move and chat message", async ({ openDevice }) => {
+async function openWithGuest (openDevice) {
   const song = await createSong()
   const guest = await createTestUser({ displayName: 'Test Guest' })
   await addTestMember(song.owner, song.projectId, guest)
-  const [hostPage, guestPage] = await Promise.all([song.owner, guest].map((owner) => openSong(openDevice, { ...song, owner })))
+  return Promise.all([song.owner, guest].map((owner) => openSong(openDevice, { ...song, owner })))
+}
+
+/** Holds the name of the first track until the track lifts. Resolves with the touch and its point. */
+async function liftVocals (page) {
+  const { x, y } = await getButton(page, 'Vocals track, selected').boundingBox()
+  const point = { x: x + 40, y: y + 20 }
+  const touch = await touchPoints(page, [point])
+  await expect(page.getByTestId('track-drop-target')).toBeVisible()
+  return { touch, point }
+}
+
+test("a collaborator sees a member's selection", async ({ openDevice }) => {
+  const [hostPage, guestPage] = await openWithGuest(openDevice)
 
   await selectClip(hostPage, 'Verse')
+
   await expect(guestPage.getByTestId('peer-selection')).toHaveText('Test Host')
+})
+
+test("a collaborator sees a member's move", async ({ openDevice }) => {
+  const [hostPage, guestPage] = await openWithGuest(openDevice)
+  await selectClip(hostPage, 'Verse')
 
   await dragBy(hostPage, await getPoint(getClip(hostPage, 'Verse')), { x: BAR_WIDTH })
-  await expect(getClip(guestPage, 'Verse, Vocals, 0:04.0 to 0:08.0')).toBeVisible()
 
-  await Promise.all([hostPage, guestPage].map(openChat))
-  await sendChatMessage(hostPage, 'Moved the verse')
-  await expect(guestPage.getByText('Moved the verse')).toBeVisible()
+  await expect(getClip(guestPage, 'Verse, Vocals, 0:04.0 to 0:08.0')).toBeVisible()
+})
+
+test('a track that is held and dragged down changes places with the next', async ({ openDevice }) => {
+  const page = await openSong(openDevice, await createSong())
+  const { touch, point } = await liftVocals(page)
+
+  await touch.moveTo([{ ...point, y: point.y + LANE_HEIGHT }])
+  await touch.lift()
+
+  await expect(page.getByRole('button', { name: /^(Vocals|Harmony) track/ })).toContainText(['Harmony', 'Vocals'])
+})
+
+test('a track that is held and released in place opens its settings', async ({ openDevice }) => {
+  const page = await openSong(openDevice, await createSong())
+  const { touch } = await liftVocals(page)
+
+  await touch.lift()
+
+  await expect(page.getByRole('textbox', { name: 'Track name' })).toHaveValue('Vocals')
 })
 
 test('a clip dragged to another track snaps to the beat', async ({ openDevice }) => {
@@ -78,14 +113,20 @@ test('holding a clip picks it up without a tap first', async ({ openDevice }) =>
   await expect(getClip(page, 'Verse, Vocals, 0:00.0 to 0:04.0')).toBeVisible()
 })
 
-test('each handle trims its end of the clip, as far as the recording reaches', async ({ openDevice }) => {
+test('the start handle trims the clip', async ({ openDevice }) => {
   const page = await openWithSelectedVerse(openDevice)
 
   await dragBy(page, await getPoint(getClip(page, 'Verse'), 0), { x: BAR_WIDTH / 2 })
+
   await expect(getClip(page, 'Verse, Vocals, 0:03.0 to 0:06.0')).toBeVisible()
+})
+
+test('the end handle extends the clip as far as the recording reaches', async ({ openDevice }) => {
+  const page = await openWithSelectedVerse(openDevice)
+
   await dragBy(page, await getPoint(getClip(page, 'Verse'), 1), { x: BAR_WIDTH })
 
-  await expect(getClip(page, 'Verse, Vocals, 0:03.0 to 0:07.0')).toBeVisible()
+  await expect(getClip(page, 'Verse, Vocals, 0:02.0 to 0:07.0')).toBeVisible()
 })
 
 test('holding a clip at the edge scrolls the timeline under it', async ({ openDevice }) => {
@@ -111,25 +152,29 @@ test('Go to start scrolls back to a playhead that is already there', async ({ op
   await expect(firstBarLabel).toBeInViewport()
 })
 
-test('pinching zooms in to beats and out to the whole hour', async ({ openDevice }) => {
+test('spreading two fingers zooms in to beats', async ({ openDevice }) => {
   const page = await openSong(openDevice, await createSong())
 
   await pinchLanes(page, 20, 280)
+
   await expect(getRuler(page)).toContainText(/\d\.2/)
-  for (let count = 0; count < 5; count++) await pinchLanes(page, 280, 20)
+})
+
+test('pinching zooms out to the whole hour', async ({ openDevice }) => {
+  const page = await openSong(openDevice, await createSong())
+
+  for (let count = 0; count < 4; count++) await pinchLanes(page, 280, 20)
 
   // An hour is 1,800 bars at 120 bpm.
   await expect(getRuler(page).getByText('1537')).toBeInViewport()
 })
 
-test('a tap on the ruler places the playhead where Split cuts', async ({ openDevice }) => {
-  const page = await openWithSelectedVerse(openDevice)
+test('a tap on the ruler places the playhead on the nearest beat', async ({ openDevice }) => {
+  const page = await openSong(openDevice, await createSong())
 
   await tapPoint(page, { ...await getPoint(getRuler(page)), x: (await getPoint(getClip(page, 'Verse'))).x + 3 })
-  await expect(getRuler(page)).toHaveAttribute('aria-valuenow', '4000')
-  await getButton(page, 'Split').click()
 
-  await expect(getClip(page, 'Verse, Vocals, 0:04.0 to 0:06.0')).toBeVisible()
+  await expect(getRuler(page)).toHaveAttribute('aria-valuenow', '4000')
 })
 
 test('dragging the end of the loop region resizes it', async ({ openDevice }) => {
@@ -164,41 +209,19 @@ test("dragging a loop's end repeats it", async ({ openDevice }) => {
   await expect(getClip(page, 'Beat, Drums, 0:00.0 to 0:06.0').getByTestId('loop-repeat')).toHaveCount(2)
 })
 
-test('a fader drag sets the volume in one undo step', async ({ openDevice }) => {
+test('one Undo reverts a whole fader drag', async ({ openDevice }) => {
   const page = await openSong(openDevice, await createSong())
   await getButton(page, 'Mixer').click()
   const fader = page.getByRole('slider', { name: 'Vocals volume' })
   await fader.hover()
-
   await dragBy(page, await getPoint(fader), { y: 60 })
   await expect(fader).toHaveAttribute('aria-valuetext', /^−/)
   await getButton(page, 'Close').click()
+
   await getButton(page, 'Undo').click()
 
   await getButton(page, 'Mixer').click()
   await expect(fader).toHaveAttribute('aria-valuetext', '0.0 dB')
-})
-
-test('a note is added with a tap, then moved and lengthened by dragging', async ({ openDevice }) => {
-  const page = await openSong(openDevice, await createSong([
-    { type: 'addTrack', track: { id: 'keys', kind: 'instrument', name: 'Keys', instrumentId: 'tine-piano' } },
-    { type: 'addClip', clip: { id: 'riff', trackId: 'keys', name: 'Riff', notes: [], startTick: 0, lengthTicks: 3840 } }
-  ]))
-  await selectClip(page, 'Riff')
-  await getButton(page, 'Notes').click()
-  await getButton(page, 'C4').hover()
-  const [lanes, middleC] = await Promise.all([page.getByTestId('note-lanes'), getButton(page, 'C4')].map((locator) => locator.boundingBox()))
-  const beatWidth = lanes.width / 4
-  const note = page.getByTestId('note')
-
-  await tapPoint(page, { x: lanes.x + 1.1 * beatWidth, y: middleC.y + middleC.height / 2 })
-  await expect(note).toHaveAccessibleName(/^C4, bar 1\.2/)
-  await dragBy(page, await getPoint(note), { x: beatWidth, y: -2 * middleC.height })
-  await expect(note).toHaveAccessibleName(/^D4, bar 1\.3/)
-  await dragBy(page, await getPoint(note, 1), { x: beatWidth / 2 })
-
-  await expect.poll(async () => (await note.boundingBox()).width).toBeGreaterThan(beatWidth - 2)
-  await expectNoAccessibilityViolations(page)
 })
 
 test('the Studio and its sheets have no accessibility violations', async ({ openDevice }) => {

@@ -1,17 +1,19 @@
 import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 
+import { createPendingClip } from '#core/recording/pending-clip.js'
 import { RETRY_DELAYS_MS } from '#core/uploads/slice.js'
 import { createDemoSong } from '#dev/catalog/demo-song.js'
 import { setAirplaneMode } from '#test/e2e/support/device.js'
-import { expect, test } from '#test/e2e/support/fixtures.js'
+import { expect, PHONE_VIEWPORT, test } from '#test/e2e/support/fixtures.js'
 import { getButton } from '#test/e2e/support/navigation.js'
 import { recordUntil } from '#test/e2e/support/recording.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
 import { failServiceCalls, skipTimerDelays } from '#test/e2e/support/service-faults.js'
 import { createStudioProject } from '#test/e2e/support/studio-project.js'
-import { dragBy, getClip, getPoint, openStudio, selectClip, tapPoint } from '#test/e2e/support/timeline.js'
+import { dragBy, getClip, getPoint, openStudio, selectClip, tapPoint, touchPoints } from '#test/e2e/support/timeline.js'
 import { addTestMember, adminFirestore, closeClients, createTestUser } from '#test/integration/emulator-client.js'
 
+const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }]
 const WIDE_VIEWPORTS = [{ width: 844, height: 390 }, { width: 820, height: 1180 }, { width: 1180, height: 820 }]
 const LONG_TEXT = 'The extended late night acoustic rehearsal version with everybody singing along'
 
@@ -36,7 +38,7 @@ function createSong () {
   })
 }
 
-function createEpisode () {
+function createEpisode (extraOperations = []) {
   return createStudioProject({
     type: 'podcast',
     title: 'Episode 14',
@@ -47,7 +49,8 @@ function createEpisode () {
     createOperations: (owner) => [
       { type: 'addTrack', track: { id: 'guest', kind: 'audio', name: 'Guest' } },
       { type: 'addClip', clip: { id: 'host', trackId: getVoiceTrackId(owner.uid), name: 'Host', assetId: 'host', lengthMs: 45000 } },
-      { type: 'addClip', clip: { id: 'guest', trackId: 'guest', name: 'Guest', assetId: 'guest', lengthMs: 45000 } }
+      { type: 'addClip', clip: { id: 'guest', trackId: 'guest', name: 'Guest', assetId: 'guest', lengthMs: 45000 } },
+      ...extraOperations
     ]
   })
 }
@@ -84,7 +87,7 @@ test('a song', async ({ openDevice }) => {
   await saveScreenshot(page, 'studio')
   await saveScreenshot(page, 'studio', WIDE_VIEWPORTS)
   await selectClip(page, 'Verse, ')
-  await saveScreenshot(page, 'studio-clip-selected')
+  await saveScreenshot(page, 'studio-clip-selected', [...VIEWPORTS, WIDE_VIEWPORTS[0]])
 })
 
 test('the sheets of a song', async ({ openDevice }) => {
@@ -104,14 +107,29 @@ test('the sheets of a song', async ({ openDevice }) => {
   await selectClip(page, 'Verse, ')
   await getButton(page, 'Edit').click()
   await saveSheet(page, 'studio-clip')
+})
+
+test('a track that is being reordered', async ({ openDevice }) => {
+  const page = await openSongAtVerse(openDevice, await createSong())
+  const { x, y } = await getButton(page, 'Harmony track').boundingBox()
+  const touch = await touchPoints(page, [{ x: x + 40, y: y + 20 }])
+  await expect(page.getByTestId('track-drop-target')).toBeVisible()
+  await touch.moveTo([{ x: x + 40, y: y + 130 }])
+  await saveScreenshot(page, 'studio-track-reorder', [PHONE_VIEWPORT])
+})
+
+test('the note editor', async ({ openDevice }) => {
+  const page = await openSongAtVerse(openDevice, await createSong())
   await selectClip(page, 'Verse chords')
   await getButton(page, 'Notes').click()
+  await page.getByRole('switch', { name: 'Select' }).click()
+  await saveScreenshot(page, 'note-editor-selecting')
   await tapPoint(page, await getPoint(page.getByTestId('note').nth(2)))
-  await saveScreenshot(page, 'note-editor', WIDE_VIEWPORTS.slice(0, 1))
-  await saveScreenshot(page, 'note-editor')
+  await saveScreenshot(page, 'note-editor', [...VIEWPORTS, ...WIDE_VIEWPORTS.slice(0, 2)])
   await page.getByRole('dialog').getByRole('button', { name: 'Zoom and snap' }).click()
-  await getButton(page, 'Tall rows').click()
-  await saveSheet(page, 'note-editor-tall-rows')
+  await getButton(page, 'Compact view').click()
+  await tapPoint(page, await getPoint(page.getByTestId('note').nth(1)))
+  await saveScreenshot(page, 'note-editor-compact-group')
 })
 
 test('a drum pattern', async ({ openDevice }) => {
@@ -130,6 +148,8 @@ test('a drum pattern', async ({ openDevice }) => {
   }))
   await selectClip(page, 'Beat')
   await getButton(page, 'Notes').click()
+  await page.getByRole('switch', { name: 'Select' }).click()
+  await getButton(page, 'Snare').click()
   await saveSheet(page, 'note-editor-drums')
 })
 
@@ -148,6 +168,32 @@ test('an episode', async ({ openDevice }) => {
   await saveSheet(page, 'studio-shorten-silences')
   await getButton(page, 'Range').click()
   await saveScreenshot(page, 'studio-range')
+})
+
+test('an episode with short clips', async ({ openDevice }) => {
+  const ranges = [[2000, 2500], [4000, 12000], [13500, 23000]].map(([startMs, endMs]) => ({ startMs, endMs }))
+  const page = await openProject(openDevice, await createEpisode([{ type: 'rippleDelete', ranges, idPrefix: 'cut' }]))
+  await selectClip(page, 'Guest, Guest, 0:03.5')
+  await saveScreenshot(page, 'studio-short-clip-selected')
+})
+
+test('an episode that waits for a take', async ({ openDevice }) => {
+  const clip = createPendingClip({ assetId: 'unsent', trackId: 'guest', name: 'Test Guest', startMs: 45000 })
+  const page = await openProject(openDevice, await createEpisode([{ type: 'addClip', clip }]))
+  await getButton(page, 'Silences').click()
+  await saveSheet(page, 'studio-awaited-takes')
+})
+
+test('a note clip that is empty', async ({ openDevice }) => {
+  const page = await openProject(openDevice, await createStudioProject({
+    createOperations: () => [{ type: 'addTrack', track: { id: 'keys', kind: 'instrument', name: 'Tine piano', instrumentId: 'tine-piano' } }]
+  }))
+  await getButton(page, 'Tine piano track').click({ position: { x: 40, y: 15 } })
+  await getButton(page, 'Tine piano track, selected').click({ position: { x: 40, y: 15 } })
+  await getButton(page, 'Write notes').click()
+  await saveScreenshot(page, 'note-editor-no-clip')
+  await getButton(page, 'New clip').click()
+  await saveScreenshot(page, 'note-editor-empty')
 })
 
 test('an empty project', async ({ openDevice }) => {

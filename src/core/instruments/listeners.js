@@ -12,7 +12,7 @@ import { clipSelected } from '#core/studio/slice.js'
 import { createNoteRecorder, createRecordedClip } from './note-recorder.js'
 import { stopNoteRecording } from './note-recording.js'
 import { restoreNoteTakes, saveNoteTake, storeUnfinishedNoteTake } from './note-takes.js'
-import { noteRecordingStarted, noteRecordingStopped } from './slice.js'
+import { noteRecordingStarted, noteRecordingStopped, playedNotesChanged } from './slice.js'
 
 const STORE_INTERVAL_MS = 1000
 
@@ -23,6 +23,8 @@ function collectNotes ({ dispatch, extra: { audioEngine } }, { recorder, trackId
     if (event.trackId !== trackId || event.transportState === 'stopped') return
     const isPastEnd = event.timelineMs >= MAX_PROJECT_LENGTH_MS
     if (!isPastEnd) recorder.addEvent(event)
+    // A held note has no end yet. The live clip cuts it off at the playhead, so it grows until it is released.
+    dispatch(playedNotesChanged({ notes: recorder.listNotes(MAX_PROJECT_LENGTH_MS) }))
     if (isPastEnd || recorder.isFull()) {
       dispatch(noticeShown({ messageKey: isPastEnd ? 'instruments.projectFull' : 'instruments.clipFull', tone: 'info' }))
       dispatch(stopNoteRecording())

@@ -5,6 +5,7 @@ const DEFAULT_OCTAVES = { bass: 2, other: 4 }
 const DEFAULT_OCTAVE = 3
 
 export const selectNoteRecording = (state) => state.instruments.noteRecording
+export const selectPlayedNotes = (state) => state.instruments.playedNotes
 export const selectIsRecordingNotes = (state) => state.instruments.noteRecording !== null
 
 export function selectOctave (state, category) {

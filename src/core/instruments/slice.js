@@ -3,6 +3,8 @@ import { createSlice } from '@reduxjs/toolkit'
 const initialState = {
   // { trackId, startMs, loopEndMs } while played notes are being recorded.
   noteRecording: null,
+  // The notes of that recording so far, with `startTick` on the project's timeline.
+  playedNotes: [],
   // The keyboard's octave by instrument category, once the user has moved it.
   octaves: {},
   // A key such as 'Am', or NO_SCALE_ID. null follows the project's key.
@@ -15,6 +17,10 @@ export const instrumentsSlice = createSlice({
   reducers: {
     noteRecordingStarted (state, { payload: noteRecording }) {
       state.noteRecording = noteRecording
+      state.playedNotes = []
+    },
+    playedNotesChanged (state, { payload: { notes } }) {
+      state.playedNotes = notes
     },
     noteRecordingStopped (state) {
       state.noteRecording = null
@@ -28,4 +34,4 @@ export const instrumentsSlice = createSlice({
   }
 })
 
-export const { noteRecordingStarted, noteRecordingStopped, octaveChanged, scaleChanged } = instrumentsSlice.actions
+export const { noteRecordingStarted, noteRecordingStopped, octaveChanged, playedNotesChanged, scaleChanged } = instrumentsSlice.actions

@@ -4,10 +4,11 @@ import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 import { snapTime } from './grid.js'
 
 /**
- * A block is anything that is dragged along time: a clip, a note, the loop region, the selected range or the playhead.
+ * A block is anything that is dragged along time: a clip, notes, the loop region, the selected range, the playhead or
+ * a selection rectangle. A track is a block that only changes rows.
  *
  * @typedef {object} Block
- * @property {'clip' | 'note' | 'loop' | 'range' | 'playhead'} kind
+ * @property {'clip' | 'note' | 'noteGroup' | 'marquee' | 'loop' | 'range' | 'playhead' | 'track'} kind
  * @property {number} rowIndex
  * @property {number} startMs
  * @property {number} endMs
@@ -20,9 +21,6 @@ import { snapTime } from './grid.js'
 export const PROJECT_BOUNDS = { startMs: 0, endMs: MAX_PROJECT_LENGTH_MS }
 
 const MIN_SPAN_LENGTH_MS = 100
-const HANDLE_OUTER_WIDTH = 26
-const HANDLE_INNER_WIDTH = 18
-const MIN_BODY_WIDTH = 28
 // Within this distance a block keeps its time, so that an off-grid take survives a move to another track.
 const DEAD_ZONE_WIDTH = 8
 
@@ -41,15 +39,11 @@ export function createSpanBlock (kind, { startMs, endMs }) {
   }
 }
 
-/** Returns the part of `span` at `timeMs`: 'start', 'end', 'body' or null. A narrow span keeps a body to hold. */
-export function findSpanPart (span, timeMs, pixelsPerMs) {
+/** Returns the block of the track at `rowIndex` of `trackIds`. */
+export function createTrackBlock (trackIds, rowIndex) {
   'worklet'
-  const halfWidth = (span.endMs - span.startMs) * pixelsPerMs / 2
-  const offset = (timeMs - span.startMs) * pixelsPerMs - halfWidth
-  const halfBodyWidth = Math.max(halfWidth - HANDLE_INNER_WIDTH, MIN_BODY_WIDTH / 2)
-  if (Math.abs(offset) <= halfBodyWidth) return 'body'
-  if (Math.abs(offset) > Math.max(halfWidth, halfBodyWidth) + HANDLE_OUTER_WIDTH) return null
-  return offset < 0 ? 'start' : 'end'
+  const rowIndexes = trackIds.map((trackId, index) => index)
+  return { ...createSpanBlock('track', { startMs: 0, endMs: 0 }), trackId: trackIds[rowIndex], rowIndex, rowIndexes }
 }
 
 function findNearestRowIndex (rowIndexes, targetRowIndex) {
@@ -61,7 +55,10 @@ function findNearestRowIndex (rowIndexes, targetRowIndex) {
   return nearest
 }
 
-/** Returns `{ rowIndex, startMs, endMs }` after `part` of `block` is dragged by `deltaMs` and `deltaRows`. */
+/**
+ * Returns `{ rowIndex, startMs, endMs }` after `part` of `block` is dragged by `deltaMs` and `deltaRows`.
+ * `part` is 'start', 'end', 'body', or 'corner', which draws an empty block out in either direction.
+ */
 export function getDraggedPlacement ({ block, part, deltaMs, deltaRows, snapIntervalMs, pixelsPerMs }) {
   'worklet'
   const { rowIndex, startMs, endMs, minLengthMs, moveLimits, trimLimits } = block
@@ -74,12 +71,12 @@ export function getDraggedPlacement ({ block, part, deltaMs, deltaRows, snapInte
   if (part === 'start') return { rowIndex, startMs: clamp(targetMs, trimLimits.startMs, endMs - shortestMs), endMs }
   if (part === 'end') return { rowIndex, startMs, endMs: clamp(targetMs, startMs + shortestMs, trimLimits.endMs) }
 
+  const movedRowIndex = findNearestRowIndex(block.rowIndexes, rowIndex + deltaRows)
   const movedStartMs = clamp(targetMs, moveLimits.startMs, moveLimits.endMs - lengthMs)
-  return {
-    rowIndex: findNearestRowIndex(block.rowIndexes, rowIndex + deltaRows),
-    startMs: movedStartMs,
-    endMs: movedStartMs + lengthMs
-  }
+  if (part === 'body') return { rowIndex: movedRowIndex, startMs: movedStartMs, endMs: movedStartMs + lengthMs }
+
+  const anchorMs = snapTime(startMs, snapIntervalMs)
+  return { rowIndex: movedRowIndex, startMs: Math.min(anchorMs, movedStartMs), endMs: Math.max(anchorMs, movedStartMs) }
 }
 
 export function isSamePlacement (first, second) {

@@ -70,3 +70,7 @@ export function createPlaceClipOperation ({ clip, part, placement, trackId, temp
   const { start, offset, length } = applyDrag({ start: clip.startTick, offset: clip.offsetTicks, length: clip.lengthTicks }, part, target)
   return { ...base, startTick: start, offsetTicks: offset, lengthTicks: length }
 }
+
+export function createLengthenOperation ({ id: clipId, trackId, startTick, offsetTicks, lengthTicks }, addedTicks) {
+  return { type: 'placeClip', clipId, trackId, startTick, offsetTicks, lengthTicks: lengthTicks + addedTicks }
+}

@@ -4,16 +4,18 @@ import { getPlayheadMs } from '#core/playback/thunks.js'
 import { selectProject, selectTracks } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { selectUpload } from '#core/uploads/selectors.js'
-import { convertFramesToMs, convertMsToTicks, getTicksPerBar } from '@roomtone/domain/time.js'
+import { convertFramesToMs, getTicksPerBar } from '@roomtone/domain/time.js'
 
 import { isSamePlacement } from './block-drag.js'
-import { createClipBlock, createPlaceClipOperation, findClipAt, getClipSpan } from './clip-placement.js'
+import { createClipBlock, createLengthenOperation, createPlaceClipOperation, findClipAt, getClipSpan } from './clip-placement.js'
+import { getMeter } from './grid.js'
 import { nudgeBlock } from './nudge.js'
 import { selectClips, selectSelectedClip, selectSelectedTrackId, selectSnapIntervalMs, selectTrackClips } from './selectors.js'
 import { clipSelected } from './slice.js'
+import { getBarPosition } from './time-format.js'
 
 const UNSNAPPED_NUDGE_MS = 100
-const NEW_NOTE_CLIP_BAR_COUNT = 2
+const NEW_NOTE_CLIP_BAR_COUNT = 4
 
 /** A take that is still uploading has its length in the upload queue only. */
 export function selectAssetDurationMs (state, assetId) {
@@ -90,27 +92,35 @@ export function ensureClipSelected () {
 }
 
 /** Lengthens a note clip by one bar. */
-export function appendBar ({ id: clipId, trackId, startTick, offsetTicks, lengthTicks }) {
+export function appendBar (clip) {
   return (dispatch, getState) => {
-    const ticksPerBar = getTicksPerBar(selectProject(getState()).timeSignature)
-    dispatch(submitOperation({ type: 'placeClip', clipId, trackId, startTick, offsetTicks, lengthTicks: lengthTicks + ticksPerBar }))
+    dispatch(submitOperation(createLengthenOperation(clip, getTicksPerBar(selectProject(getState()).timeSignature))))
   }
 }
 
-/** Adds and selects an empty note clip that starts at the playhead's bar. */
-export function addNoteClip (track) {
+function addNoteClip (track, positionMs) {
   return (dispatch, getState, { createId }) => {
-    const { tempoBpm, timeSignature } = selectProject(getState())
-    const ticksPerBar = getTicksPerBar(timeSignature)
-    const barIndex = Math.floor(convertMsToTicks(dispatch(getPlayheadMs()) + 1, tempoBpm) / ticksPerBar)
+    const project = selectProject(getState())
+    const ticksPerBar = getTicksPerBar(project.timeSignature)
     const clip = {
       id: createId(),
       trackId: track.id,
       name: track.name,
       notes: [],
-      startTick: barIndex * ticksPerBar,
+      startTick: (getBarPosition(positionMs, getMeter(project)).bar - 1) * ticksPerBar,
       lengthTicks: NEW_NOTE_CLIP_BAR_COUNT * ticksPerBar
     }
-    if (dispatch(submitOperation({ type: 'addClip', clip })).isAccepted) dispatch(markClipSelected(clip))
+    return dispatch(submitOperation({ type: 'addClip', clip })).isAccepted ? clip : null
+  }
+}
+
+/** Selects the track's clip at the playhead, or adds an empty one at the playhead's bar. Returns whether a clip is selected. */
+export function selectOrAddNoteClip (track) {
+  return (dispatch, getState) => {
+    if (selectSelectedClip(getState())?.trackId === track.id) return true
+    const playheadMs = dispatch(getPlayheadMs())
+    const clip = findClipAt(selectTrackClips(getState(), track.id), playheadMs, 0) ?? dispatch(addNoteClip(track, playheadMs))
+    if (clip) dispatch(markClipSelected(clip))
+    return clip !== null
   }
 }

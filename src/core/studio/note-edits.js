@@ -11,11 +11,6 @@ export function listRowPitches (instrumentId, notes) {
   return [...new Set([...DRUM_ROWS, ...notes].map(({ pitch }) => pitch))].sort((left, right) => right - left)
 }
 
-export function isSameNote (first, second) {
-  return first.startTick === second.startTick && first.pitch === second.pitch &&
-    first.lengthTicks === second.lengthTicks && first.velocity === second.velocity
-}
-
 /** Converts between the ticks of a clip's notes and timeline time. */
 export function createNoteTimebase (clip, tempoBpm) {
   const originTick = clip.startTick - clip.offsetTicks
@@ -26,29 +21,6 @@ export function createNoteTimebase (clip, tempoBpm) {
     getSpan: (note) => ({ startMs: convertNoteTickToMs(note.startTick), endMs: convertNoteTickToMs(note.startTick + note.lengthTicks) }),
     minLengthMs: convertTicksToMs(MIN_NOTE_LENGTH_TICKS, tempoBpm)
   }
-}
-
-/** @returns {import('./block-drag.js').Block} */
-export function createNoteBlock (note, { timebase, rowPitches }) {
-  const span = timebase.getSpan(note)
-  // A note may hang over the clip's end, as recorded notes do.
-  const limits = { startMs: Math.min(timebase.bounds.startMs, span.startMs), endMs: Math.max(timebase.bounds.endMs, span.endMs) }
-  return {
-    kind: 'note',
-    note,
-    ...span,
-    rowIndex: rowPitches.indexOf(note.pitch),
-    rowIndexes: rowPitches.map((pitch, index) => index),
-    minLengthMs: timebase.minLengthMs,
-    moveLimits: limits,
-    trimLimits: limits
-  }
-}
-
-export function placeNote (note, placement, { timebase, rowPitches }) {
-  const startTick = timebase.convertMsToNoteTick(placement.startMs)
-  const lengthTicks = Math.max(1, timebase.convertMsToNoteTick(placement.endMs) - startTick)
-  return { ...note, pitch: rowPitches[placement.rowIndex], startTick, lengthTicks }
 }
 
 /** Moves each start to the nearest line of the project's grid that is inside the clip. Lengths are kept. */
@@ -83,12 +55,24 @@ export function createNoteAt (template, noteTick, { clip, gridTicks }) {
   return { ...template, startTick, lengthTicks: Math.min(template.lengthTicks, endTick - startTick) }
 }
 
-/** Returns the last note of `pitch` that sounds at `timeMs`. A note counts as at least `minLengthMs` long. */
-export function findNoteAt (notes, { pitch, timeMs, minLengthMs, timebase }) {
-  return notes.findLast((note) => {
-    const { startMs, endMs } = timebase.getSpan(note)
-    return note.pitch === pitch && timeMs >= startMs && timeMs < Math.max(endMs, startMs + minLengthMs)
-  }) ?? null
+/** Returns `{ startTick, endTick }` around `notes`. */
+export function getTickRange (notes) {
+  return {
+    startTick: Math.min(...notes.map((note) => note.startTick)),
+    endTick: Math.max(...notes.map((note) => note.startTick + note.lengthTicks))
+  }
+}
+
+/**
+ * Returns copies of `notes` that follow them after a whole number of grid steps.
+ * A phrase that reaches into the last beat of a bar is repeated after whole bars, so a pattern that ends in a rest stays in time.
+ */
+export function createFollowingCopies (notes, { gridTicks, beatTicks, barTicks }) {
+  const { startTick, endTick } = getTickRange(notes)
+  const roundLengthUp = (stepTicks) => Math.ceil((endTick - startTick) / stepTicks) * stepTicks
+  const isWholeBars = notes.length > 1 && roundLengthUp(beatTicks) === roundLengthUp(barTicks)
+  const shiftTicks = roundLengthUp(isWholeBars ? barTicks : gridTicks)
+  return notes.map((note) => ({ ...note, startTick: note.startTick + shiftTicks }))
 }
 
 export function getLoudestVelocity (notes) {

@@ -14,6 +14,10 @@ const NUDGES = {
 
 export const NUDGE_NAMES = Object.keys(NUDGES)
 
+export function isMoveNudge (nudgeName) {
+  return NUDGES[nudgeName].part === 'body'
+}
+
 /** Returns `{ part, placement }` after one nudge of `stepMs`, or of one row that accepts the block. */
 export function nudgeBlock (block, nudgeName, stepMs) {
   const { part, stepCount = 0, rowCount = 0 } = NUDGES[nudgeName]

@@ -9,7 +9,7 @@ import { submitOperation } from '#core/project/thunks.js'
 
 import { getClipSpan } from './clip-placement.js'
 import { getMeter } from './grid.js'
-import { selectSelectedClip, selectSelectedRange } from './selectors.js'
+import { selectHasPendingClips, selectProjectLengthMs, selectSelectedClip, selectSelectedRange } from './selectors.js'
 import { rangeCleared, rangeSelected } from './slice.js'
 import { formatTime } from './time-format.js'
 
@@ -44,8 +44,21 @@ export function toggleLoop () {
   }
 }
 
+/** Selects the part of a range that lies within the project's clips. Without such a part, the selection stays as it is. */
+export function markRange ({ startMs, endMs }) {
+  return (dispatch, getState) => {
+    const range = { startMs, endMs: Math.min(endMs, selectProjectLengthMs(getState())) }
+    if (range.startMs < range.endMs) dispatch(rangeSelected(range))
+  }
+}
+
+/** Starts a range at the playhead, or just before the project's end when the playhead is past it. */
 export function startRangeSelection () {
-  return (dispatch) => dispatch(rangeSelected(createRange(dispatch(getPlayheadMs()), DEFAULT_RANGE_MS)))
+  return (dispatch, getState) => {
+    const playheadMs = Math.round(dispatch(getPlayheadMs()))
+    const lengthMs = selectProjectLengthMs(getState())
+    dispatch(markRange(createRange(playheadMs < lengthMs ? playheadMs : lengthMs - DEFAULT_RANGE_MS, DEFAULT_RANGE_MS)))
+  }
 }
 
 /** Moves the range's `edge` ('start' or 'end') to the playhead. Passing the other edge carries the range along. */
@@ -56,7 +69,7 @@ export function moveRangeEdgeToPlayhead (edge) {
     const range = edge === 'start' ? { startMs: playheadMs, endMs } : { startMs, endMs: playheadMs }
     const lengthMs = endMs - startMs
     const carriedRange = createRange(edge === 'start' ? playheadMs : playheadMs - lengthMs, lengthMs)
-    dispatch(rangeSelected(range.startMs < range.endMs ? range : carriedRange))
+    dispatch(markRange(range.startMs < range.endMs ? range : carriedRange))
   }
 }
 
@@ -67,6 +80,11 @@ export function getTotalLengthMs (ranges) {
 /** Removes `ranges` from every track and closes the gaps, as one undo step. Returns whether the project accepted it. */
 export function rippleDeleteRanges (ranges) {
   return (dispatch, getState, { createId }) => {
+    // A take that arrives after the cut would be uncut, and out of time with every other track.
+    if (selectHasPendingClips(getState())) {
+      dispatch(noticeShown({ messageKey: 'studio.awaitedTakes.refusal', tone: 'info' }))
+      return false
+    }
     const { isAccepted } = dispatch(submitOperation({ type: 'rippleDelete', ranges, idPrefix: createId() }))
     if (!isAccepted) return false
     dispatch(rangeCleared())

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { getProjectLengthMs, listMarkers } from '@roomtone/domain/project-state.js'
 
 import { selectProject, selectProjectState, selectTracks } from '#core/project/selectors.js'
+import { isPendingClip } from '#core/recording/pending-clip.js'
 import { selectUserId } from '#core/session/selectors.js'
 
 import { DEFAULT_SNAP_IDS, getSnapIntervalMs } from './grid.js'
@@ -48,6 +49,10 @@ export function selectPreviewRanges (state) {
   return state.studio.previewRanges
 }
 
+export function selectIsPianoRollCompact (state) {
+  return state.studio.isPianoRollCompact
+}
+
 export function selectSnapId (state) {
   return state.studio.snapId ?? DEFAULT_SNAP_IDS[selectProject(state).type]
 }
@@ -71,6 +76,8 @@ export function selectTrackClips (state, trackId) {
 }
 
 export const selectProjectLengthMs = createSelector([selectClips], (clips = {}) => getProjectLengthMs({ clips }))
+
+export const selectHasPendingClips = createSelector([selectClips], (clips = {}) => Object.values(clips).some(isPendingClip))
 
 export const selectMarkers = createSelector(
   [(state) => selectProjectState(state)?.markers],

@@ -10,7 +10,9 @@ const initialState = {
   // { startMs, endMs } across all tracks.
   selectedRange: null,
   // Ranges that a pending "shorten silences" edit would remove.
-  previewRanges: []
+  previewRanges: [],
+  // A preference, which outlasts the project.
+  isPianoRollCompact: false
 }
 
 export const studioSlice = createSlice({
@@ -38,15 +40,19 @@ export const studioSlice = createSlice({
     },
     previewRangesChanged (state, { payload: { ranges } }) {
       state.previewRanges = ranges
+    },
+    pianoRollCompactToggled (state) {
+      state.isPianoRollCompact = !state.isPianoRollCompact
     }
   },
   extraReducers: (builder) => {
-    builder.addCase(projectClosed, () => initialState)
+    builder.addCase(projectClosed, ({ isPianoRollCompact }) => ({ ...initialState, isPianoRollCompact }))
   }
 })
 
 export const {
   clipSelected,
+  pianoRollCompactToggled,
   previewRangesChanged,
   rangeCleared,
   rangeSelected,

@@ -13,6 +13,10 @@ export function addTrack (fields) {
   }
 }
 
+export function reorderTrack (trackId, index) {
+  return submitOperation({ type: 'reorderTrack', trackId, index })
+}
+
 export function updateTrack (trackId, fields) {
   return submitOperation({ type: 'updateTrack', trackId, fields })
 }

@@ -1,8 +1,8 @@
 import { clamp } from '@roomtone/domain/clamp.js'
 import { MAX_PROJECT_LENGTH_MS } from '@roomtone/domain/limits.js'
 
-// One beat at 120 bpm spans a phone's lanes.
-const MAX_PIXELS_PER_MS = 0.6
+// A sixteenth note at the fastest tempo is then a whole touch target.
+const MAX_PIXELS_PER_MS = 0.75
 // The distance between waveform bars. Tiles hold whole bars, so bars stay in place as tiles change.
 export const BAR_PITCH = 3
 export const TILE_WIDTH = 80 * BAR_PITCH

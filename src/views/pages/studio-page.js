@@ -7,6 +7,7 @@ import { useOutlet, useParams } from 'react-router-native'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { selectOpenProjectId, selectProjectStatus } from '#core/project/selectors.js'
 import { closeProject, openProject } from '#core/project/thunks.js'
+import { CoveredView } from '#views/components/common/covered-view.js'
 import { RecordingDialogs } from '#views/components/recording/recording-dialogs.js'
 import { ClosedStudioHeader } from '#views/components/studio/studio-header.js'
 import { StudioPlaceholder } from '#views/components/studio/studio-placeholder.js'
@@ -28,20 +29,13 @@ export function StudioPage () {
   }, [dispatch, projectId])
 
   const isReady = status === 'ready'
-  // A screen reader would otherwise reach the controls that a sheet covers.
-  const isCovered = isReady && sheet !== null
   return (
     <View style={styles.page}>
-      <View
-        collapsable={false}
-        accessibilityElementsHidden={isCovered}
-        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-        style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
-      >
+      <CoveredView isCovered={isReady && sheet !== null} style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
         {isReady
           ? <StudioWorkspace />
           : <><ClosedStudioHeader /><StudioPlaceholder status={status} isOffline={isOffline} /></>}
-      </View>
+      </CoveredView>
       {isReady && <>{sheet}<RecordingDialogs /></>}
     </View>
   )

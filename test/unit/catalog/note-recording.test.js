@@ -5,6 +5,7 @@ import { convertMsToFrames } from '@roomtone/domain/time.js'
 import { TRANSPORT_STATES } from '@roomtone/native-audio/status.js'
 import { createNoteRecorder, createRecordedClip } from '#core/instruments/note-recorder.js'
 import { startNoteRecording, stopNoteRecording } from '#core/instruments/note-recording.js'
+import { selectPlayedNotes } from '#core/instruments/selectors.js'
 import { selectIsRecordingNotes } from '#core/instruments/selectors.js'
 import { stopPlayback } from '#core/playback/thunks.js'
 import { selectProjectState } from '#core/project/selectors.js'
@@ -45,6 +46,14 @@ test('notes take their times from the engine and become a clip', async () => {
 
   const [{ startTick, notes }] = listClips()
   assert.deepEqual({ startTick, notes }, { startTick: 3840, notes: [{ pitch: 64, velocity: 90, startTick: 960, lengthTicks: 480 }] })
+})
+
+test('a note is available to the live clip while it is held', async () => {
+  const { store, emitNote } = await startRecording()
+
+  emitNote(90, 2500)
+
+  assert.deepEqual(selectPlayedNotes(store.getState()).map(({ pitch, startTick }) => [pitch, startTick]), [[64, 4800]])
 })
 
 test('pausing ends the recording and keeps its notes', async () => {

@@ -14,7 +14,7 @@ test('the top clip is found where two overlap', () => {
   assert.equal(findClipAt(clips, 1500, 0).id, 'newer')
 })
 
-test('a clip under the finger wins over a newer one nearby', () => {
+test('a clip at the time wins over a newer one nearby', () => {
   const clips = [buildClip({ id: 'under', startMs: 0, lengthMs: 1000 }), buildClip({ id: 'nearby', startMs: 1000, lengthMs: 1000 })]
 
   assert.equal(findClipAt(clips, 950, 200).id, 'under')

@@ -2,10 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import {
+  createFollowingCopies,
   createNoteAt,
-  createNoteTimebase,
   listRowPitches,
-  placeNote,
   quantizeNotes,
   scaleVelocities,
   transposeNotes
@@ -54,13 +53,21 @@ test('a new note ends with the clip', () => {
   assert.equal(createNoteAt(buildNote({ lengthTicks: 960 }), 3500, { clip: BAR_CLIP, gridTicks: 480 }).lengthTicks, 480)
 })
 
-test('a dropped note is stored relative to the source of a trimmed clip', () => {
-  const clip = buildNoteClip({ startTick: 3840, offsetTicks: 960, lengthTicks: 3840 })
-  const editor = { timebase: createNoteTimebase(clip, 120), rowPitches: [62, 61, 60] }
+function listCopyStarts (startTicks, lengthTicks) {
+  const notes = startTicks.map((startTick) => buildNote({ startTick, lengthTicks }))
+  return createFollowingCopies(notes, { gridTicks: 240, beatTicks: 960, barTicks: 3840 }).map((note) => note.startTick)
+}
 
-  const note = placeNote(buildNote({ velocity: 80 }), { rowIndex: 0, startMs: 2500, endMs: 2750 }, editor)
+test('a copy starts at the grid step after its note', () => {
+  assert.deepEqual(listCopyStarts([480], 400), [960])
+})
 
-  assert.deepEqual(note, { pitch: 62, velocity: 80, startTick: 1920, lengthTicks: 480 })
+test('the copy of a short phrase follows it directly', () => {
+  assert.deepEqual(listCopyStarts([0, 480], 480), [960, 1440])
+})
+
+test('the copy of a bar that ends in a short rest starts a bar later', () => {
+  assert.deepEqual(listCopyStarts([0, 3360], 240), [3840, 7200])
 })
 
 test('a kit gets a row for a note that is not one of its drums', () => {

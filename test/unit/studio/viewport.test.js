@@ -19,10 +19,10 @@ test('zooming out stops at a whole hour', () => {
   assert.deepEqual(view, { pixelsPerMs: 300 / HOUR_MS, scrollMs: 0 })
 })
 
-test('zooming in stops at one beat of 120 bpm', () => {
+test('zooming in makes a sixteenth note at 240 bpm 47 points wide', () => {
   const { pixelsPerMs } = getZoomedView({ pixelsPerMs: 100, focalMs: 0, focalX: 0, frame: FRAME })
 
-  assert.equal(FRAME.width / pixelsPerMs, 500)
+  assert.equal(Math.round(62.5 * pixelsPerMs), 47)
 })
 
 test('the render window is about three screens wide at the deepest zoom', () => {

@@ -96,13 +96,19 @@ test('a note that is added elsewhere appears in the open editor', async () => {
   expect(getSlider(/^D4/)).toBeOnTheScreen()
 })
 
-test('Tall rows makes each key a 44-point target', async () => {
+test('each key is a 44-point target', async () => {
+  await openEditor()
+
+  expect(screen.getByRole('button', { name: 'C4' })).toHaveStyle({ height: 44 })
+})
+
+test('Compact view shortens the rows', async () => {
   await openEditor()
   await pressControl(/^Zoom and snap/)
 
-  await pressControl('Tall rows')
+  await pressControl('Compact view')
 
-  expect(screen.getByRole('button', { name: 'C4' })).toHaveStyle({ height: 44 })
+  expect(screen.getByRole('button', { name: 'C4' })).toHaveStyle({ height: 28 })
 })
 
 test('a screen reader adds a note from the named row of a drum', async () => {
@@ -113,12 +119,86 @@ test('a screen reader adds a note from the named row of a drum', async () => {
   expect(listValues('pitch')).toEqual([38])
 })
 
-test('a track without clips offers to start one', async () => {
+test('a track without clips offers to start one of four bars', async () => {
   const { getProjectState } = await renderStudio(buildInstrumentProject({ clips: [] }))
   await pressControl('Piano track, selected')
   await pressControl('Write notes')
 
   await pressControl('New clip')
 
-  expect(Object.values(getProjectState().clips)).toEqual([expect.objectContaining({ notes: [], lengthTicks: 7680 })])
+  expect(Object.values(getProjectState().clips)).toEqual([expect.objectContaining({ notes: [], lengthTicks: 15360 })])
+})
+
+describe('several selected notes', () => {
+  const PHRASE = [[60, 0, 100], [64, 960, 50], [62, 2880, 100]].map(([pitch, startTick, velocity]) => buildNote({ pitch, startTick, velocity }))
+
+  async function openWithSelection (names = [/^C4/, /^E4/]) {
+    const editor = await openEditor({ notes: PHRASE })
+    await pressControl('Select', 'switch')
+    for (const name of names) await runAction(getSlider(name), 'activate')
+    return editor
+  }
+
+  test('move together', async () => {
+    const { listValues } = await openWithSelection()
+
+    await runAction(getSlider(/^E4/), 'increment')
+
+    expect(listValues('startTick')).toEqual([480, 1440, 2880])
+  })
+
+  test('keep their accents when the velocity changes', async () => {
+    const { listValues } = await openWithSelection()
+
+    await runAction(getSlider('Velocity'), 'increment')
+
+    expect(listValues('velocity')).toEqual([106, 53, 100])
+  })
+
+  test('are deleted together', async () => {
+    const { listValues } = await openWithSelection()
+
+    await pressControl('Delete')
+
+    expect(listValues('pitch')).toEqual([62])
+  })
+
+  test('are duplicated after themselves', async () => {
+    const { listValues } = await openWithSelection()
+
+    await pressControl('Duplicate')
+
+    expect(listValues('startTick')).toEqual([0, 960, 1920, 2880, 2880])
+  })
+
+  test('lengthen the clip when their copies pass its end', async () => {
+    const { getClip } = await openWithSelection([/^C4/, /^D4/])
+
+    await pressControl('Duplicate')
+
+    expect(getClip().lengthTicks).toBe(7680)
+  })
+
+  test('lose their copies and the added bar with one Undo', async () => {
+    const { getClip } = await openWithSelection([/^C4/, /^D4/])
+    await pressControl('Duplicate')
+
+    await pressControl('Undo')
+
+    expect(getClip()).toMatchObject({ notes: PHRASE, lengthTicks: 3840 })
+  })
+
+  test('lose a note that is tapped again', async () => {
+    await openWithSelection([/^C4/, /^E4/, /^C4/])
+
+    expect(screen.getByRole('button', { name: 'Deselect E4' })).toBeOnTheScreen()
+  })
+
+  test('gain the notes of a key that is tapped', async () => {
+    await openWithSelection()
+
+    await pressControl('D4')
+
+    expect(screen.getByRole('button', { name: 'Deselect 3 notes' })).toBeOnTheScreen()
+  })
 })

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { seekPlayback } from '#core/playback/thunks.js'
+import { createPendingClip } from '#core/recording/pending-clip.js'
+import { rippleDeleteRanges } from '#core/studio/range-thunks.js'
 import { buildClip, buildMarker, buildProject, buildTrack } from '#test/builders.js'
 import { createCallError } from '#test/fakes/call-errors.js'
 
@@ -126,6 +128,15 @@ describe('clips', () => {
     expect(getSlider(/^Verse, Vocals, 0:06.0 to 0:10.0/)).toBeOnTheScreen()
   })
 
+  test('Split cuts at the playhead', async () => {
+    const { store } = await renderWithSelectedClip()
+    await act(async () => store.dispatch(seekPlayback(4000)))
+
+    await pressControl('Split')
+
+    expect(getSlider(/^Verse, Vocals, 0:04.0 to 0:06.0/)).toBeOnTheScreen()
+  })
+
   test('Split explains itself when the playhead is outside the clip', async () => {
     await renderWithSelectedClip()
 
@@ -191,6 +202,25 @@ describe('a podcast', () => {
     expect(screen.getByText('0:12.0 selected')).toBeOnTheScreen()
   })
 
+  test('starts a range before the end when the playhead is past it', async () => {
+    const { store, getProjectState } = await renderStudio(buildEpisode())
+    await act(async () => store.dispatch(seekPlayback(30000)))
+    await pressControl('Range')
+
+    await pressControl('Cut out')
+
+    expect(getProjectState().clips['clip-1'].lengthMs).toBe(25000)
+  })
+
+  test('ends a range with its last clip', async () => {
+    const { store } = await renderStudio(buildEpisode())
+    await act(async () => store.dispatch(seekPlayback(28000)))
+
+    await pressControl('Range')
+
+    expect(screen.getByText('0:02.0 selected')).toBeOnTheScreen()
+  })
+
   test('clears the range on Android back, and stays open', async () => {
     const { services } = await renderStudio(buildEpisode())
     await pressControl('Range')
@@ -210,5 +240,48 @@ describe('a podcast', () => {
     await pressControl('Undo')
 
     expect(getProjectState().clips).toEqual(buildEpisode().clips)
+  })
+})
+
+describe('a podcast with a guest’s take still to arrive', () => {
+  const pendingClip = buildClip(createPendingClip({ assetId: 'guest-asset', trackId: 'track-1', name: 'Guest', startMs: 0 }))
+  const renderEpisode = () => renderStudio(buildProject({ type: 'podcast', clips: [buildClip({ lengthMs: 30000 }), pendingClip] }))
+
+  async function renderAfterCutOut () {
+    const app = await renderEpisode()
+    await pressControl('Range')
+    await pressControl('Cut out')
+    return app
+  }
+
+  test('refuses to cut every track', async () => {
+    const { store, getProjectState } = await renderEpisode()
+
+    await act(async () => store.dispatch(rippleDeleteRanges([{ startMs: 1000, endMs: 2000 }])))
+
+    expect(getProjectState().clips['clip-1'].lengthMs).toBe(30000)
+  })
+
+  test('says that Cut out waits for the take', async () => {
+    await renderAfterCutOut()
+
+    expect(screen.getByText('Waiting for a take')).toBeOnTheScreen()
+  })
+
+  test('says that Silences waits for the take', async () => {
+    await renderEpisode()
+
+    await pressControl('Silences')
+
+    expect(screen.getByText('Waiting for a take')).toBeOnTheScreen()
+  })
+
+  test('cuts once the take is left out', async () => {
+    const { getProjectState } = await renderAfterCutOut()
+    await pressControl('Edit without it')
+
+    await pressControl('Cut out')
+
+    expect(getProjectState().clips['clip-1'].lengthMs).toBe(25000)
   })
 })

@@ -2,14 +2,14 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
-import { layOutPads } from '#core/instruments/key-layout.js'
+import { layOutPads, MIN_PADS_HEIGHT, PAD_INSET } from '#core/instruments/key-layout.js'
 import { withOpacity } from '#styles/opacity.js'
 import { spacing } from '#styles/spacing.js'
 import { useSoundColor } from '#views/components/catalog/use-sound-color.js'
 import { Text } from '#views/components/common/text.js'
 import { PlayingSurface } from './playing-surface.js'
 
-const MIN_HEIGHT = 150
+const MIN_PREFERRED_HEIGHT = 150
 const HEIGHT_RATIO = 0.27
 
 export function DrumPads ({ trackId, bankId, isEnabled }) {
@@ -32,20 +32,21 @@ export function DrumPads ({ trackId, bankId, isEnabled }) {
     }
   }
 
-  const height = Math.max(MIN_HEIGHT, windowHeight * HEIGHT_RATIO)
+  const height = Math.max(MIN_PREFERRED_HEIGHT, windowHeight * HEIGHT_RATIO)
   return (
     <PlayingSurface
       isPercussive
       trackId={trackId}
       label={t('instruments.pads')}
-      height={height}
       isEnabled={isEnabled}
       layOutKeys={layOutKeys}
       describeKey={describeKey}
+      style={[styles.pads, { height }]}
     />
   )
 }
 
 const styles = StyleSheet.create({
+  pads: { minHeight: MIN_PADS_HEIGHT, margin: -PAD_INSET },
   label: { paddingLeft: spacing.sm, paddingBottom: 6 }
 })

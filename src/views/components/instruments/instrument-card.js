@@ -7,6 +7,7 @@ import { spacing } from '#styles/spacing.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { ProgressBar } from '#views/components/common/progress-bar.js'
 import { Text } from '#views/components/common/text.js'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { CategoryIcon } from './category-icon.js'
 
@@ -16,12 +17,13 @@ export function InstrumentCard ({ instrument, download, onStep, onBrowse, style 
   const dispatch = useDispatch()
   const styles = useStyles(createStyles)
   const canRetry = download.status === 'failed' && download.isAvailable
+  useAnnouncement(download.status !== 'downloading' && download.label)
   return (
     <View style={[styles.card, style]}>
       <CategoryIcon category={instrument.category} />
       <View style={styles.text}>
         <Text variant='strong' numberOfLines={2}>{instrument.name}</Text>
-        <Text aria-live='polite' variant='micro' color={canRetry || !download.isAvailable ? 'warning' : 'textSecondary'}>
+        <Text variant='micro' color={canRetry || !download.isAvailable ? 'warning' : 'textSecondary'}>
           {download.label}
         </Text>
       </View>

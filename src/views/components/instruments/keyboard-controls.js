@@ -11,8 +11,8 @@ import { octaveChanged, scaleChanged } from '#core/instruments/slice.js'
 import { formatKey } from '#views/components/catalog/format-key.js'
 import { Chip } from '#views/components/common/chip.js'
 import { Menu } from '#views/components/common/menu.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { Stepper } from '#views/components/common/stepper.js'
-import { Text } from '#views/components/common/text.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 const MIN_WIDTH_FOR_FULL_LABEL = 360
@@ -83,7 +83,7 @@ export function KeyboardControls ({ trackId, category }) {
         onIncrease={() => shiftOctave(1)}
         style={styles.stepper}
       >
-        <Text aria-live='polite' variant='caption'>{t(octaveKey, { octave })}</Text>
+        <StatusText variant='caption'>{t(octaveKey, { octave })}</StatusText>
       </Stepper>
       <SustainChip trackId={trackId} />
       <ScaleChip />

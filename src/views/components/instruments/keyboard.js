@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { getNoteName, getPitchClass } from '@roomtone/domain/pitch.js'
 
-import { layOutKeyboard } from '#core/instruments/key-layout.js'
+import { FULL_OCTAVE_WIDTH, layOutKeyboard, MIN_KEYBOARD_HEIGHT } from '#core/instruments/key-layout.js'
 import { listScalePitchClasses } from '#core/instruments/scales.js'
 import { selectHighlightedKey, selectOctave } from '#core/instruments/selectors.js'
 import { spacing } from '#styles/spacing.js'
@@ -13,13 +13,13 @@ import { Text } from '#views/components/common/text.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { PlayingSurface } from './playing-surface.js'
 
-const MIN_HEIGHT = 150
+const MIN_PREFERRED_HEIGHT = 150
 const HEIGHT_RATIO = 0.24
 
 export function Keyboard ({ trackId, category, isEnabled }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { height: windowHeight } = useWindowDimensions()
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions()
   const color = useSoundColor(category)
   const octave = useSelector((state) => selectOctave(state, category))
   const highlightedKey = useSelector(selectHighlightedKey)
@@ -43,20 +43,22 @@ export function Keyboard ({ trackId, category, isEnabled }) {
     }
   }
 
-  const height = Math.max(MIN_HEIGHT, windowHeight * HEIGHT_RATIO)
+  const height = Math.max(MIN_PREFERRED_HEIGHT, windowHeight * HEIGHT_RATIO)
+  const needsPageMargins = windowWidth - 2 * spacing.lg < FULL_OCTAVE_WIDTH
   return (
     <PlayingSurface
       trackId={trackId}
       label={t('instruments.keyboard')}
-      height={height}
       isEnabled={isEnabled}
       layOutKeys={layOutKeys}
       describeKey={describeKey}
+      style={[{ height, minHeight: MIN_KEYBOARD_HEIGHT }, needsPageMargins && styles.edgeToEdge]}
     />
   )
 }
 
 const createStyles = ({ colors }) => ({
+  edgeToEdge: { marginHorizontal: -spacing.lg },
   whiteKey: { backgroundColor: colors.text, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.surfaceRaised },
   blackKey: { backgroundColor: colors.background },
   marks: { alignItems: 'center', gap: 2, paddingBottom: spacing.xs },

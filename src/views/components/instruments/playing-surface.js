@@ -11,7 +11,7 @@ const SCREEN_READER_NOTE = { velocity: 100, durationMs: 400 }
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }]
 
 function Key ({ layout, label, style, pressedColor, content, pressedContent, pitchesByTouchId, onActivate }) {
-  const { pitch, x, y, width, height } = layout
+  const { pitch, x, y, width, height, insetX, insetY } = layout
   const pressedStyle = useAnimatedStyle(() => ({ opacity: Object.values(pitchesByTouchId.get()).includes(pitch) ? 1 : 0 }))
   return (
     <View
@@ -20,12 +20,14 @@ function Key ({ layout, label, style, pressedColor, content, pressedContent, pit
       aria-label={label}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onActivate(pitch)}
-      style={[styles.key, { left: x, top: y, width, height }, style]}
+      style={[styles.key, { left: x, top: y, width, height }]}
     >
-      <View style={styles.face}>{content}</View>
-      <Animated.View aria-hidden style={[styles.face, { backgroundColor: pressedColor }, pressedStyle]}>
-        {pressedContent ?? content}
-      </Animated.View>
+      <View style={[styles.body, { marginHorizontal: insetX, marginVertical: insetY }, style]}>
+        <View style={styles.face}>{content}</View>
+        <Animated.View aria-hidden style={[styles.face, { backgroundColor: pressedColor }, pressedStyle]}>
+          {pressedContent ?? content}
+        </Animated.View>
+      </View>
     </View>
   )
 }
@@ -36,7 +38,7 @@ function Key ({ layout, label, style, pressedColor, content, pressedContent, pit
  * @param {(size: { width: number, height: number }) => object[]} props.layOutKeys must keep its identity between renders
  * @param {(key: object) => object} props.describeKey returns `{ label, style, pressedColor, content, pressedContent }`
  */
-export function PlayingSurface ({ trackId, label, height, isPercussive = false, isEnabled, layOutKeys, describeKey }) {
+export function PlayingSurface ({ trackId, label, isPercussive = false, isEnabled, layOutKeys, describeKey, style }) {
   const { audioEngine, clock } = useServices()
   const [size, handleLayout] = useMeasuredSize()
   const keys = useMemo(() => size ? layOutKeys(size) : [], [layOutKeys, size])
@@ -56,7 +58,7 @@ export function PlayingSurface ({ trackId, label, height, isPercussive = false, 
         collapsable={false}
         pointerEvents={isEnabled ? 'box-only' : 'none'}
         onLayout={handleLayout}
-        style={[styles.surface, { height }, !isEnabled && styles.disabled]}
+        style={[styles.surface, style, !isEnabled && styles.disabled]}
       >
         {keys.map((key) => (
           <Key key={key.pitch} layout={key} {...describeKey(key)} pitchesByTouchId={pitchesByTouchId} onActivate={playNote} />
@@ -67,8 +69,9 @@ export function PlayingSurface ({ trackId, label, height, isPercussive = false, 
 }
 
 const styles = StyleSheet.create({
-  surface: { flexShrink: 1, minHeight: 96 },
+  surface: { flexShrink: 1 },
   disabled: { opacity: 0.35 },
   key: { position: 'absolute' },
+  body: { flex: 1 },
   face: { position: 'absolute', inset: 0, justifyContent: 'flex-end' }
 })

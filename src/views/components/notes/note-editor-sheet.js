@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { addNoteClip, ensureClipSelected } from '#core/studio/clip-thunks.js'
+import { ensureClipSelected, selectOrAddNoteClip } from '#core/studio/clip-thunks.js'
 import { selectSelectedClip, selectSelectedTrack } from '#core/studio/selectors.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { Sheet } from '#views/components/common/sheet.js'
@@ -42,7 +42,7 @@ export function NoteEditorSheet () {
             title={t('notes.noClip.title')}
             message={t('notes.noClip.message')}
             actionLabel={t('notes.noClip.action')}
-            onAction={() => dispatch(addNoteClip(track))}
+            onAction={() => dispatch(selectOrAddNoteClip(track))}
           />
           )}
     </Sheet>

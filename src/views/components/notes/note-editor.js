@@ -1,10 +1,12 @@
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, useWindowDimensions } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProject } from '#core/project/selectors.js'
 import { getMeter } from '#core/studio/grid.js'
+import { selectIsPianoRollCompact } from '#core/studio/selectors.js'
+import { pianoRollCompactToggled } from '#core/studio/slice.js'
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 import { RULER_HEIGHT } from '#views/components/timeline/dimensions.js'
 import { TimelineProvider } from '#views/components/timeline/timeline-provider.js'
@@ -23,12 +25,12 @@ const MAX_VISIBLE_BAR_COUNT = 16
 
 function SizedPianoRoll ({ editing, size }) {
   const { t } = useTranslation()
-  const { notes, rowPitches, isKit, timebase: { bounds } } = editing
+  const dispatch = useDispatch()
+  const { notes, rowPitches, isKit, gridMs, timebase: { bounds } } = editing
   const { barMs } = getMeter(useSelector(selectProject))
   const { headerWidth, centerPitch } = isKit ? DRUM_LAYOUT : KEY_LAYOUT
-  // Keys start in compact rows so that a chord fits on the screen.
-  const [hasTallRows, setHasTallRows] = useState(isKit)
-  const rowHeight = hasTallRows ? TOUCH_TARGET_SIZE : COMPACT_ROW_HEIGHT
+  const isCompact = useSelector(selectIsPianoRollCompact)
+  const rowHeight = isCompact ? COMPACT_ROW_HEIGHT : TOUCH_TARGET_SIZE
 
   const frame = useMemo(() => ({
     width: size.width - headerWidth,
@@ -42,19 +44,21 @@ function SizedPianoRoll ({ editing, size }) {
 
   const pitches = notes.map((note) => note.pitch).sort((left, right) => left - right)
   const centerRowIndex = rowPitches.indexOf(pitches[Math.floor(pitches.length / 2)] ?? centerPitch)
-  const initialView = { pixelsPerMs: frame.width / barMs, startMs: bounds.startMs, scrollY: centerRowIndex * rowHeight - frame.height / 2 }
+  // One bar fills the width, unless that would make a grid cell narrower than a touch target.
+  const pixelsPerMs = Math.max(frame.width / barMs, isCompact ? 0 : TOUCH_TARGET_SIZE / gridMs)
+  const initialView = { pixelsPerMs, startMs: bounds.startMs, scrollY: (centerRowIndex + 0.5) * rowHeight - frame.height / 2 }
 
-  const tallRowsItem = {
-    label: t('notes.tallRows'),
-    icon: 'arrow-expand-vertical',
-    isSelected: hasTallRows,
-    onPress: () => setHasTallRows(!hasTallRows)
+  const compactItem = {
+    label: t('notes.compactView'),
+    icon: 'arrow-collapse-all',
+    isSelected: isCompact,
+    onPress: () => dispatch(pianoRollCompactToggled())
   }
 
   // The key applies `initialView` again, which centers the notes at the new row height.
   return (
     <TimelineProvider key={rowHeight} frame={frame} initialView={initialView}>
-      <PianoRoll editing={editing} extraZoomItems={[tallRowsItem]} />
+      <PianoRoll editing={editing} extraZoomItems={[compactItem]} />
     </TimelineProvider>
   )
 }

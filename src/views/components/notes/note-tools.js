@@ -13,16 +13,17 @@ import { LiveText } from '#views/components/common/live-text.js'
 import { Text } from '#views/components/common/text.js'
 import { Fader } from '#views/components/studio/fader.js'
 import { ToolBar } from '#views/components/studio/tool-bar.js'
+import { MAX_TIMELINE_FONT_SCALE } from '#views/components/timeline/dimensions.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
 import { getPitchName } from './pitch-names.js'
 import { DEFAULT_VELOCITY } from './use-note-editing.js'
 
 const TRANSPOSITIONS = [
-  { name: 'octaveDown', icon: 'chevron-double-down', semitoneCount: -12 },
+  { name: 'octaveDown', icon: 'chevron-double-down', semitoneCount: -12, isSecondary: true },
   { name: 'down', icon: 'chevron-down', semitoneCount: -1 },
   { name: 'up', icon: 'chevron-up', semitoneCount: 1 },
-  { name: 'octaveUp', icon: 'chevron-double-up', semitoneCount: 12 }
+  { name: 'octaveUp', icon: 'chevron-double-up', semitoneCount: 12, isSecondary: true }
 ]
 
 function convertTravelToVelocity (travel) {
@@ -42,7 +43,7 @@ function VelocityFader ({ editing: { targetNotes, replaceTargets } }) {
   )
   return (
     <>
-      <Text aria-hidden variant='micro' color='textSecondary' maxFontSizeMultiplier={1.2}>{t('notes.velocity')}</Text>
+      <Text aria-hidden variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('notes.velocity')}</Text>
       <Fader
         label={t('notes.velocity')}
         value={velocity / MAX_VELOCITY}
@@ -60,25 +61,34 @@ function VelocityFader ({ editing: { targetNotes, replaceTargets } }) {
 export function VelocityRow ({ editing }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const { notes, selectedNote, selectNote, isKit } = editing
-  if (notes.length === 0) {
-    return <View style={styles.row}><Text variant='bodySmall' color='textSecondary'>{t('notes.emptyHint')}</Text></View>
+  const { notes, selectedNotes, isSelecting, selectNotes, isKit } = editing
+  if (notes.length === 0 || (isSelecting && selectedNotes.length === 0)) {
+    return (
+      <View style={styles.row}>
+        <Text variant='bodySmall' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={styles.hint}>
+          {t(isSelecting ? 'notes.selectHint' : 'notes.emptyHint')}
+        </Text>
+      </View>
+    )
   }
 
-  const pitchName = selectedNote && getPitchName(selectedNote.pitch, { isKit, t })
+  const selectionName = selectedNotes.length === 1
+    ? getPitchName(selectedNotes[0].pitch, { isKit, t })
+    : t('notes.selectedNotes', { count: selectedNotes.length })
   return (
     <View style={styles.row}>
-      {selectedNote
+      {selectedNotes.length > 0
         ? (
           <Chip
             isSelected
-            label={pitchName}
-            aria-label={t('notes.deselect', { name: pitchName })}
+            label={selectionName}
+            aria-label={t('notes.deselect', { name: selectionName })}
             trailingIcon='close'
-            onPress={() => selectNote(null)}
+            onPress={() => selectNotes([])}
+            style={styles.selection}
           />
           )
-        : <Text variant='smallStrong' maxFontSizeMultiplier={1.2}>{t('notes.allNotes', { count: notes.length })}</Text>}
+        : <Text variant='smallStrong' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('notes.allNotes', { count: notes.length })}</Text>}
       <VelocityFader editing={editing} />
     </View>
   )
@@ -87,15 +97,21 @@ export function VelocityRow ({ editing }) {
 export function NoteTools ({ editing, isVertical }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { clip, isKit, gridTicks, selectedNote, targetNotes, replaceTargets } = editing
+  const { clip, isKit, gridTicks, selectedNotes, isSelecting, targetNotes, replaceTargets } = editing
   const isEmpty = targetNotes.length === 0
 
   // Transposing a kit would swap one drum for another.
-  const transposeTools = (isKit ? [] : TRANSPOSITIONS).map(({ name, icon, semitoneCount }) => {
+  const transposeTools = (isKit ? [] : TRANSPOSITIONS).map(({ name, semitoneCount, ...tool }) => {
     const transposedNotes = transposeNotes(targetNotes, semitoneCount)
-    return { label: t(`notes.tools.${name}`), icon, disabled: isEmpty || !transposedNotes, onPress: () => replaceTargets(transposedNotes) }
+    return { ...tool, label: t(`notes.tools.${name}`), disabled: isEmpty || !transposedNotes, onPress: () => replaceTargets(transposedNotes) }
   })
+  const selectionTools = [
+    { label: t('studio.tools.duplicate'), icon: 'content-duplicate', onPress: editing.duplicateSelection },
+    { label: t('common.delete'), icon: 'trash-can-outline', onPress: () => replaceTargets([]) }
+  ]
+  const clipTools = [{ label: t('notes.tools.addBar'), icon: 'table-column-plus-after', onPress: () => dispatch(appendBar(clip)) }]
   const tools = [
+    { label: t('notes.tools.select'), icon: 'select-drag', isSelected: isSelecting, onPress: () => editing.setIsSelecting(!isSelecting) },
     {
       label: t('notes.tools.quantize'),
       icon: 'magnet-on',
@@ -103,9 +119,7 @@ export function NoteTools ({ editing, isVertical }) {
       onPress: () => replaceTargets(quantizeNotes(targetNotes, { clip, gridTicks }))
     },
     ...transposeTools,
-    selectedNote
-      ? { label: t('common.delete'), icon: 'trash-can-outline', onPress: () => replaceTargets([]) }
-      : { label: t('notes.tools.addBar'), icon: 'table-column-plus-after', onPress: () => dispatch(appendBar(clip)) }
+    ...(selectedNotes.length > 0 ? selectionTools : clipTools)
   ]
   return <ToolBar tools={tools} isVertical={isVertical} />
 }
@@ -120,5 +134,7 @@ const createStyles = ({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border
   },
+  hint: { flex: 1 },
+  selection: { maxWidth: '45%' },
   velocity: { width: 28, textAlign: 'right' }
 })

@@ -1,71 +1,45 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { scheduleOnUI } from 'react-native-worklets'
-import { useDispatch } from 'react-redux'
 
-import { seekPlayback } from '#core/playback/thunks.js'
 import { NOTE_VALUE_TICKS } from '#core/studio/grid.js'
-import { createNoteBlock, findNoteAt, placeNote } from '#core/studio/note-edits.js'
 import { GridButton } from '#views/components/timeline/grid-button.js'
 import { GridLines } from '#views/components/timeline/grid-lines.js'
 import { RowLayer, TimeLayer } from '#views/components/timeline/layers.js'
 import { Ruler } from '#views/components/timeline/ruler.js'
 import { useFrame, useViewport } from '#views/components/timeline/timeline-context.js'
 import { TimelineSurface } from '#views/components/timeline/timeline-surface.js'
-import { useBlockDrag } from '#views/components/timeline/use-block-drag.js'
-import { useLaneGesture } from '#views/components/timeline/use-lane-gesture.js'
-import { scrollTimeTo } from '#views/components/timeline/viewport-motion.js'
+import { revealSpan, scrollTimeTo } from '#views/components/timeline/viewport-motion.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-import { Notes, SelectedNoteFrame } from './note-views.js'
+import { Marquee, SelectedNoteFrame, SelectedNoteGroup } from './note-selection-views.js'
+import { Notes } from './note-views.js'
 import { PitchHeaders, PitchStripes } from './pitch-rows.js'
+import { usePianoRollGestures } from './use-piano-roll-gestures.js'
 
 const GRID_IDS = ['off', ...Object.keys(NOTE_VALUE_TICKS)]
-const MIN_HIT_WIDTH = 14
 
-/** Scrolls to the time that "Add bar" appends, which would otherwise be out of view. */
-function useAppendedTimeReveal (endMs) {
+/** Scrolls to a selection that is out of view, such as a duplicate, or else to the time that "Add bar" appends. */
+function useEditReveal (selectedBlock) {
   const viewport = useViewport()
   const frame = useFrame()
-  const previousEndMs = useRef(endMs)
+  const previous = useRef({ endMs: frame.bounds.endMs, selectionStartMs: null })
   useEffect(() => {
-    if (endMs > previousEndMs.current) scheduleOnUI(scrollTimeTo, viewport, frame, previousEndMs.current)
-    previousEndMs.current = endMs
-  }, [viewport, frame, endMs])
+    const { endMs, selectionStartMs } = previous.current
+    previous.current = { endMs: frame.bounds.endMs, selectionStartMs: selectedBlock?.startMs }
+    if (selectedBlock && selectedBlock.startMs !== selectionStartMs) {
+      scheduleOnUI(revealSpan, viewport, frame, { startMs: selectedBlock.startMs, endMs: selectedBlock.endMs })
+    } else if (frame.bounds.endMs > endMs) {
+      scheduleOnUI(scrollTimeTo, viewport, frame, endMs)
+    }
+  }, [viewport, frame, selectedBlock])
 }
 
 /** A tap on an empty cell adds a note. Notes are selected, moved and resized as clips are. Belongs in a TimelineProvider. */
 export function PianoRoll ({ editing, extraZoomItems }) {
-  const dispatch = useDispatch()
-  const { track, notes, timebase, rowPitches, selectedNote, snapIntervalMs, selectNote, addNote, replaceNote } = editing
+  const { track, snapIntervalMs } = editing
   const color = useTheme().trackColors[track.colorIndex]
-  const selectedBlock = useMemo(() => selectedNote && createNoteBlock(selectedNote, { timebase, rowPitches }), [selectedNote, timebase, rowPitches])
-
-  function dropBlock ({ block, placement }) {
-    if (block.kind === 'playhead') dispatch(seekPlayback(placement.startMs))
-    else replaceNote(block.note, placeNote(block.note, placement, editing))
-  }
-
-  const findNote = useCallback(({ timeMs, row, pixelsPerMs }) => (
-    findNoteAt(notes, { pitch: rowPitches[Math.floor(row)], timeMs, minLengthMs: MIN_HIT_WIDTH / pixelsPerMs, timebase })
-  ), [notes, rowPitches, timebase])
-
-  const selectOrAddNote = useCallback((point) => {
-    const note = findNote(point)
-    const pitch = rowPitches[Math.floor(point.row)]
-    if (note) selectNote(note === selectedNote ? null : note)
-    else if (pitch !== undefined) addNote(pitch, point.timeMs)
-  }, [findNote, rowPitches, selectedNote, selectNote, addNote])
-
-  const pickUpNote = useCallback((point) => {
-    const note = findNote(point)
-    if (!note) return null
-    selectNote(note)
-    return createNoteBlock(note, { timebase, rowPitches })
-  }, [findNote, selectNote, timebase, rowPitches])
-
-  useAppendedTimeReveal(timebase.bounds.endMs)
-  const { controls } = useBlockDrag({ snapIntervalMs, onDrop: dropBlock })
-  const laneGesture = useLaneGesture({ controls, selectedBlock, onTap: selectOrAddNote, onPickUp: pickUpNote })
+  const { controls, activeDrag, laneGesture, selectedBlock } = usePianoRollGestures(editing)
+  useEditReveal(selectedBlock)
 
   return (
     <TimelineSurface
@@ -80,7 +54,9 @@ export function PianoRoll ({ editing, extraZoomItems }) {
       <RowLayer>
         <TimeLayer><Notes editing={editing} color={color} /></TimeLayer>
       </RowLayer>
-      {selectedBlock && <SelectedNoteFrame block={selectedBlock} color={color} />}
+      {selectedBlock?.kind === 'note' && <SelectedNoteFrame block={selectedBlock} color={color} />}
+      {selectedBlock?.kind === 'noteGroup' && <SelectedNoteGroup block={selectedBlock} color={color} activeDrag={activeDrag} />}
+      {activeDrag?.block.kind === 'marquee' && <Marquee block={activeDrag.block} />}
     </TimelineSurface>
   )
 }

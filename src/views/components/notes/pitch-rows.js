@@ -27,12 +27,17 @@ function useVisibleRows ({ rowPitches, isKit }) {
     .slice(startRowIndex, endRowIndex)
 }
 
-/** Piano keys or named drums. A tap plays one. A screen reader's action adds its note at the playhead. */
+/** Piano keys or named drums. A tap plays one, or selects its notes while selecting. A screen reader's action adds its note at the playhead. */
 export function PitchHeaders ({ editing }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
-  const { isKit, track, addNote } = editing
+  const { isKit, track, notes, isSelecting, toggleNotes, addNote } = editing
+
+  function pressRow (pitch) {
+    if (isSelecting) toggleNotes(notes.filter((note) => note.pitch === pitch))
+    else dispatch(auditionNote(track.id, { pitch, velocity: DEFAULT_VELOCITY }))
+  }
 
   return useVisibleRows(editing).map(({ pitch, isDark, position }) => {
     const isWhiteKey = !isKit && !isDark
@@ -43,7 +48,7 @@ export function PitchHeaders ({ editing }) {
         aria-label={name}
         accessibilityActions={[{ name: 'addNote', label: t('notes.addNoteAction') }]}
         onAccessibilityAction={() => addNote(pitch, dispatch(getPlayheadMs()))}
-        onPress={() => dispatch(auditionNote(track.id, { pitch, velocity: DEFAULT_VELOCITY }))}
+        onPress={() => pressRow(pitch)}
         style={[styles.row, styles.header, isDark && styles.darkHeader, isWhiteKey && styles.whiteKey, position]}
       >
         <Text

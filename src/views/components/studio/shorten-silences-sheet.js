@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { getTotalLengthMs, rippleDeleteRanges } from '#core/studio/range-thunks.js'
 import { selectForegroundClips } from '#core/studio/selectors.js'
 import { getSilenceCuts } from '#core/studio/silences.js'
@@ -13,9 +14,11 @@ import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
 import { Sheet } from '#views/components/common/sheet.js'
+import { StatusText } from '#views/components/common/status-text.js'
 import { Text } from '#views/components/common/text.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
 
+import { AwaitedTakesSheet } from './awaited-takes-sheet.js'
 import { ChipField } from './field-group.js'
 import { useCutPreview } from './use-cut-preview.js'
 import { usePauses } from './use-pauses.js'
@@ -35,14 +38,14 @@ function CutSummary ({ cuts, isLoading }) {
     ? t('studio.silences.none')
     : t('studio.silences.found', { count: cuts.length, time: formatTime(getTotalLengthMs(cuts), 1) })
   return (
-    <View aria-live='polite' style={styles.result}>
-      <Text variant='strong'>{isLoading ? t('studio.silences.searching') : foundText}</Text>
+    <View style={styles.result}>
+      <StatusText variant='strong'>{isLoading ? t('studio.silences.searching') : foundText}</StatusText>
       <Text variant='bodySmall' color='textSecondary'>{t('studio.silences.explanation')}</Text>
     </View>
   )
 }
 
-export function ShortenSilencesSheet () {
+function SilenceCutsSheet () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const closeSheet = useCloseSheet()
@@ -98,6 +101,10 @@ export function ShortenSilencesSheet () {
       />
     </Sheet>
   )
+}
+
+export function ShortenSilencesSheet () {
+  return useSelector(selectPendingTakes).length > 0 ? <AwaitedTakesSheet /> : <SilenceCutsSheet />
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate, useParams } from 'react-router-native'
 
@@ -16,8 +16,6 @@ import { PresenceAvatars } from '#views/components/presence/presence-avatars.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-// Below this width the avatars would leave the title no room. The chat sheet shows them too.
-const MIN_PRESENCE_WIDTH = 360
 const STATUS_COLORS = {
   saved: { dot: 'success', text: 'textSecondary' },
   saving: { dot: 'textSecondary', text: 'textSecondary' },
@@ -73,14 +71,13 @@ export function StudioHeader () {
   const { t } = useTranslation()
   const openSheet = useOpenSheet()
   const title = useSelector((state) => selectProject(state).title)
-  const { width } = useWindowDimensions()
   return (
     <HeaderRow>
       <Touchable accessibilityHint={t('studio.header.titleHint')} onPress={() => openSheet('project')} style={styles.titleBlock}>
         <Text variant='strong' numberOfLines={1} maxFontSizeMultiplier={1.4}>{title}</Text>
         <HeaderStatus />
       </Touchable>
-      {width >= MIN_PRESENCE_WIDTH && <PresenceAvatars />}
+      <PresenceAvatars />
       <ChatButton />
       <IconButton icon='account-plus-outline' label={t('studio.header.invite')} onPress={() => openSheet('invite')} />
       <IconButton icon='export-variant' label={t('studio.header.export')} onPress={() => openSheet('export')} />

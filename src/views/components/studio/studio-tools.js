@@ -1,16 +1,18 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { selectAssetStatus } from '#core/media/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { openInput } from '#core/recording/thunks.js'
 import { duplicateClip, splitClipAtPlayhead } from '#core/studio/clip-thunks.js'
 import { moveRangeEdgeToPlayhead, rippleDeleteRanges, startRangeSelection } from '#core/studio/range-thunks.js'
-import { selectIsPodcast, selectSelectedClip, selectSelectedRange, selectSelectedTrack } from '#core/studio/selectors.js'
+import { selectIsPodcast, selectProjectLengthMs, selectSelectedClip, selectSelectedRange, selectSelectedTrack } from '#core/studio/selectors.js'
 import { rangeCleared, trackSelected } from '#core/studio/slice.js'
 import { retryUpload } from '#core/uploads/thunks.js'
-import { Menu } from '#views/components/common/menu.js'
+import { spacing } from '#styles/spacing.js'
+import { Text } from '#views/components/common/text.js'
 import { useBackHandler } from '#views/hooks/use-back-handler.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 
@@ -22,7 +24,6 @@ function useToolFactories () {
   const openSheet = useOpenSheet()
   const createTool = (name, icon, onPress) => ({ label: t(`studio.tools.${name}`), icon, onPress })
   return {
-    createTool,
     createActionTool: (name, icon, action) => createTool(name, icon, () => dispatch(action)),
     createSheetTool: (name, icon, sheetName = name) => createTool(name, icon, () => openSheet(sheetName))
   }
@@ -38,24 +39,35 @@ function ClipTools ({ clip, isVertical }) {
     clip.takeGroupId && createSheetTool('takes', 'layers-triple-outline'),
     createActionTool('split', 'content-cut', splitClipAtPlayhead(clip)),
     createActionTool('duplicate', 'content-duplicate', duplicateClip(clip)),
-    createSheetTool('edit', 'chart-bell-curve', 'clip'),
-    createSheetTool('effects', 'tune-variant'),
+    { ...createSheetTool('edit', 'chart-bell-curve', 'clip'), isSecondary: true },
+    { ...createSheetTool('effects', 'tune-variant'), isSecondary: true },
     createActionTool('delete', 'trash-can-outline', submitOperation({ type: 'deleteClip', clipId: clip.id }))
   ]
   return <ToolBar tools={tools.filter(Boolean)} isVertical={isVertical} />
 }
 
 function RangeTools ({ range, isVertical }) {
+  const { t } = useTranslation()
   const dispatch = useDispatch()
   useBackHandler(() => dispatch(rangeCleared()))
-  const { createActionTool } = useToolFactories()
+  const { createActionTool, createSheetTool } = useToolFactories()
+  const cutTool = useSelector(selectPendingTakes).length > 0
+    ? createSheetTool('cutRange', 'content-cut', 'awaited-takes')
+    : createActionTool('cutRange', 'content-cut', rippleDeleteRanges([range]))
   const tools = [
     createActionTool('startHere', 'ray-start-arrow', moveRangeEdgeToPlayhead('start')),
     createActionTool('endHere', 'ray-end-arrow', moveRangeEdgeToPlayhead('end')),
-    { ...createActionTool('cutRange', 'content-cut', rippleDeleteRanges([range])), color: 'accent' },
+    { ...cutTool, color: 'accent' },
     createActionTool('cancel', 'close', rangeCleared())
   ]
-  return <ToolBar tools={tools} isVertical={isVertical} />
+  return (
+    <>
+      {!isVertical && (
+        <Text variant='bodySmall' color='textSecondary' maxFontSizeMultiplier={1.2} style={styles.hint}>{t('studio.range.hint')}</Text>
+      )}
+      <ToolBar tools={tools} isVertical={isVertical} />
+    </>
+  )
 }
 
 function useInputTools () {
@@ -79,31 +91,24 @@ function MusicTools ({ isVertical }) {
 }
 
 function PodcastTools ({ isVertical }) {
-  const { t } = useTranslation()
-  const { createTool, createActionTool, createSheetTool } = useToolFactories()
+  const { createActionTool, createSheetTool } = useToolFactories()
   const hasTrack = useSelector((state) => selectSelectedTrack(state) !== null)
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const isEmpty = useSelector(selectProjectLengthMs) === 0
   const tools = [
     createSheetTool('together', 'account-voice', 'group-recording'),
-    createActionTool('range', 'arrow-expand-horizontal', startRangeSelection()),
+    { ...createActionTool('range', 'arrow-expand-horizontal', startRangeSelection()), disabled: isEmpty },
     createSheetTool('silences', 'arrow-collapse-horizontal', 'shorten-silences'),
     createSheetTool('cleanUp', 'auto-fix', 'clean-up'),
-    createSheetTool('markers', 'flag-outline'),
-    createTool('more', 'dots-horizontal', () => setIsMenuOpen(true))
+    createSheetTool('markers', 'flag-outline')
   ]
-  const menuItems = [
+  const menuTools = [
     ...useInputTools(),
     { ...createSheetTool('effects', 'tune-variant'), disabled: !hasTrack },
     { ...createSheetTool('mixer', 'tune-vertical'), disabled: !hasTrack },
     createSheetTool('loops', 'music-box-multiple-outline'),
     createSheetTool('project', 'cog-outline')
   ]
-  return (
-    <>
-      <ToolBar tools={tools} isVertical={isVertical} />
-      {isMenuOpen && <Menu title={t('studio.tools.more')} items={menuItems} onClose={() => setIsMenuOpen(false)} />}
-    </>
-  )
+  return <ToolBar tools={[...tools, ...menuTools.map((tool) => ({ ...tool, isInMenu: true }))]} isVertical={isVertical} />
 }
 
 /** The tools for whatever is selected: a range, a clip, or else the project. */
@@ -115,3 +120,7 @@ export function StudioTools ({ isVertical }) {
   if (clip) return <ClipTools clip={clip} isVertical={isVertical} />
   return isPodcast ? <PodcastTools isVertical={isVertical} /> : <MusicTools isVertical={isVertical} />
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.sm, textAlign: 'center' }
+})

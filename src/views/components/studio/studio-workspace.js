@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectIsRecordPanelOpen } from '#core/recording/selectors.js'
 import { selectProjectLengthMs, selectSelectedClip } from '#core/studio/selectors.js'
 import { selectIsTransportLocked } from '#core/studio/transport-selectors.js'
+import { NoticeArea } from '#views/components/app/notice-area.js'
 import { ImportBanner } from '#views/components/imports/import-banner.js'
 import { RecordPanel } from '#views/components/recording/record-panel.js'
 import { Timeline } from '#views/components/timeline/timeline.js'
@@ -36,6 +37,7 @@ export function StudioWorkspace () {
         <View style={styles.fill}>
           <Timeline />
           {isEmpty && !isRecordPanelOpen && <EmptyStudio />}
+          <NoticeArea />
         </View>
         {(!isRecordPanelOpen || canEditClip) && (
           <View style={[styles.tools, isLandscape && styles.sideTools]}><StudioTools isVertical={isLandscape} /></View>

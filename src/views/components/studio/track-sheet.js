@@ -9,7 +9,7 @@ import { getPlayheadMs } from '#core/playback/thunks.js'
 import { selectTracks } from '#core/project/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { selectSelectedTrackId, selectTrackClips } from '#core/studio/selectors.js'
-import { updateTrack } from '#core/studio/track-thunks.js'
+import { reorderTrack, updateTrack } from '#core/studio/track-thunks.js'
 import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
 import { Button } from '#views/components/common/button.js'
 import { ConfirmDialog } from '#views/components/common/confirm-dialog.js'
@@ -90,7 +90,7 @@ export function TrackSheet () {
   const index = tracks.findIndex((track) => track.id === trackId)
   if (index === -1) return <SheetRedirect />
   const track = tracks[index]
-  const moveTrack = (step) => dispatch(submitOperation({ type: 'reorderTrack', trackId, index: index + step }))
+  const moveTrack = (step) => dispatch(reorderTrack(trackId, index + step))
   const deleteTrack = () => dispatch(submitOperation({ type: 'deleteTrack', trackId }))
 
   return (

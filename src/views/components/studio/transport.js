@@ -3,6 +3,7 @@ import { View, useWindowDimensions } from 'react-native'
 import { useDerivedValue } from 'react-native-reanimated'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { selectJoinedRecordingId } from '#core/group-recording/selectors.js'
 import { selectIsLoopEnabled } from '#core/playback/selectors.js'
 import { selectProject } from '#core/project/selectors.js'
 import { selectIsRecording } from '#core/recording/selectors.js'
@@ -70,7 +71,8 @@ export function Transport ({ isSingleRow }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
-  const isPodcast = useSelector(selectIsPodcast)
+  // The panel of a group recording has its own marker button.
+  const hasMarkerButton = useSelector((state) => selectIsPodcast(state) && selectJoinedRecordingId(state) === null)
   const isLoopEnabled = useSelector(selectIsLoopEnabled)
   const isLocked = useSelector(selectIsTransportLocked)
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH
@@ -95,7 +97,7 @@ export function Transport ({ isSingleRow }) {
           disabled={isLocked}
           onPress={() => dispatch(toggleLoop())}
         />
-        {isPodcast ? <AddMarkerButton /> : <MetronomeButton />}
+        {hasMarkerButton ? <AddMarkerButton /> : <MetronomeButton />}
         <RedoButton />
       </View>
     </View>

@@ -7,6 +7,8 @@ import { selectProject, selectTracks } from '#core/project/selectors.js'
 import { SNAP_IDS } from '#core/studio/grid.js'
 import { selectSelectedClip, selectSelectedTrack, selectSnapId } from '#core/studio/selectors.js'
 import { snapChanged } from '#core/studio/slice.js'
+import { listTrackRows } from '#core/studio/track-rows.js'
+import { withOpacity } from '#styles/opacity.js'
 import { TOUCH_TARGET_SIZE, spacing } from '#styles/spacing.js'
 import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
@@ -26,8 +28,10 @@ import { LoopRegion, MarkerFlags, MarkerLines, PreviewRanges, SelectedRange } fr
 import { useRenderWindow } from './timeline-context.js'
 import { TimelineSurface } from './timeline-surface.js'
 import { TrackHeader } from './track-header.js'
+import { TrackRow } from './track-row.js'
 import { useArrangementEditing } from './use-arrangement-editing.js'
 import { useSelectionReveal } from './use-selection-reveal.js'
+import { useTrackDrag } from './use-track-drag.js'
 
 function AddTrackButton ({ top }) {
   const { t } = useTranslation()
@@ -57,9 +61,13 @@ export function Arrangement () {
   const selectedClip = useSelector(selectSelectedClip)
   const { startRowIndex, endRowIndex } = useRenderWindow()
   const { controls, activeDrag, laneGesture, clipBlock, rangeBlock, loopBlock, snapIntervalMs } = useArrangementEditing()
+  const { gesture: headerGesture, move, liftedTop } = useTrackDrag({ controls, activeDrag })
   useSelectionReveal()
 
-  const rows = tracks.map((track, rowIndex) => ({ track, rowIndex })).slice(startRowIndex, endRowIndex)
+  const rows = listTrackRows(tracks, move).filter(({ rowIndex }) => rowIndex >= startRowIndex && rowIndex < endRowIndex)
+  const renderRows = (renderTrack) => rows.map(({ track, rowIndex }) => (
+    <TrackRow key={track.id} rowIndex={rowIndex} isLifted={track.id === move?.trackId} liftedTop={liftedTop}>{renderTrack(track)}</TrackRow>
+  ))
 
   const ruler = (
     <Ruler controls={controls} spanBlock={rangeBlock ?? loopBlock} snapIntervalMs={snapIntervalMs}>
@@ -73,7 +81,8 @@ export function Arrangement () {
     <TimelineSurface
       corner={<SnapButton />}
       ruler={ruler}
-      rowHeaders={rows.map((row) => <TrackHeader key={row.track.id} {...row} isSelected={row.track === selectedTrack} />)}
+      rowHeaders={renderRows((track) => <TrackHeader track={track} isSelected={track === selectedTrack} isLifted={track.id === move?.trackId} />)}
+      headerGesture={headerGesture}
       overlay={<RowLayer><AddTrackButton top={tracks.length * LANE_HEIGHT} /></RowLayer>}
       laneGesture={laneGesture}
       lanesTestId='lanes'
@@ -81,13 +90,13 @@ export function Arrangement () {
       <TimeLayer><GridLines snapIntervalMs={snapIntervalMs} /></TimeLayer>
       <RowLayer>
         {rows.map(({ track, rowIndex }) => <View key={track.id} style={[styles.separator, { top: (rowIndex + 1) * LANE_HEIGHT - 1 }]} />)}
+        {move && <View testID='track-drop-target' style={[styles.dropTarget, { top: move.rowIndex * LANE_HEIGHT }]} />}
         <TimeLayer>
-          {rows.map((row) => (
+          {renderRows((track) => (
             <Lane
-              key={row.track.id}
-              {...row}
-              isAudible={isTrackAudible(row.track, tracks)}
-              draggedClipId={row.track === selectedTrack ? activeDrag?.block.clipId : undefined}
+              track={track}
+              isAudible={isTrackAudible(track, tracks)}
+              draggedClipId={track === selectedTrack ? activeDrag?.block.clipId : undefined}
             />
           ))}
         </TimeLayer>
@@ -96,7 +105,7 @@ export function Arrangement () {
         <PreviewRanges />
         <MarkerLines />
       </TimeLayer>
-      <PeerSelections />
+      {!move && <PeerSelections />}
       {clipBlock && (
         <SelectedClipFrame clip={selectedClip} block={clipBlock} color={trackColors[selectedTrack.colorIndex]} activeDrag={activeDrag} />
       )}
@@ -107,6 +116,7 @@ export function Arrangement () {
 
 const createStyles = ({ colors }) => ({
   separator: { position: 'absolute', right: 0, left: 0, height: 1, backgroundColor: colors.border },
+  dropTarget: { position: 'absolute', right: 0, left: 0, height: LANE_HEIGHT, backgroundColor: withOpacity(colors.text, 0.08) },
   addTrack: {
     position: 'absolute',
     left: 0,

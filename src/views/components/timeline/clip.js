@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { isPendingClip } from '#core/recording/pending-clip.js'
 import { markClipSelected, nudgeClip } from '#core/studio/clip-thunks.js'
 import { formatTime } from '#core/studio/time-format.js'
 import { withOpacity } from '#styles/opacity.js'
@@ -12,7 +13,7 @@ import { ClipContent, ClipFades } from './clip-content.js'
 import { ClipBackground, ClipExplanation, ClipTitle, StickyLabel, clipStyles } from './clip-parts.js'
 import { useClipStatus } from './use-clip-status.js'
 
-const MIN_CONTENT_WIDTH = 16
+const MIN_CONTENT_WIDTH = 6
 const MIN_TITLE_WIDTH = 32
 const MIN_BOX_WIDTH = 2
 const GAP_WIDTH = 1
@@ -23,7 +24,9 @@ function useClipAccessibility (clip, trackName, status) {
   const dispatch = useDispatch()
   const start = formatTime(clip.startMs, 1)
   const end = formatTime(clip.startMs + clip.lengthMs, 1)
-  const label = t('studio.clip.label', { name: clip.name || t('studio.clip.untitled'), trackName, start, end })
+  // A pending clip's length is nominal.
+  const labelKey = isPendingClip(clip) ? 'studio.clip.pendingLabel' : 'studio.clip.label'
+  const label = t(labelKey, { name: clip.name || t('studio.clip.untitled'), trackName, start, end })
   return {
     accessible: true,
     accessibilityRole: 'adjustable',

@@ -1,7 +1,9 @@
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 
 export const RULER_HEIGHT = TOUCH_TARGET_SIZE
-export const LANE_HEIGHT = 74
+// A track header stacks two touch targets: its name, and Mute and Solo.
+export const TRACK_NAME_HEIGHT = TOUCH_TARGET_SIZE
+export const LANE_HEIGHT = TRACK_NAME_HEIGHT + TOUCH_TARGET_SIZE
 export const ADD_TRACK_HEIGHT = 56
 
 export const CLIP_INSET = 4

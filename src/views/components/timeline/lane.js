@@ -1,7 +1,8 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
+import { selectIsGroupRecording } from '#core/group-recording/selectors.js'
+import { isPendingClip } from '#core/recording/pending-clip.js'
 import { getClipSpan } from '#core/studio/clip-placement.js'
 import { selectTrackClips } from '#core/studio/selectors.js'
 import { getVisibleSpan } from '#core/studio/viewport.js'
@@ -11,19 +12,20 @@ import { useTheme } from '#views/hooks/use-theme.js'
 
 import { useBlockActions } from './accessibility-actions.js'
 import { Clip } from './clip.js'
-import { LANE_HEIGHT } from './dimensions.js'
 import { useRenderWindow } from './timeline-context.js'
 
 /** One track's clips within the render window. A dragged clip stays behind, dimmed, until it is dropped. */
-export const Lane = memo(function Lane ({ track, rowIndex, isAudible, draggedClipId }) {
+export const Lane = memo(function Lane ({ track, isAudible, draggedClipId }) {
   const { trackColors } = useTheme()
   const renderWindow = useRenderWindow()
   const actions = useBlockActions()
   const clips = useSelector((state) => selectTrackClips(state, track.id), shallowEqual)
+  // During a group take, live clips stand for the pending ones.
+  const shownClips = useSelector(selectIsGroupRecording) ? clips.filter((clip) => !isPendingClip(clip)) : clips
 
   return (
-    <View style={[styles.lane, { top: rowIndex * LANE_HEIGHT }]}>
-      {clips.map((clip) => {
+    <>
+      {shownClips.map((clip) => {
         const visibleSpan = getVisibleSpan(getClipSpan(clip), renderWindow)
         return visibleSpan && (
           <Clip
@@ -41,10 +43,6 @@ export const Lane = memo(function Lane ({ track, rowIndex, isAudible, draggedCli
       })}
       <RecordingClip trackId={track.id} />
       <NoteRecordingClip trackId={track.id} />
-    </View>
+    </>
   )
-})
-
-const styles = StyleSheet.create({
-  lane: { position: 'absolute', right: 0, left: 0, height: LANE_HEIGHT }
 })

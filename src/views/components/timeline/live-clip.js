@@ -9,32 +9,39 @@ import { ClipBackground, ClipTitle, StickyLabel, clipStyles } from './clip-parts
 import { Tiles, WaveformTile } from './clip-tiles.js'
 import { useRenderWindow } from './timeline-context.js'
 
-/** A take in progress, which grows from `startMs` to the playhead. `peaks` are amplitudes from `startMs` on. */
-export function LiveClip ({ startMs, title, color, peaks, peaksPerSecond }) {
-  const { colors } = useTheme()
+/** A take in progress, which grows from `startMs` to the playhead. `children` are positioned from `startMs`. */
+export function GrowingClip ({ startMs, title, color, children }) {
   const { pixelsPerMs, startMs: windowStartMs, endMs: windowEndMs } = useRenderWindow()
   const playheadMs = usePlayheadMs()
-  const clipColor = color ?? colors.accent
   const visibleStartMs = clamp(startMs, windowStartMs, windowEndMs)
   const widthStyle = useAnimatedStyle(() => ({
     width: (clamp(playheadMs.value, visibleStartMs, windowEndMs) - visibleStartMs) * pixelsPerMs
   }))
 
-  const source = { peaks, peakDurationMs: 1000 / peaksPerSecond }
-  const startX = (visibleStartMs - startMs) * pixelsPerMs
-  const endX = Math.min(windowEndMs - startMs, peaks.length * source.peakDurationMs) * pixelsPerMs
-
   return (
     <Animated.View testID='live-clip' style={[clipStyles.box, { left: visibleStartMs * pixelsPerMs }, widthStyle]}>
-      <ClipBackground color={clipColor} />
-      <View style={[clipStyles.origin, { left: -startX }]}>
-        <View style={clipStyles.content}>
-          <Tiles Tile={WaveformTile} source={source} startX={Math.max(0, startX)} endX={endX} pixelsPerMs={pixelsPerMs} color={clipColor} />
-        </View>
+      <ClipBackground color={color} />
+      <View style={[clipStyles.origin, { left: (startMs - visibleStartMs) * pixelsPerMs }]}>
+        <View style={clipStyles.content}>{children}</View>
         <StickyLabel startMs={startMs}>
           <ClipTitle title={title} icon='record' />
         </StickyLabel>
       </View>
     </Animated.View>
+  )
+}
+
+/** An audio take in progress. `peaks` are amplitudes from `startMs` on. */
+export function LiveClip ({ startMs, title, color, peaks, peaksPerSecond }) {
+  const { colors } = useTheme()
+  const { pixelsPerMs, startMs: windowStartMs, endMs: windowEndMs } = useRenderWindow()
+  const clipColor = color ?? colors.accent
+  const source = { peaks, peakDurationMs: 1000 / peaksPerSecond }
+  const startX = Math.max(0, windowStartMs - startMs) * pixelsPerMs
+  const endX = Math.min(windowEndMs - startMs, peaks.length * source.peakDurationMs) * pixelsPerMs
+  return (
+    <GrowingClip startMs={startMs} title={title} color={clipColor}>
+      <Tiles Tile={WaveformTile} source={source} startX={startX} endX={endX} pixelsPerMs={pixelsPerMs} color={clipColor} />
+    </GrowingClip>
   )
 }

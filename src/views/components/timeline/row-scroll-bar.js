@@ -43,6 +43,6 @@ export function RowScrollBar () {
 }
 
 const createStyles = ({ colors }) => ({
-  track: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 2 },
+  track: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 2, pointerEvents: 'none' },
   thumb: { backgroundColor: withOpacity(colors.textSecondary, 0.5) }
 })

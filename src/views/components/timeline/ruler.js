@@ -9,8 +9,9 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectPositionMs } from '#core/playback/selectors.js'
 import { getPlayheadMs, seekPlayback } from '#core/playback/thunks.js'
 import { selectProject } from '#core/project/selectors.js'
-import { createSpanBlock, findSpanPart } from '#core/studio/block-drag.js'
+import { createSpanBlock } from '#core/studio/block-drag.js'
 import { getRulerIntervalMs, listRulerTicks, snapTime } from '#core/studio/grid.js'
+import { findSpanPart } from '#core/studio/hit-testing.js'
 import { formatTime } from '#core/studio/time-format.js'
 import { Text } from '#views/components/common/text.js'
 import { useStyles } from '#views/hooks/use-theme.js'
@@ -25,7 +26,7 @@ const TAP_DISTANCE = 6
 const MAX_TAP_DURATION_MS = 5000
 const LABEL_WIDTH = 60
 
-/** A tap seeks. A drag moves or resizes `spanBlock` when it starts on it, and otherwise scrubs. */
+/** A tap seeks. A drag moves or resizes `spanBlock` when it starts on it, and otherwise marks a new range or scrubs. */
 function useRulerGesture ({ controls, spanBlock, snapIntervalMs }) {
   const dispatch = useDispatch()
   const viewport = useViewport()
@@ -46,8 +47,10 @@ function useRulerGesture ({ controls, spanBlock, snapIntervalMs }) {
         'worklet'
         const { timeMs, pixelsPerMs } = getContentPoint(viewport, frame, origin.value)
         const part = spanBlock ? findSpanPart(spanBlock, timeMs, pixelsPerMs) : null
-        const block = part ? spanBlock : createSpanBlock('playhead', { startMs: timeMs, endMs: timeMs })
-        controls.start(block, part ?? 'body', origin.value)
+        const emptySpan = { startMs: timeMs, endMs: timeMs }
+        if (part) controls.start(spanBlock, part, origin.value)
+        else if (spanBlock?.kind === 'range') controls.start(createSpanBlock('range', emptySpan), 'corner', origin.value)
+        else controls.start(createSpanBlock('playhead', emptySpan), 'body', origin.value)
       })
       .onUpdate((event) => {
         'worklet'

@@ -47,7 +47,7 @@ export function SelectedClipFrame ({ clip, block, color, activeDrag }) {
     <RowSpanView aria-hidden testID='selected-clip' box={box} style={styles.frame}>
       {activeDrag?.block.clipId === clip.id && <DraggedClip clip={clip} color={color} box={box} activeDrag={activeDrag} />}
       <View style={styles.outline} />
-      <SpanHandles height={HANDLE_HEIGHT} />
+      <SpanHandles box={box} height={HANDLE_HEIGHT} />
     </RowSpanView>
   )
 }

@@ -65,7 +65,7 @@ export function SelectedRange ({ range, handleHeight }) {
   const box = useSpanBox('range', range)
   return (
     <SpanView testID='selected-range' box={box} style={styles.range}>
-      {handleHeight > 0 && <SpanHandles height={handleHeight} />}
+      {handleHeight > 0 && <SpanHandles box={box} height={handleHeight} />}
     </SpanView>
   )
 }

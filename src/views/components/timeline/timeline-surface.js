@@ -35,9 +35,9 @@ function useRowScrollGesture () {
 
 /**
  * Lays out a corner, a ruler, row headers and lanes (`children`) under one playhead.
- * `overlay` lies above the headers and lanes, outside their gestures.
+ * `overlay` lies above the headers and lanes, outside their gestures. The headers scroll unless `headerGesture` starts first.
  */
-export function TimelineSurface ({ corner, ruler, rowHeaders, laneGesture, lanesTestId, overlay, children }) {
+export function TimelineSurface ({ corner, ruler, rowHeaders, headerGesture, laneGesture, lanesTestId, overlay, children }) {
   const styles = useStyles(createStyles)
   const { width } = useFrame()
   const rowScrollGesture = useRowScrollGesture()
@@ -46,7 +46,7 @@ export function TimelineSurface ({ corner, ruler, rowHeaders, laneGesture, lanes
     <View style={styles.surface}>
       <View style={styles.fill}>
         <View style={styles.corner}>{corner}</View>
-        <GestureDetector gesture={rowScrollGesture}>
+        <GestureDetector gesture={headerGesture ? Gesture.Race(headerGesture, rowScrollGesture) : rowScrollGesture}>
           <View collapsable={false} style={styles.clipped}>
             <RowLayer>{rowHeaders}</RowLayer>
           </View>

@@ -14,10 +14,11 @@ import { getTrackIcon } from '#views/components/studio/track-icon.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 
-import { LANE_HEIGHT, MAX_TIMELINE_FONT_SCALE } from './dimensions.js'
+import { MAX_TIMELINE_FONT_SCALE, TRACK_NAME_HEIGHT } from './dimensions.js'
+import { HOLD_DURATION_MS } from './use-lane-gesture.js'
 
-/** A tap selects the track. A second tap, or a long press, opens its settings. */
-export const TrackHeader = memo(function TrackHeader ({ track, rowIndex, isSelected }) {
+/** A tap selects the track. A second tap opens its settings. `useTrackDrag` handles a hold. */
+export const TrackHeader = memo(function TrackHeader ({ track, isSelected, isLifted }) {
   const { t } = useTranslation()
   const { trackColors } = useTheme()
   const styles = useStyles(createStyles)
@@ -25,27 +26,31 @@ export const TrackHeader = memo(function TrackHeader ({ track, rowIndex, isSelec
   const store = useStore()
   const openSheet = useOpenSheet()
 
-  function openSettings () {
-    dispatch(trackSelected({ trackId: track.id }))
-    openSheet('track')
-  }
+  // A second line would break a single word in the middle.
+  const lineCount = track.name.includes(' ') ? 2 : 1
+  const selectTrack = () => dispatch(trackSelected({ trackId: track.id }))
 
-  function selectTrack () {
-    if (isSelected && selectSelectedClipId(store.getState()) === null) openSettings()
-    else dispatch(trackSelected({ trackId: track.id }))
+  function pressName () {
+    const isSecondTap = isSelected && selectSelectedClipId(store.getState()) === null
+    selectTrack()
+    if (isSecondTap) openSheet('track')
   }
 
   return (
-    <View style={[styles.header, isSelected && styles.selected, { top: rowIndex * LANE_HEIGHT }]}>
+    <View style={[styles.header, isSelected && styles.selected]}>
+      <View style={[StyleSheet.absoluteFill, isLifted ? styles.liftedOutline : styles.separator]} />
       <Touchable
         aria-label={t(isSelected ? 'studio.track.selectedLabel' : 'studio.track.label', { name: track.name })}
-        onPress={selectTrack}
-        onLongPress={openSettings}
+        onPress={pressName}
+        onLongPress={selectTrack}
+        delayLongPress={HOLD_DURATION_MS}
         style={StyleSheet.absoluteFill}
       >
         <View style={styles.nameRow}>
           <Icon name={getTrackIcon(track)} size={15} color={trackColors[track.colorIndex]} />
-          <Text variant='caption' numberOfLines={1} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={styles.name}>{track.name}</Text>
+          <Text variant='caption' numberOfLines={lineCount} maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE} style={styles.name}>
+            {track.name}
+          </Text>
         </View>
       </Touchable>
       <MuteSoloButtons track={track} isOnSelectedTrack={isSelected} />
@@ -54,19 +59,10 @@ export const TrackHeader = memo(function TrackHeader ({ track, rowIndex, isSelec
 })
 
 const createStyles = ({ colors }) => ({
-  header: {
-    position: 'absolute',
-    right: 0,
-    left: 0,
-    height: LANE_HEIGHT,
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-    paddingLeft: 2,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised
-  },
+  header: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end', paddingLeft: 2, backgroundColor: colors.surfaceRaised },
   selected: { backgroundColor: colors.border },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 9, paddingLeft: 7, paddingRight: 2 },
-  name: { flexShrink: 1, fontFamily: fontFamilies.monoBold }
+  separator: { borderBottomWidth: 1, borderColor: colors.border },
+  liftedOutline: { borderWidth: 2, borderColor: colors.text },
+  nameRow: { height: TRACK_NAME_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 4, paddingTop: 4, paddingLeft: 7, paddingRight: 2 },
+  name: { flexShrink: 1, lineHeight: 15, fontFamily: fontFamilies.monoBold }
 })

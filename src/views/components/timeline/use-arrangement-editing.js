@@ -6,8 +6,10 @@ import { loopRegionChanged } from '#core/playback/slice.js'
 import { seekPlayback } from '#core/playback/thunks.js'
 import { selectTracks } from '#core/project/selectors.js'
 import { createSpanBlock } from '#core/studio/block-drag.js'
-import { createClipBlock, findClipAt } from '#core/studio/clip-placement.js'
+import { createClipBlock, getClipSpan } from '#core/studio/clip-placement.js'
 import { markClipSelected, startClipDrag, placeClip, selectAssetDurationMs } from '#core/studio/clip-thunks.js'
+import { findTouchedItem } from '#core/studio/hit-testing.js'
+import { markRange } from '#core/studio/range-thunks.js'
 import {
   selectSelectedClip,
   selectSelectedClipId,
@@ -16,26 +18,27 @@ import {
   selectSnapIntervalMs,
   selectTrackClips
 } from '#core/studio/selectors.js'
-import { rangeSelected, trackSelected } from '#core/studio/slice.js'
+import { trackSelected } from '#core/studio/slice.js'
+import { reorderTrack } from '#core/studio/track-thunks.js'
+import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 import { useBlockDrag } from './use-block-drag.js'
 import { useLaneGesture } from './use-lane-gesture.js'
 
-// Makes a clip that is one point wide as easy to hit as a 24-point one.
-const HIT_TOLERANCE = 12
-
 function createDropAction ({ block, part, placement }) {
   if (block.kind === 'clip') return placeClip({ clipId: block.clipId, part, placement })
+  if (block.kind === 'track') return reorderTrack(block.trackId, placement.rowIndex)
   const span = { startMs: Math.round(placement.startMs), endMs: Math.round(placement.endMs) }
   if (block.kind === 'playhead') return seekPlayback(span.startMs)
-  return block.kind === 'loop' ? loopRegionChanged(span) : rangeSelected(span)
+  return block.kind === 'loop' ? loopRegionChanged(span) : markRange(span)
 }
 
 function findTargetAt (state, { timeMs, row, pixelsPerMs }) {
   const track = selectTracks(state)[Math.floor(row)] ?? null
-  return { track, clip: track && findClipAt(selectTrackClips(state, track.id), timeMs, HIT_TOLERANCE / pixelsPerMs) }
+  const touch = { timeMs, minLengthMs: TOUCH_TARGET_SIZE / pixelsPerMs, getSpan: getClipSpan }
+  return { track, clip: track && findTouchedItem(selectTrackClips(state, track.id), touch) }
 }
 
 function useSpanBlock (kind, span) {
@@ -73,9 +76,10 @@ export function useArrangementEditing () {
 
   const pickUpAtPoint = useCallback((point) => {
     const { clip } = findTargetAt(store.getState(), point)
-    if (!clip || selectSelectedRange(store.getState())) return null
+    const isMarkingRange = selectSelectedRange(store.getState()) !== null
+    if (!clip && !isMarkingRange) return null
     haptics.playImpact('light')
-    return dispatch(startClipDrag(clip))
+    return isMarkingRange ? createSpanBlock('range', { startMs: point.timeMs, endMs: point.timeMs }) : dispatch(startClipDrag(clip))
   }, [store, dispatch, haptics])
 
   const laneGesture = useLaneGesture({ controls, selectedBlock: rangeBlock ?? clipBlock, onTap: selectAtPoint, onPickUp: pickUpAtPoint })

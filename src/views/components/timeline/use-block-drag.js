@@ -11,8 +11,14 @@ import { getContentPoint, scrollRowsBy, scrollTimeTo } from './viewport-motion.j
 
 const MAX_FRAME_DURATION_MS = 50
 
-function getDraft ({ block, part, anchor, pointer }, viewport, frame, snapIntervalMs) {
+function getSnapIntervalMs (block, gridIntervalMs) {
   'worklet'
+  return block.kind === 'marquee' ? 0 : gridIntervalMs
+}
+
+function getDraft ({ block, part, anchor, pointer }, viewport, frame, gridIntervalMs) {
+  'worklet'
+  const snapIntervalMs = getSnapIntervalMs(block, gridIntervalMs)
   const { timeMs, row, pixelsPerMs } = getContentPoint(viewport, frame, pointer)
   const deltaMs = timeMs - anchor.timeMs
   const deltaRows = row - anchor.row
@@ -23,7 +29,7 @@ function getDraft ({ block, part, anchor, pointer }, viewport, frame, snapInterv
 function scrollAtEdges ({ block, part, origin, pointer }, viewport, frame, elapsedMs) {
   'worklet'
   const speedX = getEdgeScrollSpeed({ position: pointer.x, origin: origin.x, length: frame.width })
-  const canChangeRow = part === 'body' && block.rowIndexes.length > 1
+  const canChangeRow = (part === 'body' || part === 'corner') && block.rowIndexes.length > 1
   const speedY = canChangeRow ? getEdgeScrollSpeed({ position: pointer.y, origin: origin.y, length: frame.height }) : 0
   if (speedX === 0 && speedY === 0) return false
   scrollTimeTo(viewport, frame, viewport.scrollMs.value + speedX * elapsedMs / viewport.pixelsPerMs.value)
@@ -58,7 +64,7 @@ export function useBlockDrag ({ snapIntervalMs, onDrop }) {
       const draft = getDraft(session.value, viewport, frame, snapIntervalMs)
       if (previous !== null && isSamePlacement(previous, draft)) return
       viewport.draft.value = draft
-      const isStep = previous !== null && (snapIntervalMs > 0 || previous.rowIndex !== draft.rowIndex)
+      const isStep = previous !== null && (getSnapIntervalMs(draft, snapIntervalMs) > 0 || previous.rowIndex !== draft.rowIndex)
       if (isStep) scheduleOnRN(playSnapHaptic)
     }
 

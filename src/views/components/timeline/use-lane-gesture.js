@@ -3,22 +3,13 @@ import { Gesture } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
 
-import { findSpanPart } from '#core/studio/block-drag.js'
+import { findBlockPart } from '#core/studio/hit-testing.js'
 
 import { useFrame, useViewport } from './timeline-context.js'
 import { finishZoom, flingRows, flingTime, getContentPoint, scrollRowsBy, scrollTimeBy, stopScrolling, zoomTo } from './viewport-motion.js'
 
-const HOLD_DURATION_MS = 300
-const TAP_DISTANCE = 8
-
-// The range covers every row and is held by its edges only, so that a drag inside it still scrolls.
-function findBlockPart (block, { timeMs, row, pixelsPerMs }) {
-  'worklet'
-  if (block === null) return null
-  const part = findSpanPart(block, timeMs, pixelsPerMs)
-  if (block.kind === 'range') return part === 'body' ? null : part
-  return Math.floor(row) === block.rowIndex ? part : null
-}
+export const HOLD_DURATION_MS = 300
+export const TAP_DISTANCE = 8
 
 function usePinchGesture (controls) {
   const viewport = useViewport()
@@ -46,6 +37,7 @@ function usePinchGesture (controls) {
 /**
  * The lanes' gestures: tap, pinch, drag `selectedBlock`, hold any block to pick it up, and otherwise scroll.
  * `onTap(point)` and `onPickUp(point)` receive `{ timeMs, row, pixelsPerMs }`; `onPickUp` returns a block or null.
+ * An empty block is drawn out from the held point.
  */
 export function useLaneGesture ({ controls, selectedBlock, onTap, onPickUp }) {
   const viewport = useViewport()
@@ -57,7 +49,7 @@ export function useLaneGesture ({ controls, selectedBlock, onTap, onPickUp }) {
   return useMemo(() => {
     const startHeldDrag = (block) => {
       'worklet'
-      if (isHolding.value) controls.start(block, 'body', origin.value)
+      if (isHolding.value) controls.start(block, block.startMs === block.endMs ? 'corner' : 'body', origin.value)
     }
     const pickUpBlock = (point) => {
       const block = onPickUp(point)
@@ -65,7 +57,7 @@ export function useLaneGesture ({ controls, selectedBlock, onTap, onPickUp }) {
     }
     const startSelectedDrag = () => {
       'worklet'
-      const part = findBlockPart(selectedBlock, getContentPoint(viewport, frame, origin.value))
+      const part = selectedBlock && findBlockPart(selectedBlock, getContentPoint(viewport, frame, origin.value))
       if (part !== null) controls.start(selectedBlock, part, origin.value)
       return part !== null
     }
@@ -108,8 +100,10 @@ export function useLaneGesture ({ controls, selectedBlock, onTap, onPickUp }) {
       .onEnd((event, didSucceed) => {
         'worklet'
         isHolding.value = false
-        if (controls.isDragging()) return controls.end(didSucceed)
-        const isSlowTap = didSucceed && Math.hypot(event.x - origin.value.x, event.y - origin.value.y) < TAP_DISTANCE
+        const isStationary = Math.hypot(event.x - origin.value.x, event.y - origin.value.y) < TAP_DISTANCE
+        const isHoldingBlock = controls.isDragging() && viewport.draft.value?.part !== 'corner'
+        const isSlowTap = didSucceed && isStationary && !isHoldingBlock
+        controls.end(didSucceed && !isSlowTap)
         if (isSlowTap) scheduleOnRN(onTap, getContentPoint(viewport, frame, origin.value))
       })
 
