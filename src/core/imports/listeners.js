@@ -1,46 +1,14 @@
-import { getAssetStorageKey, getImportSourceKey } from '@roomtone/domain/assets/keys.js'
-import { callFunction } from '#core/connection/call-function.js'
 import { selectIsOffline } from '#core/connection/slice.js'
 import { runWhileSignedIn } from '#core/lifecycle/scopes.js'
 import { waitUntil } from '#core/lifecycle/watch-state.js'
-import { uploadFile } from '#core/media/upload-file.js'
 import { waitForDocument } from '#core/media/wait-for-document.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { waitForProjectOnServer } from '#core/sync/wait-for-project.js'
 import { unfinishedImportStorage } from './import-storage.js'
 import { placeImport } from './place-import.js'
 import { importChanged, importStarted, selectIsImportActive } from './slice.js'
+import { listSubmissionSteps } from './submission-steps.js'
 import { cancelImport, endImport, reportImportFailure } from './thunks.js'
-
-function uploadSource (fileImport) {
-  return (dispatch, getState, { mediaStore, clock }) => {
-    const { assetId, path } = fileImport
-    const key = getImportSourceKey(getAssetStorageKey(fileImport))
-    return uploadFile({ mediaStore, clock, key, path, onProgress: (progress) => dispatch(importChanged({ assetId, progress })) })
-  }
-}
-
-function markUploaded (fileImport) {
-  return (dispatch) => {
-    dispatch(importChanged({ assetId: fileImport.assetId, isUploaded: true }))
-    return dispatch(unfinishedImportStorage.write(fileImport.assetId, { ...fileImport, isUploaded: true }))
-  }
-}
-
-/** Returns the thunks that remain before the server converts the file, in order. */
-function listSubmissionSteps (fileImport) {
-  const { projectId, assetId, isUploaded } = fileImport
-  const startConversion = callFunction('startImport', { projectId, assetId })
-  if (isUploaded) return [startConversion]
-  return [
-    unfinishedImportStorage.write(assetId, fileImport),
-    // The server corrects channelCount when it has read the file.
-    callFunction('createAsset', { projectId, assetId, channelCount: 2 }),
-    uploadSource(fileImport),
-    markUploaded(fileImport),
-    startConversion
-  ]
-}
 
 /** Ends an import that a retry cannot complete. */
 function abandonImport (fileImport) {

@@ -4,7 +4,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 40
 const MIN_PASSWORD_LENGTH = 8
 
 // Error messages are translation keys.
-export const emailSchema = z.string().trim().toLowerCase().pipe(z.email('account.errors.invalidEmail'))
+const emailSchema = z.string().trim().toLowerCase().pipe(z.email('account.errors.invalidEmail'))
 
 export const signInSchema = z.object({
   email: emailSchema,

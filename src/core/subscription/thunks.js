@@ -1,14 +1,14 @@
 import { isEntitled } from '@roomtone/domain/subscription.js'
 
 import { callFunction } from '#core/connection/call-function.js'
-import { selectUserId } from '#core/session/selectors.js'
+import { createSessionCheck } from '#core/session/session-check.js'
 import { subscriptionReceived } from './slice.js'
 
 /** Has the server verify and record `purchase`, and only then finishes it with the store. */
 export const recordPurchase = (purchase) => async (dispatch, getState, { billing, clock }) => {
-  const userId = selectUserId(getState())
+  const isSameSession = createSessionCheck(getState)
   const { subscription } = await dispatch(callFunction('verifyPurchase', { store: purchase.store, receipt: purchase.receipt }))
-  if (selectUserId(getState()) === userId) dispatch(subscriptionReceived(subscription))
+  if (isSameSession()) dispatch(subscriptionReceived(subscription))
   await billing.finish(purchase)
   return isEntitled(subscription, clock.getTimeMs())
 }

@@ -44,12 +44,15 @@ async function measureOutputDb (phone) {
   return peakDb
 }
 
-test('a project\'s first take, killed after 30 s, is restored at the next launch less at most 1 s', async () => {
-  const killedPhone = await startTake(30500)
-
-  const phone = await relaunchInStudio(killedPhone)
+test('a take that is killed after 30 s is restored at the next launch, less at most 1 s', async () => {
+  const phone = await relaunchInStudio(await startTake(30500))
 
   assertNear(phone.listClips()[0].lengthMs, 30000, 500)
+})
+
+test('the upload of a restored take includes the segment that was open', async () => {
+  const phone = await (await startTake(30500)).relaunch()
+
   assert.equal(Object.values(phone.select(selectUploads))[0].segmentCount, 2)
 })
 
@@ -91,20 +94,27 @@ for (const [type, field] of [['recordingService', 'isRunning'], ['keepAwake', 'i
   })
 }
 
-test('a call saves the take to that point and explains it', async () => {
+async function interruptWithCall () {
   const phone = await startTake(2000)
-
   phone.audio.emitEvent({ name: 'interruptionBegan' })
   await flushTasks()
+  return phone
+}
+
+test('a call saves the take to that point', async () => {
+  const phone = await interruptWithCall()
 
   assertNear(phone.listClips()[0].lengthMs, 2000, 30)
+})
+
+test('a call that ends a take is explained', async () => {
+  const phone = await interruptWithCall()
+
   assert.equal(phone.select(selectRecordingDialog), 'interrupted')
 })
 
 test('continuing after a call records from where the take ended', async () => {
-  const phone = await startTake(2000)
-  phone.audio.emitEvent({ name: 'interruptionBegan' })
-  await flushTasks()
+  const phone = await interruptWithCall()
 
   await phone.act(continueRecording())
   await phone.advance(1000)
@@ -194,13 +204,22 @@ test('a disk that is filling stops the take while there is room to save it', asy
   assertNear(phone.listClips()[0].lengthMs, 30500, 30)
 })
 
-test('a disk that is suddenly full keeps the earlier audio as a recovered recording', async () => {
+async function fillDiskDuringTake () {
   const phone = await startTake(2000)
   phone.disk.fileSystem.setFreeBytes(0)
-
   await phone.advance(500)
+  return phone
+}
+
+test('a disk that is suddenly full is explained', async () => {
+  const phone = await fillDiskDuringTake()
 
   assert.equal(phone.select(selectRecordingDialog), 'storageFull')
+})
+
+test('a disk that is suddenly full keeps the earlier audio as a recovered recording', async () => {
+  const phone = await fillDiskDuringTake()
+
   assert.equal(phone.select(selectRecoveredTakes).length, 1)
 })
 
@@ -213,10 +232,17 @@ test('a take warns in the last 5 minutes of the hour', async () => {
   assert.equal(phone.select(selectRecordingWarning), 'timeLimit')
 })
 
-test('a take stops at 60 minutes and is kept', async () => {
-  const phone = await startTake(3000, { startMs: MAX_PROJECT_LENGTH_MS - 2000 })
+const recordPastLimit = () => startTake(3000, { startMs: MAX_PROJECT_LENGTH_MS - 2000 })
+
+test('a take is kept up to 60 minutes', async () => {
+  const phone = await recordPastLimit()
 
   assert.equal(phone.listClips()[0].lengthMs, 2000)
+})
+
+test('a take that stops at 60 minutes says why', async () => {
+  const phone = await recordPastLimit()
+
   assert.equal(phone.select(selectNotice).messageKey, 'recording.notices.limitReached')
 })
 
