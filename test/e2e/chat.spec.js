@@ -1,14 +1,28 @@
+import { randomUUID } from 'node:crypto'
+
+import { getMessagesPath } from '#core/chat/message.js'
 import { adminFirestore } from '#test/integration/emulator-client.js'
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { setAirplaneMode } from './support/device.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton, openChat, openProjectRow, sendChatMessage } from './support/navigation.js'
+import { openInStudio } from './support/recording.js'
 import { createSharedProject } from './support/shared-project.js'
+
+function addMessage ({ uid, displayName, backend }, projectId) {
+  return backend.addDocument(getMessagesPath(projectId), {
+    senderId: uid,
+    senderName: displayName,
+    text: 'Hello',
+    clientMessageId: randomUUID(),
+    positionMs: null,
+    sentAt: backend.createServerTimestamp()
+  })
+}
 
 test('a message written offline is sent once after a relaunch', async ({ openDevice }) => {
   const { owner, projectId } = await createSharedProject()
-  const page = await openDevice({ user: owner })
-  await openProjectRow(page, 'Demo')
+  const page = await openInStudio(openDevice, { user: owner, title: 'Demo' })
   await openChat(page)
   await setAirplaneMode(page, true)
   await sendChatMessage(page, 'Written offline')
@@ -21,22 +35,38 @@ test('a message written offline is sent once after a relaunch', async ({ openDev
   await setAirplaneMode(page, false)
 
   await expect(page.getByText('sending…')).toBeHidden()
-  expect((await adminFirestore.collection(`projects/${projectId}/messages`).get()).size).toBe(1)
+  expect((await adminFirestore.collection(getMessagesPath(projectId)).get()).size).toBe(1)
 })
 
-test('blocking an online member hides their messages', async ({ openDevice }) => {
+test('the chat counts another member who has the project open as online', async ({ openDevice }) => {
   const { owner, guest } = await createSharedProject()
-  const [ownerPage, guestPage] = await Promise.all([openDevice({ user: owner }), openDevice({ user: guest })])
-  await Promise.all([openProjectRow(ownerPage, 'Demo'), openProjectRow(guestPage, 'Demo')])
-  await openChat(guestPage)
-  await sendChatMessage(guestPage, 'Unwelcome message')
-  await getButton(ownerPage, 'Chat, 1 unread').click()
-  await expect(ownerPage.getByText('1 online')).toBeVisible()
-  await expectNoAccessibilityViolations(ownerPage)
+  const [page] = await Promise.all([owner, guest].map((user) => openInStudio(openDevice, { user, title: 'Demo' })))
 
-  await getButton(ownerPage, 'Options for message from Test Guest').click()
-  await ownerPage.getByRole('button', { name: 'Block Test Guest' }).click()
-  await getButton(ownerPage, 'Block').click()
+  await openChat(page)
 
-  await expect(ownerPage.getByText('No messages yet')).toBeVisible()
+  await expect(page.getByText('1 online')).toBeVisible()
+})
+
+test('a new message counts as unread', async ({ openDevice }) => {
+  const { owner, guest, projectId } = await createSharedProject()
+  const page = await openInStudio(openDevice, { user: owner, title: 'Demo' })
+
+  await addMessage(guest, projectId)
+
+  await expect(getButton(page, 'Chat, 1 unread')).toBeVisible()
+})
+
+test('blocking a member hides their messages', async ({ openDevice }) => {
+  const { owner, guest, projectId } = await createSharedProject()
+  await addMessage(guest, projectId)
+  const page = await openInStudio(openDevice, { user: owner, title: 'Demo' })
+  await openChat(page)
+  await expect(page.getByText('Hello')).toBeVisible()
+  await expectNoAccessibilityViolations(page)
+
+  await getButton(page, 'Options for message from Test Guest').click()
+  await page.getByRole('button', { name: 'Block Test Guest' }).click()
+  await getButton(page, 'Block').click()
+
+  await expect(page.getByText('No messages yet')).toBeVisible()
 })

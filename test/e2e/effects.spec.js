@@ -3,12 +3,12 @@ import { listTrackEffects } from '@roomtone/domain/project-state.js'
 
 import { readProjectState } from '#functions/sync/project-store.js'
 import { adminFirestore, closeClients } from '#test/integration/emulator-client.js'
-import { measurePeakDb } from '#test/support/measurements.js'
 
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { openCleanUpSheet, openEffectsSheet } from './support/effects.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton } from './support/navigation.js'
+import { measureOutputPeakDb } from './support/recording.js'
 import { dragBy, getPoint, touchPoints } from './support/timeline.js'
 
 test.afterEach(closeClients)
@@ -17,26 +17,39 @@ async function readServerEffects (projectId) {
   return listTrackEffects(await readProjectState(adminFirestore, projectId), 'vocals')
 }
 
-async function measureOutputDb (page) {
-  return measurePeakDb(await page.evaluate(async () => Array.from((await window.roomtoneDevice.measureOutput(500)).left)))
-}
-
 async function getDialPoint (page, name) {
   return getPoint(page.getByRole('slider', { name }).locator('svg'))
 }
 
-test('a knob is heard while it turns, and reaches the server only on release', async ({ openDevice }) => {
-  const { page, projectId } = await openEffectsSheet(openDevice, [{ type: 'filter', params: { mode: 'highPass', cutoffHz: 5000 } }])
-  await getButton(page, 'Listen').click()
-  const point = await getDialPoint(page, 'Filter Cutoff')
+const HIGH_PASS_FILTER = { type: 'filter', params: { mode: 'highPass', cutoffHz: 5000 } }
 
+/** Resolves with the touch, which is still on the knob. */
+async function turnCutoffToMinimum (page) {
+  const point = await getDialPoint(page, 'Filter Cutoff')
   const touch = await touchPoints(page, [point])
   await touch.moveTo([{ x: point.x, y: point.y + 200 }])
+  return touch
+}
 
-  await expect.poll(() => measureOutputDb(page)).toBeGreaterThan(-30)
-  expect((await readServerEffects(projectId))[0].params.cutoffHz).toBe(5000)
+test('a knob is heard while it turns', async ({ openDevice }) => {
+  const { page } = await openEffectsSheet(openDevice, [HIGH_PASS_FILTER])
+  await getButton(page, 'Listen').click()
+
+  await turnCutoffToMinimum(page)
+
+  await expect.poll(() => measureOutputPeakDb(page)).toBeGreaterThan(-30)
+})
+
+test('a turn of a knob reaches the server as one edit', async ({ openDevice }) => {
+  const { page, projectId } = await openEffectsSheet(openDevice, [HIGH_PASS_FILTER])
+  const readVersion = async () => (await readProjectState(adminFirestore, projectId)).project.version
+  const initialVersion = await readVersion()
+
+  const touch = await turnCutoffToMinimum(page)
   await touch.lift()
+
   await expect.poll(async () => (await readServerEffects(projectId))[0].params.cutoffHz).toBe(20)
+  expect(await readVersion()).toBe(initialVersion + 1)
 })
 
 test('a double tap returns a knob to its default', async ({ openDevice }) => {

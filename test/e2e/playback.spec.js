@@ -1,9 +1,11 @@
+import { setIsAppActive } from './support/device.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton } from './support/navigation.js'
+import { measureOutput, measureOutputPeakDb } from './support/recording.js'
 import { createStudioProject } from './support/studio-project.js'
 import { openStudio } from './support/timeline.js'
 
-const AUDIBLE_PEAK = 0.02
+const AUDIBLE_DB = -34
 
 async function openProjectWithSpeech (openDevice, { lengthMs }) {
   const { owner, title } = await createStudioProject({
@@ -18,21 +20,26 @@ async function openProjectWithSpeech (openDevice, { lengthMs }) {
   return page
 }
 
-function measureOutputPeak (page) {
-  return page.evaluate(async () => {
-    const { left } = await window.roomtoneDevice.measureOutput(200)
-    return left.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0)
-  })
+function getPlayheadMs (page) {
+  return page.evaluate(() => window.roomtoneDevice.services.audioEngine.getStatus().playheadMs)
 }
 
-test('audio from the server is heard on Play and ends on Pause', async ({ openDevice }) => {
+test('audio from the server is heard on Play', async ({ openDevice }) => {
   const page = await openProjectWithSpeech(openDevice, { lengthMs: 40000 })
 
   await getButton(page, 'Play').click()
-  await expect.poll(() => measureOutputPeak(page)).toBeGreaterThan(AUDIBLE_PEAK)
+
+  await expect.poll(() => measureOutputPeakDb(page)).toBeGreaterThan(AUDIBLE_DB)
+})
+
+test('Pause silences the output', async ({ openDevice }) => {
+  const page = await openProjectWithSpeech(openDevice, { lengthMs: 40000 })
+  await getButton(page, 'Play').click()
+  await expect.poll(() => measureOutputPeakDb(page)).toBeGreaterThan(AUDIBLE_DB)
 
   await getButton(page, 'Pause').click()
-  await expect.poll(() => measureOutputPeak(page)).toBe(0)
+
+  await expect.poll(async () => (await measureOutput(page, 200)).every((sample) => sample === 0)).toBe(true)
 })
 
 test('playback stops by itself after the last clip', async ({ openDevice }) => {
@@ -40,7 +47,17 @@ test('playback stops by itself after the last clip', async ({ openDevice }) => {
 
   await getButton(page, 'Play').click()
 
-  const getStatus = () => page.evaluate(() => window.roomtoneDevice.services.audioEngine.getStatus())
-  await expect.poll(async () => (await getStatus()).playheadMs).toBeGreaterThanOrEqual(2000)
+  await expect.poll(() => getPlayheadMs(page)).toBeGreaterThanOrEqual(2000)
   await expect(getButton(page, 'Play')).toBeVisible()
+})
+
+test('playback is still heard in the background', async ({ openDevice }) => {
+  const page = await openProjectWithSpeech(openDevice, { lengthMs: 40000 })
+  await getButton(page, 'Play').click()
+
+  await setIsAppActive(page, false)
+
+  const backgroundStartMs = await getPlayheadMs(page)
+  await expect.poll(() => getPlayheadMs(page)).toBeGreaterThan(backgroundStartMs + 1000)
+  await expect.poll(() => measureOutputPeakDb(page)).toBeGreaterThan(AUDIBLE_DB)
 })

@@ -1,5 +1,6 @@
 import { createTestProject, createTestUser } from '#test/integration/emulator-client.js'
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
+import { openEffectsSheet, setSubscriptionStatus } from './support/effects.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton, openProjectRow, openTab } from './support/navigation.js'
 
@@ -44,20 +45,23 @@ for (const [sandboxChoice, message] of [['Cancel', 'Purchase cancelled'], ['Refu
   })
 }
 
-test('expiry locks the settings of an existing Vocal Tuner', async ({ openDevice }) => {
-  const page = await openPaywall(openDevice)
-  await answerPurchase(page, 'Approve')
-  await expect(getTunerSwitch(page)).toBeEnabled()
-  await getButton(page, 'Close').click()
-  await getButton(page, 'Back to projects').click()
+test('Settings shows a subscription that the store expires', async ({ openDevice }) => {
+  const page = await openDevice({ user: await createTestUser() })
   await openTab(page, 'Settings')
+  await page.getByRole('button', { name: /^Vocal Tuner/ }).click()
+  await answerPurchase(page, 'Approve')
 
   await page.getByRole('button', { name: 'Renews' }).click()
   await getButton(page, 'Expire').click()
 
   await expect(page.getByText('Expired')).toBeVisible()
-  await openTab(page, 'Projects')
-  await openProjectRow(page, 'Demo')
-  await getButton(page, 'Effects').click()
+})
+
+test('expiry locks the settings of an existing Vocal Tuner', async ({ openDevice }) => {
+  const { page, owner } = await openEffectsSheet(openDevice, [{ type: 'vocalTuner' }], { isSubscriber: true })
+  await expect(getTunerSwitch(page)).toBeEnabled()
+
+  await setSubscriptionStatus(owner.uid, 'expired')
+
   await expect(page.getByText('already tuned stay tuned')).toBeVisible()
 })

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { addTestMember, createTestUser } from '#test/integration/emulator-client.js'
+import { measurePeakDb } from '#test/support/measurements.js'
 
 import { getButton, openProjectRow } from './navigation.js'
 import { createStudioProject } from './studio-project.js'
@@ -27,6 +28,16 @@ export async function recordUntil (page, timeLeft) {
 export async function measureOutput (page, durationMs) {
   const samples = await page.evaluate(async (value) => Array.from((await window.roomtoneDevice.measureOutput(value)).left), durationMs)
   return Float32Array.from(samples)
+}
+
+export async function measureOutputPeakDb (page) {
+  return measurePeakDb(await measureOutput(page, 200))
+}
+
+/** Like `measureOutput`, but presses Play whenever playback is stopped, so that a slow poll cannot miss a short project. */
+export async function measurePlayback (page, durationMs) {
+  if (await getButton(page, 'Play').isVisible()) await getButton(page, 'Play').click()
+  return measureOutput(page, durationMs)
 }
 
 export function emitEngineEvent (page, event) {
