@@ -1,19 +1,20 @@
-import { runWithWorker, startWorker } from '#functions/workers/start-worker.js'
-import { copyChunk, createSharedChunk } from './chunks.js'
+import { encodeMp3File } from './encode-mp3-file.js'
+import { encodeWavFile } from './encode-wav-file.js'
 
-const QUEUE_DEPTH = 16
+/**
+ * @typedef {object} EncodedOutput
+ * @property {string} outputPath
+ * @property {'wav' | 'mp3'} format
+ * @property {1 | 2} channelCount
+ * @property {{ title?: string, artist?: string }} tags
+ * @property {number} workerCount The most threads that may encode an MP3.
+ */
 
-/** Encodes on a worker thread, while the caller's thread produces the next chunks. `onChunkWritten` is called as the file grows. */
-export function encodeFile (chunks, { outputPath, format, channelCount, tags, onChunkWritten }) {
-  const encodeWorker = startWorker(new URL('./encode-worker.js', import.meta.url), { input: { outputPath, format, channelCount, tags } })
-  return runWithWorker(encodeWorker, async (worker) => {
-    const queue = Array.from({ length: QUEUE_DEPTH }, () => ({ buffer: createSharedChunk(), reply: null }))
-    for await (const chunk of chunks) {
-      const { buffer, reply } = queue.shift()
-      await reply
-      if (reply !== null) onChunkWritten?.()
-      queue.push({ buffer, reply: worker.call('encodeChunk', copyChunk(chunk, buffer)) })
-    }
-    await worker.call('closeFile')
-  })
+/**
+ * Encodes on worker threads, while the caller's thread produces the next chunks.
+ *
+ * @param {EncodedOutput} output
+ */
+export function encodeFile (chunks, output) {
+  return output.format === 'mp3' ? encodeMp3File(chunks, output) : encodeWavFile(chunks, output)
 }

@@ -20,7 +20,7 @@ async function encodeWav ({ mix, output, onEncodedChunk }, targetLufs) {
 /** Measures the whole mix, then encodes it at `targetLufs`. Resolves with the file's loudness, or null when it has none. */
 export async function encodeNormalizedFile (chunks, { source, spoolKeyPrefix, output, targetLufs, onEncodedChunk }) {
   const { mediaStore, engineModule, signal } = source
-  const spool = createSpool({ mediaStore, keyPrefix: spoolKeyPrefix })
+  const spool = createSpool({ mediaStore, keyPrefix: spoolKeyPrefix, channelCount: output.channelCount })
   const format = { exports: createWasmInstance({ module: engineModule }).exports, channelCount: output.channelCount }
   const readChunks = () => observeChunks(spool.readChunks(), () => signal?.throwIfAborted())
   const isMp3 = output.format === 'mp3'

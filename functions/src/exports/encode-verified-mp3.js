@@ -1,13 +1,13 @@
 import { runWithWorker, startWorker } from '#functions/workers/start-worker.js'
 import { observeChunks } from './chunks.js'
-import { encodeFile } from './encode-file.js'
+import { encodeMp3File } from './encode-mp3-file.js'
 import { findGain, limitChunks, measureLoudness } from './loudness.js'
 
 // True-peak meters differ slightly in their interpolation, so the -1 dBTP limit has a margin.
 const MAX_TRUE_PEAK_DB = -1.1
 const TRIAL_CEILING_DB = -1.8
 // The whole mix has more peaks than its excerpt, so the largest overshoot among them is higher.
-const OVERSHOOT_GROWTH_RATIO = 1.5
+const OVERSHOOT_GROWTH_RATIO = 2.5
 const MAX_OVERSHOOT_GROWTH_DB = 0.7
 // An excerpt of transients loses more loudness than the whole mix does.
 const MAX_PREDICTED_LOSS_LU = 0.3
@@ -19,7 +19,7 @@ const MAX_ATTEMPT_COUNT = 4
 function encodeAndMeasure (chunks, { engineModule, output }) {
   const input = { engineModule, filePath: output.outputPath, channelCount: output.channelCount }
   return runWithWorker(startWorker(new URL('./measure-worker.js', import.meta.url), { input }), async (worker) => {
-    await encodeFile(chunks, { ...output, onChunkWritten: () => worker.call('measureNewBytes') })
+    await encodeMp3File(chunks, { ...output, onBytesWritten: () => worker.call('measureNewBytes') })
     return worker.call('finishMeasurement')
   })
 }

@@ -3,7 +3,10 @@ const EXCERPT_CHUNK_COUNT = 16
 
 function getPeak (samples) {
   let peak = 0
-  for (let index = 0; index < samples.length; index++) peak = Math.max(peak, Math.abs(samples[index]))
+  for (let index = 0; index < samples.length; index++) {
+    // A branch that is rarely taken is faster here than Math.max.
+    if (Math.abs(samples[index]) > peak) peak = Math.abs(samples[index])
+  }
   return peak
 }
 

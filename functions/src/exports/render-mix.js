@@ -36,7 +36,7 @@ export async function renderMix (source, { outputPath, format, targetLufs, tags,
   if (endFrame === 0 || tracks.length === 0) throw new ExportError('empty')
 
   const isMono = project.type === 'podcast' && format === 'mp3' && tracks.every((track) => track.isMono)
-  const output = { outputPath, format, channelCount: isMono ? 1 : 2, tags }
+  const output = { outputPath, format, channelCount: isMono ? 1 : 2, tags, workerCount }
   const summary = createMixSummary()
   const passCount = targetLufs === null ? 1 : 2
   const countChunk = createProgressCounter(passCount * endFrame, onProgress)

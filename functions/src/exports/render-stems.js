@@ -8,7 +8,7 @@ import { SAMPLE_RATE } from '@roomtone/domain/time.js'
 import { encodeFile } from './encode-file.js'
 import { ExportError } from './export-error.js'
 import { mixTracks } from './mix-tracks.js'
-import { MP3_SETTINGS_BY_CHANNEL_COUNT } from './mp3-encoder.js'
+import { MP3_BITRATE_KBPS_BY_CHANNEL_COUNT } from './mp3-format.js'
 import { WAV_BYTES_PER_SAMPLE } from './wav-encoder.js'
 
 // The archive and its largest stem share the function's 4 GiB.
@@ -21,7 +21,7 @@ function getChannelCount (track) {
 
 function getBytesPerSecond (format, channelCount) {
   if (format === 'wav') return SAMPLE_RATE * channelCount * WAV_BYTES_PER_SAMPLE
-  return MP3_SETTINGS_BY_CHANNEL_COUNT[channelCount].bitrateKbps * 1000 / 8
+  return MP3_BITRATE_KBPS_BY_CHANNEL_COUNT[channelCount] * 1000 / 8
 }
 
 export function requireStemsWithinLimit ({ plan, tracks }, format) {
@@ -54,7 +54,7 @@ export async function renderStems (source, { outputPath, format, frameCount, tag
     const stemPath = path.join(path.dirname(outputPath), `${String(index + 1).padStart(2, '0')} ${getSafeBaseName(track.name)}.${format}`)
     const chunks = mixTracks(source, { tracks: [track], workerCount: 1, minFrameCount: frameCount, maxFrameCount: frameCount })
     const stemTags = { ...tags, title: `${tags.title} (${track.name})` }
-    await encodeFile(chunks, { outputPath: stemPath, format, channelCount: getChannelCount(track), tags: stemTags })
+    await encodeFile(chunks, { outputPath: stemPath, format, channelCount: getChannelCount(track), tags: stemTags, workerCount: 1 })
     onProgress?.(++finishedCount / source.tracks.length)
     return stemPath
   }

@@ -1,6 +1,6 @@
-import { copyChunk, createSharedChunk } from './chunks.js'
+import { copyChunk, createSharedChunk, getChannels } from './chunks.js'
 
-// 8 MiB, or 22 seconds.
+// 8 MiB, or 22 seconds of stereo.
 const PAGE_SAMPLE_COUNT = 2 * 1024 * 1024
 const DEFAULT_MEMORY_PAGE_COUNT = 12
 
@@ -8,8 +8,8 @@ const DEFAULT_MEMORY_PAGE_COUNT = 12
  * Holds a mix so that it can be read several times. The first pages stay in memory and the rest go to the media
  * store under `keyPrefix`, because a function's temporary files count as memory.
  */
-export function createSpool ({ mediaStore, keyPrefix, memoryPageCount = DEFAULT_MEMORY_PAGE_COUNT }) {
-  // Each page holds whole chunks, as left samples then right samples: { chunkLengths, samples | key }.
+export function createSpool ({ mediaStore, keyPrefix, channelCount, memoryPageCount = DEFAULT_MEMORY_PAGE_COUNT }) {
+  // Each page holds whole chunks, one channel after the other: { chunkLengths, samples | key }.
   const pages = []
   let samples = new Float32Array(PAGE_SAMPLE_COUNT)
   let chunkLengths = []
@@ -29,12 +29,14 @@ export function createSpool ({ mediaStore, keyPrefix, memoryPageCount = DEFAULT_
   }
 
   async function writeChunks (chunks) {
-    for await (const { left, right } of chunks) {
-      if (sampleCount + 2 * left.length > PAGE_SAMPLE_COUNT) await closePage()
-      samples.set(left, sampleCount)
-      samples.set(right, sampleCount + left.length)
-      sampleCount += 2 * left.length
-      chunkLengths.push(left.length)
+    for await (const chunk of chunks) {
+      const { length } = chunk.left
+      if (sampleCount + channelCount * length > PAGE_SAMPLE_COUNT) await closePage()
+      for (const channelSamples of getChannels(chunk, channelCount)) {
+        samples.set(channelSamples, sampleCount)
+        sampleCount += length
+      }
+      chunkLengths.push(length)
     }
     await closePage()
   }
@@ -52,9 +54,9 @@ export function createSpool ({ mediaStore, keyPrefix, memoryPageCount = DEFAULT_
       let offset = 0
       for (const length of page.chunkLengths) {
         const left = pageSamples.subarray(offset, offset + length)
-        const right = pageSamples.subarray(offset + length, offset + 2 * length)
+        const right = channelCount === 1 ? left : pageSamples.subarray(offset + length, offset + 2 * length)
         yield copyChunk({ left, right }, chunk)
-        offset += 2 * length
+        offset += channelCount * length
       }
     }
   }

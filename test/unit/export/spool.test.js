@@ -7,8 +7,8 @@ import { scratchStore } from '#test/support/scratch-store.js'
 // Enough for three pages.
 const CHUNK_VALUES = Array.from({ length: 70 }, (_, index) => index + 1)
 
-async function fillSpool (keyPrefix) {
-  const spool = createSpool({ mediaStore: scratchStore, keyPrefix, memoryPageCount: 1 })
+async function fillSpool (keyPrefix, channelCount = 2) {
+  const spool = createSpool({ mediaStore: scratchStore, keyPrefix, channelCount, memoryPageCount: 1 })
   const createSamples = (value) => new Float32Array(CHUNK_FRAME_COUNT).fill(value)
   await spool.writeChunks(CHUNK_VALUES.map((value) => ({ left: createSamples(value), right: createSamples(-value) })))
   return spool
@@ -29,6 +29,12 @@ test('a spool that overflows into the media store returns the same audio on ever
 
   assert.deepEqual(await readAndOverwrite(spool), expectedValues)
   assert.deepEqual(await readAndOverwrite(spool), expectedValues)
+})
+
+test('a mono spool returns its left channel as both channels', async () => {
+  const spool = await fillSpool('mono/', 1)
+
+  assert.deepEqual(await readAndOverwrite(spool), CHUNK_VALUES.map((value) => [value, value]))
 })
 
 test('destroying a spool deletes its stored pages', async () => {

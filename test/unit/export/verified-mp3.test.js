@@ -3,19 +3,12 @@ import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 import { test } from 'node:test'
 import { createWasmInstance } from '@roomtone/native-audio/wasm-instance.js'
-import { CHUNK_FRAME_COUNT } from '#functions/exports/chunks.js'
 import { encodeVerifiedMp3 } from '#functions/exports/encode-verified-mp3.js'
 import { measureLoudness } from '#functions/exports/loudness.js'
 import { measureEbur128 } from '#test/support/ffmpeg.js'
 import { engineModule, scratchDirectory } from '#test/support/scratch-store.js'
 import { addSignals, createNoise, createSine } from '#test/support/signals.js'
-
-function * splitIntoChunks (samples) {
-  for (let startFrame = 0; startFrame < samples.length; startFrame += CHUNK_FRAME_COUNT) {
-    const left = samples.slice(startFrame, startFrame + CHUNK_FRAME_COUNT)
-    yield { left, right: left.slice() }
-  }
-}
+import { splitIntoChunks } from './render-helpers.js'
 
 async function createMeasuredMix (samples) {
   const format = { exports: createWasmInstance({ module: engineModule }).exports, channelCount: 1 }
@@ -33,7 +26,7 @@ async function encodeWithUnrepresentativeExcerpt (samples, targetLufs) {
     engineModule,
     mix: await createMeasuredMix(samples),
     excerpt: { readChunks: () => splitIntoChunks(sine) },
-    output: { outputPath, format: 'mp3', channelCount: 1, tags: {} },
+    output: { outputPath, format: 'mp3', channelCount: 1, tags: {}, workerCount: 1 },
     onEncodedChunk: (chunk) => { encodedFrameCount += chunk.left.length }
   }, targetLufs)
   return { ...await measureEbur128(await readFile(outputPath)), encodeCount: encodedFrameCount / samples.length }

@@ -1,12 +1,10 @@
 import { closeSync, openSync, writeFileSync, writeSync } from 'node:fs'
 import { serveCalls, workerInput } from '#functions/workers/worker-runtime.js'
 import { getChannels } from './chunks.js'
-import { createMp3Encoder } from './mp3-encoder.js'
 import { createWavEncoder } from './wav-encoder.js'
 
-const { outputPath, format, channelCount, tags } = workerInput
-const createEncoder = format === 'mp3' ? createMp3Encoder : createWavEncoder
-const encoder = await createEncoder({ channelCount, tags })
+const { outputPath, channelCount, tags } = workerInput
+const encoder = createWavEncoder({ channelCount, tags })
 const descriptor = openSync(outputPath, 'w')
 writeFileSync(descriptor, encoder.createHeader())
 
