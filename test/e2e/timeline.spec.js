@@ -48,13 +48,9 @@ async function openWithGuest (openDevice) {
   return Promise.all([song.owner, guest].map((owner) => openSong(openDevice, { ...song, owner })))
 }
 
-/** Holds the name of the first track until the track lifts. Resolves with the touch and its point. */
-async function liftVocals (page) {
+async function getVocalsNamePoint (page) {
   const { x, y } = await getButton(page, 'Vocals track, selected').boundingBox()
-  const point = { x: x + 40, y: y + 20 }
-  const touch = await touchPoints(page, [point])
-  await expect(page.getByTestId('track-drop-target')).toBeVisible()
-  return { touch, point }
+  return { x: x + 40, y: y + 20 }
 }
 
 test("a collaborator sees a member's selection", async ({ openDevice }) => {
@@ -76,8 +72,10 @@ test("a collaborator sees a member's move", async ({ openDevice }) => {
 
 test('a track that is held and dragged down changes places with the next', async ({ openDevice }) => {
   const page = await openSong(openDevice, await createSong())
-  const { touch, point } = await liftVocals(page)
+  const point = await getVocalsNamePoint(page)
 
+  const touch = await touchPoints(page, [point])
+  await expect(page.getByTestId('track-drop-target')).toBeVisible()
   await touch.moveTo([{ ...point, y: point.y + LANE_HEIGHT }])
   await touch.lift()
 
@@ -86,9 +84,13 @@ test('a track that is held and dragged down changes places with the next', async
 
 test('a track that is held and released in place opens its settings', async ({ openDevice }) => {
   const page = await openSong(openDevice, await createSong())
-  const { touch } = await liftVocals(page)
+  const { x, y } = await getVocalsNamePoint(page)
+  await page.mouse.move(x, y)
 
-  await touch.lift()
+  // Chromium follows a short emulated touch with a click, which would land on the new sheet's scrim.
+  await page.mouse.down()
+  await expect(page.getByTestId('track-drop-target')).toBeVisible()
+  await page.mouse.up()
 
   await expect(page.getByRole('textbox', { name: 'Track name' })).toHaveValue('Vocals')
 })

@@ -4,6 +4,7 @@ export const MIN_TARGET_SIZE = 44
 const HANDLE_INNER_WIDTH = 18
 
 function getCenterMs ({ startMs, endMs }) {
+  'worklet'
   return (startMs + endMs) / 2
 }
 
@@ -51,7 +52,9 @@ export function findBlockPart (block, { timeMs, row, pixelsPerMs }) {
     return isOnMember ? 'body' : null
   }
   const part = findSpanPart(block, timeMs, pixelsPerMs)
-  // The range covers every row and is held by its edges only, so that a drag inside it still scrolls.
-  if (block.kind === 'range') return part === 'body' ? null : part
-  return rowIndex === block.rowIndex ? part : null
+  if (block.kind !== 'range') return rowIndex === block.rowIndex ? part : null
+  if (part !== 'body') return part
+  // The range covers every row and is held by its edges only, so that a drag well inside it still scrolls.
+  if ((block.endMs - block.startMs) * pixelsPerMs > 2 * MIN_TARGET_SIZE) return null
+  return timeMs < getCenterMs(block) ? 'start' : 'end'
 }

@@ -11,6 +11,15 @@ export function listRowPitches (instrumentId, notes) {
   return [...new Set([...DRUM_ROWS, ...notes].map(({ pitch }) => pitch))].sort((left, right) => right - left)
 }
 
+/** Returns the fractional row to center on: the middle of `notes` when they all fit, and otherwise their median. */
+export function getCenterRow (notes, { rowPitches, centerPitch, visibleRowCount }) {
+  const pitches = notes.length > 0 ? notes.map((note) => note.pitch).sort((left, right) => right - left) : [centerPitch]
+  const topRowIndex = rowPitches.indexOf(pitches[0])
+  const rowCount = rowPitches.indexOf(pitches.at(-1)) + 1 - topRowIndex
+  if (rowCount <= visibleRowCount) return topRowIndex + rowCount / 2
+  return rowPitches.indexOf(pitches[Math.floor(pitches.length / 2)]) + 0.5
+}
+
 /** Converts between the ticks of a clip's notes and timeline time. */
 export function createNoteTimebase (clip, tempoBpm) {
   const originTick = clip.startTick - clip.offsetTicks

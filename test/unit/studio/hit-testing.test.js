@@ -70,6 +70,14 @@ test('a block is not held from another row', () => {
   assert.equal(findBlockPart({ kind: 'clip', rowIndex: 0, ...createSpan(0, 200) }, { timeMs: 100, row: 1.5, pixelsPerMs: 1 }), null)
 })
 
+test('the inside of a short range holds its nearer edge', () => {
+  assert.equal(findBlockPart({ kind: 'range', ...createSpan(0, 32) }, { timeMs: 20, row: 3, pixelsPerMs: 1 }), 'end')
+})
+
+test('the inside of a long range holds nothing, so that it scrolls', () => {
+  assert.equal(findBlockPart({ kind: 'range', ...createSpan(0, 200) }, { timeMs: 100, row: 3, pixelsPerMs: 1 }), null)
+})
+
 const NOTE_GROUP = { kind: 'noteGroup', members: [{ rowIndex: 0, ...createSpan(0, 100) }, { rowIndex: 2, ...createSpan(400, 500) }] }
 
 test('the edge of a grouped note moves the group', () => {

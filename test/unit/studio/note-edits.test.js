@@ -4,6 +4,7 @@ import { test } from 'node:test'
 import {
   createFollowingCopies,
   createNoteAt,
+  getCenterRow,
   listRowPitches,
   quantizeNotes,
   scaleVelocities,
@@ -68,6 +69,19 @@ test('the copy of a short phrase follows it directly', () => {
 
 test('the copy of a bar that ends in a short rest starts a bar later', () => {
   assert.deepEqual(listCopyStarts([0, 3360], 240), [3840, 7200])
+})
+
+function getCenterRowOfChord (visibleRowCount) {
+  const notes = [60, 61, 64].map((pitch) => buildNote({ pitch }))
+  return getCenterRow(notes, { rowPitches: [64, 63, 62, 61, 60], centerPitch: 60, visibleRowCount })
+}
+
+test('notes that fit the editor are centered as a whole', () => {
+  assert.equal(getCenterRowOfChord(5), 2.5)
+})
+
+test('notes that do not fit are centered on their median, so that some are in view', () => {
+  assert.equal(getCenterRowOfChord(2), 3.5)
 })
 
 test('a kit gets a row for a note that is not one of its drums', () => {

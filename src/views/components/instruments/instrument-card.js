@@ -11,6 +11,9 @@ import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { CategoryIcon } from './category-icon.js'
 
+// The panel does not scroll, and the keys need the height.
+const MAX_FONT_SCALE = 1.3
+
 /** The track's instrument and its download. `onStep` is null when there is no other instrument to step to. */
 export function InstrumentCard ({ instrument, download, onStep, onBrowse, style }) {
   const { t } = useTranslation()
@@ -22,8 +25,8 @@ export function InstrumentCard ({ instrument, download, onStep, onBrowse, style 
     <View style={[styles.card, style]}>
       <CategoryIcon category={instrument.category} />
       <View style={styles.text}>
-        <Text variant='strong' numberOfLines={2}>{instrument.name}</Text>
-        <Text variant='micro' color={canRetry || !download.isAvailable ? 'warning' : 'textSecondary'}>
+        <Text variant='strong' numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>{instrument.name}</Text>
+        <Text variant='micro' color={canRetry || !download.isAvailable ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {download.label}
         </Text>
       </View>

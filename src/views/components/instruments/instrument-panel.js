@@ -11,8 +11,10 @@ import { changeInstrument } from '#core/instruments/thunks.js'
 import { selectOrAddNoteClip } from '#core/studio/clip-thunks.js'
 import { ChipRow } from '#views/components/common/chip-row.js'
 import { Chip } from '#views/components/common/chip.js'
+import { IconButton } from '#views/components/common/icon-button.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { InstrumentList } from './instrument-list.js'
 import { InstrumentPlayer } from './instrument-player.js'
 
@@ -20,17 +22,19 @@ const ALL_CATEGORIES = ''
 const LIST_HEIGHT_RATIO = 0.86
 const MAX_LANDSCAPE_HEIGHT = 500
 
-function EditNotesChip ({ track }) {
+function EditNotesButton ({ track }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const openSheet = useOpenSheet()
   const isRecording = useSelector(selectIsRecordingNotes)
+  const isNarrow = useIsNarrowLayout()
 
   function editNotes () {
     if (dispatch(selectOrAddNoteClip(track))) openSheet('note-editor')
   }
 
-  return <Chip label={t('instruments.editNotes')} disabled={isRecording} onPress={editNotes} />
+  const buttonProps = { label: t('instruments.editNotes'), disabled: isRecording, onPress: editNotes }
+  return isNarrow ? <IconButton icon='music-note-eighth' {...buttonProps} /> : <Chip {...buttonProps} />
 }
 
 /** The sheet of one instrument track: its keys or pads, or the list that changes its instrument. */
@@ -68,7 +72,7 @@ export function InstrumentPanel ({ track, instruments, onClose }) {
     <Sheet
       isFullWidth
       title={t(isBrowsing ? 'instruments.browse' : 'instruments.title')}
-      headerAccessory={!isBrowsing && <EditNotesChip track={track} />}
+      headerAccessory={!isBrowsing && <EditNotesButton track={track} />}
       heightRatio={isBrowsing ? LIST_HEIGHT_RATIO : undefined}
       isModal={isBrowsing}
       isScrollable={false}

@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProject } from '#core/project/selectors.js'
 import { getMeter } from '#core/studio/grid.js'
+import { getCenterRow } from '#core/studio/note-edits.js'
 import { selectIsPianoRollCompact } from '#core/studio/selectors.js'
 import { pianoRollCompactToggled } from '#core/studio/slice.js'
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
@@ -42,11 +43,10 @@ function SizedPianoRoll ({ editing, size }) {
     contentEndMs: bounds.endMs
   }), [size, headerWidth, rowHeight, rowPitches.length, bounds, barMs])
 
-  const pitches = notes.map((note) => note.pitch).sort((left, right) => left - right)
-  const centerRowIndex = rowPitches.indexOf(pitches[Math.floor(pitches.length / 2)] ?? centerPitch)
+  const centerRow = getCenterRow(notes, { rowPitches, centerPitch, visibleRowCount: frame.height / rowHeight })
   // One bar fills the width, unless that would make a grid cell narrower than a touch target.
   const pixelsPerMs = Math.max(frame.width / barMs, isCompact ? 0 : TOUCH_TARGET_SIZE / gridMs)
-  const initialView = { pixelsPerMs, startMs: bounds.startMs, scrollY: (centerRowIndex + 0.5) * rowHeight - frame.height / 2 }
+  const initialView = { pixelsPerMs, startMs: bounds.startMs, scrollY: centerRow * rowHeight - frame.height / 2 }
 
   const compactItem = {
     label: t('notes.compactView'),

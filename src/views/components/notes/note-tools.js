@@ -43,7 +43,6 @@ function VelocityFader ({ editing: { targetNotes, replaceTargets } }) {
   )
   return (
     <>
-      <Text aria-hidden variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('notes.velocity')}</Text>
       <Fader
         label={t('notes.velocity')}
         value={velocity / MAX_VELOCITY}
@@ -52,7 +51,10 @@ function VelocityFader ({ editing: { targetNotes, replaceTargets } }) {
         travel={travel}
         onCommit={commitVelocity}
       />
-      <LiveText text={velocityText} label={t('notes.velocityValue')} variant='caption' style={styles.velocity} />
+      <View style={styles.readout}>
+        <LiveText text={velocityText} label={t('notes.velocityValue')} variant='smallStrong' style={styles.velocity} />
+        <Text aria-hidden variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('notes.velocity')}</Text>
+      </View>
     </>
   )
 }
@@ -115,6 +117,7 @@ export function NoteTools ({ editing, isVertical }) {
     {
       label: t('notes.tools.quantize'),
       icon: 'magnet-on',
+      isSecondary: selectedNotes.length > 0,
       disabled: isEmpty,
       onPress: () => replaceTargets(quantizeNotes(targetNotes, { clip, gridTicks }))
     },
@@ -136,5 +139,6 @@ const createStyles = ({ colors }) => ({
   },
   hint: { flex: 1 },
   selection: { maxWidth: '45%' },
-  velocity: { width: 28, textAlign: 'right' }
+  readout: { alignItems: 'flex-end' },
+  velocity: { width: 36, textAlign: 'right' }
 })

@@ -10,6 +10,8 @@ import { Icon } from '#views/components/common/icon.js'
 import { Text } from '#views/components/common/text.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
+const MAX_FONT_SCALE = 1.4
+
 export function PresenceRow () {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
@@ -19,7 +21,9 @@ export function PresenceRow () {
   if (peers.length === 0) {
     return (
       <View style={styles.row}>
-        <Text variant='caption' color={isOffline ? 'warning' : 'textSecondary'}>{t(isOffline ? 'chat.offline' : 'chat.nobodyOnline')}</Text>
+        <Text variant='caption' color={isOffline ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t(isOffline ? 'chat.offline' : 'chat.nobodyOnline')}
+        </Text>
       </View>
     )
   }
@@ -29,12 +33,14 @@ export function PresenceRow () {
         {peers.map((peer) => (
           <View key={peer.userId} style={styles.peer}>
             <Avatar name={peer.displayName} colorIndex={peer.colorIndex} size={24} />
-            <Text variant='caption' numberOfLines={1} style={styles.name}>{peer.displayName}</Text>
+            <Text variant='caption' numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>{peer.displayName}</Text>
             <Icon name='circle' size={8} color='success' />
           </View>
         ))}
       </ScrollView>
-      <Text variant='caption' color='textSecondary'>{t('chat.onlineCount', { count: peers.length })}</Text>
+      <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.count}>
+        {t('chat.onlineCount', { count: peers.length })}
+      </Text>
     </View>
   )
 }
@@ -52,5 +58,6 @@ const createStyles = ({ colors }) => ({
   },
   peers: { gap: spacing.md },
   peer: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  count: { flexShrink: 0 },
   name: { maxWidth: 120 }
 })

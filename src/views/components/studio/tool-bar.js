@@ -11,7 +11,8 @@ import { Touchable } from '#views/components/common/touchable.js'
 import { LABEL_LETTER_SPACING, splitTools, TOOL_PADDING } from './tool-layout.js'
 
 const MAX_FONT_SCALE = 1.5
-const COLUMN_WIDTH = 72
+const COLUMN_WIDTH = 76
+const MAX_COLUMN_HEIGHT = 560
 const MIN_SINGLE_COLUMN_HEIGHT = 600
 
 function Tool ({ tool: { label, icon, color, isSelected, disabled, onPress }, style }) {
@@ -65,8 +66,8 @@ export function ToolBar ({ tools, isVertical = false }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  columns: { flexDirection: 'row', flexWrap: 'wrap' },
-  tool: { minWidth: TOUCH_TARGET_SIZE, minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: TOOL_PADDING },
-  rowTool: { flexGrow: 1 },
+  columns: { flexGrow: 1, maxHeight: MAX_COLUMN_HEIGHT, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-evenly' },
+  tool: { minWidth: TOUCH_TARGET_SIZE, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2, padding: TOOL_PADDING },
+  rowTool: { flexGrow: 1, paddingVertical: 7 },
   label: { letterSpacing: LABEL_LETTER_SPACING }
 })

@@ -3,12 +3,13 @@ import { textVariants } from '#styles/typography.js'
 
 export const TOOL_PADDING = 2
 export const LABEL_LETTER_SPACING = -0.5
+const LARGE_TEXT_PADDING = 6
 // Labels are monospace, so their widths are known before layout.
 const CHARACTER_WIDTH = 0.6 * textVariants.micro.fontSize
 
 function getToolWidth (label, fontScale) {
   const labelWidth = label.length * (CHARACTER_WIDTH * fontScale + LABEL_LETTER_SPACING)
-  return Math.max(TOUCH_TARGET_SIZE, Math.ceil(labelWidth) + 2 * TOOL_PADDING * fontScale)
+  return Math.max(TOUCH_TARGET_SIZE, Math.ceil(labelWidth) + 2 * (fontScale > 1 ? LARGE_TEXT_PADDING : TOOL_PADDING))
 }
 
 /**

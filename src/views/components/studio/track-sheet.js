@@ -19,6 +19,7 @@ import { Sheet } from '#views/components/common/sheet.js'
 import { Touchable } from '#views/components/common/touchable.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
 import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 import { FieldGroup } from './field-group.js'
@@ -86,6 +87,7 @@ export function TrackSheet () {
   const tracks = useSelector(selectTracks)
   const clipCount = useSelector((state) => selectTrackClips(state, trackId).length)
   const [isConfirming, setIsConfirming] = useState(false)
+  const isNarrow = useIsNarrowLayout()
 
   const index = tracks.findIndex((track) => track.id === trackId)
   if (index === -1) return <SheetRedirect />
@@ -103,7 +105,7 @@ export function TrackSheet () {
       />
       <FieldGroup label={t('studio.track.color')}><ColorPicker track={track} /></FieldGroup>
       <FieldGroup label={t('studio.track.position', { number: index + 1, total: tracks.length })}>
-        <View style={styles.moveButtons}>
+        <View style={[styles.moveButtons, !isNarrow && styles.row]}>
           <Button
             variant='secondary'
             size='compact'
@@ -148,6 +150,7 @@ const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -10 },
   swatchTarget: { flex: 1, minWidth: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   swatch: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center' },
-  moveButtons: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.xs },
-  moveButton: { flex: 1 }
+  row: { flexDirection: 'row' },
+  moveButtons: { gap: spacing.sm, paddingTop: spacing.xs },
+  moveButton: { flexGrow: 1 }
 })

@@ -39,7 +39,7 @@ function AddTrackButton ({ top }) {
   const openSheet = useOpenSheet()
   return (
     <Touchable aria-label={t('studio.addTrack.title')} onPress={() => openSheet('add-track')} style={[styles.addTrack, { top }]}>
-      <Icon name='plus' size={16} color='textSecondary' />
+      <Icon name='plus' size={14} color='textSecondary' />
       <Text variant='micro' color='textSecondary' maxFontSizeMultiplier={MAX_TIMELINE_FONT_SCALE}>{t('studio.addTrack.title')}</Text>
     </Touchable>
   )
@@ -123,8 +123,8 @@ const createStyles = ({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingLeft: spacing.xs,
+    gap: 1,
+    paddingLeft: 2,
     paddingRight: spacing.xl
   }
 })

@@ -19,7 +19,7 @@ export function TimeLayer ({ children }) {
   }))
   const layoutStyle = { transform: [{ scaleX: REFERENCE_PIXELS_PER_MS / renderWindow.pixelsPerMs }] }
   return (
-    <Animated.View style={[styles.layer, viewportStyle]}>
+    <Animated.View style={[styles.layer, styles.drawing, viewportStyle]}>
       <View style={[styles.layer, layoutStyle]}>{children}</View>
     </Animated.View>
   )
@@ -33,5 +33,6 @@ export function RowLayer ({ children }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' }
+  layer: { position: 'absolute', inset: 0, transformOrigin: 'left top' },
+  drawing: { pointerEvents: 'none' }
 })
