@@ -95,6 +95,14 @@ for (const [name, input] of Object.entries(LIMITER_INPUTS)) {
   })
 }
 
+test('the limiter holds a peak that only the right channel has', () => {
+  const right = concatenateSignals(LIMITER_INPUTS['noise bursts'], createSilence(0.01))
+
+  createProcessor('limiter', { inputGainDb: 12, ceilingDb: -1 }).process(new Float32Array(right.length), right)
+
+  assertNear(measureLoudness([right]).truePeakDb, -1.1, 0.1)
+})
+
 test('the limiter passes a signal under its ceiling unchanged', () => {
   const input = createTone(-3, 0.1)
 
