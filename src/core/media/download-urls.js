@@ -28,8 +28,10 @@ function createUrlSigner (mediaStore) {
 const getUrlSigner = weakMapMemoize((mediaStore, _projectId) => createUrlSigner(mediaStore))
 
 /** `projectId` is null for a key of the catalog. */
-export function getDownloadUrl ({ mediaStore, projectId, key }) {
-  return getUrlSigner(mediaStore, projectId).getUrl(key)
+export async function getDownloadUrl ({ mediaStore, projectId, key }) {
+  const url = await getUrlSigner(mediaStore, projectId).getUrl(key)
+  if (url === null) throw new Error(`key must name a file of an available asset, received ${key}`)
+  return url
 }
 
 /** Makes an empty request, so that the function's cold start overlaps the loading of the project. */

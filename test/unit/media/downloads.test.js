@@ -115,6 +115,18 @@ test('the files that are needed during one request for URLs share the next', asy
   assert.deepEqual(mediaStore.requestedKeyLists.slice(1), [[getSegmentUrl(0), getPeaksKey(buildAsset().storageKey)]])
 })
 
+test('a file for which the server signs no URL is skipped', async () => {
+  const getUrls = async (keys) => keys.map((key) => key === getSegmentUrl(0) ? null : key)
+
+  const { urls } = await openStudio({
+    clips: [buildClip({ lengthMs: 60000 })],
+    assets: [buildAsset({ segmentCount: 2 })],
+    mediaStore: { ...createScriptedMediaStore(), getUrls }
+  })
+
+  assert.deepEqual(urls, [getSegmentUrl(1)])
+})
+
 test('a segment on this device is not downloaded again', async () => {
   const { device } = await openStudio()
 
