@@ -25,14 +25,14 @@ export const adminAuth = getAdminAuth(adminApp)
 setLogLevel('silent')
 
 /** Returns `{ auth, backend }` for a signed-out device. */
-export function createClient () {
+export function createClient ({ functionsPort = ports.functions } = {}) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'test-api-key' }, randomUUID())
   const auth = getAuth(app)
   const firestore = getFirestore(app)
   const functions = getFunctions(app)
   connectAuthEmulator(auth, urls.auth, { disableWarnings: true })
   connectFirestoreEmulator(firestore, HOST, ports.firestore)
-  connectFunctionsEmulator(functions, HOST, ports.functions)
+  connectFunctionsEmulator(functions, HOST, functionsPort)
   clientApps.push(app)
   return { auth, backend: createBackend({ firestore, functions }) }
 }
@@ -41,10 +41,10 @@ export function closeClients () {
   return Promise.all(clientApps.splice(0).map(deleteApp))
 }
 
-export async function createTestUser ({ displayName = 'Test Host', isEmailVerified = true } = {}) {
+export async function createTestUser ({ displayName = 'Test Host', isEmailVerified = true, functionsPort } = {}) {
   const email = `user-${randomUUID()}@example.test`
   const { uid } = await adminAuth.createUser({ email, password: PASSWORD, displayName, emailVerified: isEmailVerified })
-  const client = createClient()
+  const client = createClient({ functionsPort })
   await signInWithEmailAndPassword(client.auth, email, PASSWORD)
   return { uid, email, password: PASSWORD, displayName, ...client }
 }

@@ -1,10 +1,11 @@
-import { MAX_OPERATIONS_PER_BATCH } from '@roomtone/domain/limits.js'
 import { DELETED_USER_NAME } from '@roomtone/domain/members.js'
 
 import { deleteDocuments, forEachDocument } from '#functions/common/for-each-document.js'
 import { queryMembershipsOfUser, readMemberships, removeMembership } from '#functions/projects/memberships.js'
 import { deleteProject } from '#functions/projects/project-deletion.js'
-import { applyServerOperation } from '#functions/sync/apply-server-operation.js'
+import { deleteAssetFiles, purgeExport } from '#functions/purge/purge-media.js'
+
+import { anonymizeProjects } from './anonymize-projects.js'
 
 // [collection group, field that holds the user's id]
 const USER_DOCUMENT_QUERIES = [
@@ -16,36 +17,6 @@ const USER_DOCUMENT_QUERIES = [
   ['blocks', 'blockedUserId'],
   ['clientCursors', 'userId']
 ]
-
-/** A podcast's voice track is named after its participant. */
-function anonymizeVoiceTrack (dependencies, { id: trackId, ref }) {
-  const operation = { type: 'updateTrack', trackId, fields: { name: DELETED_USER_NAME, participantId: null } }
-  return applyServerOperation(dependencies, ref.parent.parent.id, ({ tracks }) => (tracks[trackId] ? operation : null))
-}
-
-/** A group recording's clips are named after the person who recorded them. */
-async function anonymizeClips (dependencies, { projectId, assetIds }) {
-  const createRenameOperation = ({ id }) => ({ type: 'updateClip', clipId: id, fields: { name: DELETED_USER_NAME } })
-  let namedClips
-  do {
-    await applyServerOperation(dependencies, projectId, ({ clips }) => {
-      namedClips = Object.values(clips).filter((clip) => assetIds.includes(clip.assetId) && clip.name !== DELETED_USER_NAME)
-      const operations = namedClips.slice(0, MAX_OPERATIONS_PER_BATCH).map(createRenameOperation)
-      return operations.length > 0 ? { type: 'batch', operations } : null
-    })
-  } while (namedClips.length > MAX_OPERATIONS_PER_BATCH)
-}
-
-async function markAssetsUnavailable (dependencies, assetQuery) {
-  const assetIdsByProjectId = {}
-  await forEachDocument(assetQuery, ({ id, ref }) => {
-    const projectId = ref.parent.parent.id
-    assetIdsByProjectId[projectId] ??= []
-    assetIdsByProjectId[projectId].push(id)
-    return ref.update({ uploadState: 'unavailable' })
-  })
-  for (const [projectId, assetIds] of Object.entries(assetIdsByProjectId)) await anonymizeClips(dependencies, { projectId, assetIds })
-}
 
 // The membership goes last, because it is how a retry finds the project.
 async function leaveOrDeleteProject (dependencies, { projectId, userId, role }) {
@@ -65,18 +36,22 @@ async function deleteAuthUser (auth, userId) {
   }
 }
 
-/** Removes a user from everything except the media store. Every step can be repeated. */
+/** Removes a user from everything. Their own projects are only marked as deleted. Every step can be repeated. */
 export async function eraseAccount (dependencies, { userId, verifiedEmail }) {
   const { firestore, auth } = dependencies
   const queryByUserId = (collectionGroup, fieldName) => firestore.collectionGroup(collectionGroup).where(fieldName, '==', userId)
 
+  // This goes first, so that no URL of the user's audio is signed even if a later step fails.
+  await forEachDocument(queryByUserId('assets', 'ownerId'), ({ ref }) => ref.update({ uploadState: 'unavailable' }))
   await forEachDocument(queryMembershipsOfUser(firestore, userId), (membership) => leaveOrDeleteProject(dependencies, membership.data()))
   await Promise.all([
     ...USER_DOCUMENT_QUERIES.map((query) => deleteDocuments(queryByUserId(...query))),
     verifiedEmail && deleteDocuments(firestore.collection('invites').where('email', '==', verifiedEmail)),
     forEachDocument(queryByUserId('messages', 'senderId'), ({ ref }) => ref.update({ senderId: null, senderName: DELETED_USER_NAME })),
-    forEachDocument(queryByUserId('tracks', 'participantId'), (track) => anonymizeVoiceTrack(dependencies, track)),
-    markAssetsUnavailable(dependencies, queryByUserId('assets', 'ownerId')),
+    forEachDocument(queryByUserId('groupRecordings', 'starterId'), ({ ref }) => ref.update({ starterId: null })),
+    forEachDocument(queryByUserId('assets', 'ownerId'), (asset) => deleteAssetFiles(dependencies, asset)),
+    forEachDocument(queryByUserId('exports', 'ownerId'), (exportDocument) => purgeExport(dependencies, exportDocument)),
+    anonymizeProjects(dependencies, userId),
     firestore.recursiveDelete(firestore.collection('users').doc(userId))
   ])
   // A store notification rewrites the subscription for as long as a purchase is bound, so it goes after the purchases.

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto'
+
+import { applyOperation } from '@roomtone/domain/apply-operation.js'
 import { MAX_MEMBER_COUNT, MAX_TRACK_COUNT } from '@roomtone/domain/limits.js'
 import { chooseColorIndex } from '@roomtone/domain/members.js'
-import { createVoiceTrackOperation, getVoiceTrackId } from '@roomtone/domain/templates.js'
+import { createVoiceTrackOperation } from '@roomtone/domain/templates.js'
 
 import { getSummaryReference } from '#functions/common/references.js'
 import { readDisplayName, readMemberships, writeMemberships } from '#functions/projects/memberships.js'
-import { applyServerOperation } from '#functions/sync/apply-server-operation.js'
+import { commitServerEdit } from '#functions/sync/commit.js'
 
 import { findInvite, getInviteStatus, normalizeEmail } from './invite-status.js'
 
@@ -41,10 +44,12 @@ function joinProject ({ firestore, clock }, { inviteSnapshot, account }) {
   })
 }
 
+// The track can outlive the guest's account, so its id is random.
 function addVoiceTrack (dependencies, membership) {
-  return applyServerOperation(dependencies, membership.projectId, ({ tracks }) => {
-    const canAdd = !tracks[getVoiceTrackId(membership.userId)] && Object.keys(tracks).length < MAX_TRACK_COUNT
-    return canAdd ? createVoiceTrackOperation(membership) : null
+  return commitServerEdit(dependencies, membership.projectId, (state) => {
+    const tracks = Object.values(state.tracks)
+    if (tracks.length >= MAX_TRACK_COUNT || tracks.some((track) => track.participantId === membership.userId)) return state
+    return applyOperation(state, createVoiceTrackOperation(randomUUID(), membership))
   })
 }
 

@@ -1,8 +1,6 @@
 import { getAssetStorageKey, getExportKeyPrefix } from '@roomtone/domain/assets/keys.js'
 
-function getProjectReferenceOf (document) {
-  return document.ref.parent.parent
-}
+import { getProjectReferenceOf } from '#functions/common/references.js'
 
 export function deleteAssetFiles ({ mediaStore }, asset) {
   const storageKey = getAssetStorageKey({ projectId: getProjectReferenceOf(asset).id, assetId: asset.id })

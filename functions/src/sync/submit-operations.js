@@ -1,97 +1,70 @@
-import { applyOperation } from '@roomtone/domain/apply-operation.js'
-import { OperationError } from '@roomtone/domain/operations/operation-error.js'
-import { parseOperation } from '@roomtone/domain/operations/registry.js'
-import { isEntitled } from '@roomtone/domain/subscription.js'
-import { logger } from 'firebase-functions'
+import { randomUUID } from 'node:crypto'
 
-import { checkMember } from '#functions/common/membership.js'
-import { getMembershipReference } from '#functions/common/references.js'
-import { createRefusal } from '#functions/common/refusal.js'
-
-import { commitVersion, readStateForCommit, retryOnConflict } from './commit.js'
-import { getCursorReference, readCursor } from './cursors.js'
-import { getNextCallDelayMs, updateEditorActivity } from './pacing.js'
+import { applyEntries } from './apply-entries.js'
+import { commitEdits, readStateForCommit, retryOnConflict } from './commit.js'
+import { createBatcher } from './create-batcher.js'
+import { getNextCallDelayMs, updateInstanceActivity } from './pacing.js'
+import { readSubmission } from './read-submission.js'
 import { registerTakeAssets } from './register-take-assets.js'
 import { loadTombstones } from './tombstones.js'
 
-const MAX_REJECTION_MESSAGE_LENGTH = 300
+// Every commit makes each open Studio update its state and its render plan, so their rate is bounded.
+const COMMIT_INTERVAL_MS = 50
 
-/** Even an unexpected error becomes a rejection, because a failed call would block the client's queue for good. */
-function createRejection (sequenceNumber, error) {
-  if (error instanceof OperationError) {
-    return { sequenceNumber, reason: error.reason, message: error.message.slice(0, MAX_REJECTION_MESSAGE_LENGTH) }
+/** Applies the submissions one after another. Resolves an edit for each, with the state after it and all its rejections. */
+async function applySubmissions (dependencies, { projectId, previousState, submissions }) {
+  const edits = []
+  for (const submission of submissions) {
+    const state = edits.at(-1)?.editedState ?? previousState
+    const { editedState, rejections } = applyEntries(state, submission)
+    await registerTakeAssets(dependencies, { projectId, userId: submission.userId, previousState: state, editedState })
+    edits.push({ ...submission, editedState, rejections: [...submission.rejections, ...rejections] })
   }
-  logger.error(`Operation ${sequenceNumber} failed unexpectedly`, error)
-  return { sequenceNumber, reason: 'invalidOperation', message: 'The operation could not be applied' }
+  return edits
 }
 
-/** Calls `handle(entry)` for each entry, and returns the rejections of those for which it throws. */
-function collectRejections (entries, handle) {
-  return entries.flatMap((entry) => {
-    try {
-      handle(entry)
-      return []
-    } catch (error) {
-      return [createRejection(entry.sequenceNumber, error)]
-    }
-  })
-}
-
-async function applyEntries (projectSnapshot, entries, author) {
-  const parsedEntries = []
-  const parseRejections = collectRejections(entries, (entry) => {
-    parsedEntries.push({ ...entry, operation: parseOperation(entry.operation) })
-  })
-
+/** Resolves the response to each submission, by user id. */
+async function commitSubmissions (dependencies, { projectSnapshot, submissions, instanceId, nowMs }) {
+  // A call with nothing new still loads the state, which warms this instance for the first edit.
   const storedState = await readStateForCommit(projectSnapshot)
-  const previousState = await loadTombstones(projectSnapshot.ref, storedState, parsedEntries.map((entry) => entry.operation))
-  let editedState = previousState
-  const applyRejections = collectRejections(parsedEntries, (entry) => {
-    editedState = applyOperation(editedState, entry.operation, author)
-  })
-  return { previousState, editedState, rejections: [...parseRejections, ...applyRejections] }
-}
+  const operations = submissions.flatMap(({ entries }) => entries.map((entry) => entry.operation))
+  const previousState = await loadTombstones(projectSnapshot.ref, storedState, operations)
+  const edits = await applySubmissions(dependencies, { projectId: projectSnapshot.id, previousState, submissions })
 
-function listNewEntries (entries, cursor) {
-  const newEntries = entries.filter((entry) => entry.sequenceNumber > cursor.sequenceNumber)
-  newEntries.forEach(({ sequenceNumber }, index) => {
-    const expected = cursor.sequenceNumber + index + 1
-    if (sequenceNumber !== expected) {
-      throw createRefusal('failed-precondition', 'sequenceGap', `sequenceNumber must be ${expected}, received ${sequenceNumber}`)
+  const newEdits = edits.filter(({ sequenceNumber }) => sequenceNumber !== null)
+  const instanceActivity = updateInstanceActivity(projectSnapshot.get('instanceActivity'), { instanceId, nowMs })
+  if (newEdits.length > 0) {
+    const batch = dependencies.firestore.batch()
+    for (const { cursorReference, userId, sequenceNumber, rejections } of newEdits) {
+      batch.set(cursorReference, { userId, sequenceNumber, rejections })
     }
-  })
-  return newEntries
+    await commitEdits(batch, { projectSnapshot, previousState, edits: newEdits, nowMs, extraProjectFields: { instanceActivity } })
+  }
+
+  const version = previousState.project.version + newEdits.length
+  const nextCallDelayMs = getNextCallDelayMs(instanceActivity)
+  return new Map(edits.map(({ userId, rejections }) => [userId, { rejections, version, nextCallDelayMs }]))
 }
 
-/** Applies the operations that follow the client's cursor as one new version. Repeating a call changes nothing. */
-export function submitOperations ({ firestore, clock }, { userId, projectId, clientId, operations: entries }) {
-  return retryOnConflict(firestore, projectId, async (projectSnapshot) => {
+/** Resolves the outcome of each request. They are for one project, and each from another user. */
+function submitBatch (dependencies, { requests, instanceId }) {
+  return retryOnConflict(dependencies.firestore, requests[0].projectId, async (projectSnapshot) => {
+    const nowMs = dependencies.clock.getTimeMs()
     // These are read after the project, so that a removal or a duplicate call in between fails the commit.
-    const cursorReference = getCursorReference(projectSnapshot.ref, { userId, clientId })
-    const [membershipSnapshot, cursorSnapshot, subscriptionSnapshot] = await firestore.getAll(
-      getMembershipReference(firestore, { projectId, userId }),
-      cursorReference,
-      firestore.collection('subscriptions').doc(userId)
-    )
-    checkMember(membershipSnapshot)
+    const outcomes = await Promise.allSettled(requests.map((request) => readSubmission(projectSnapshot.ref, request, nowMs)))
+    const submissions = outcomes.filter(({ status }) => status === 'fulfilled').map(({ value }) => value)
+    if (submissions.length === 0) return outcomes
 
-    const cursor = readCursor(cursorSnapshot)
-    // A client that lost a response sends the same operations again, and must still learn which were rejected.
-    const earlierRejections = cursor.rejections.filter(({ sequenceNumber }) => sequenceNumber >= entries[0]?.sequenceNumber)
-    const newEntries = listNewEntries(entries, cursor)
-    const nowMs = clock.getTimeMs()
-    const author = { isEntitled: isEntitled(subscriptionSnapshot.data(), nowMs) }
-    // An empty call still loads the state, which warms this instance for the first edit.
-    const { previousState, editedState, rejections: newRejections } = await applyEntries(projectSnapshot, newEntries, author)
-    const rejections = [...earlierRejections, ...newRejections]
-    if (newEntries.length === 0) return { rejections, version: previousState.project.version, nextCallDelayMs: 0 }
-
-    await registerTakeAssets({ firestore, clock }, { projectId, userId, previousState, editedState })
-    const { sequenceNumber } = newEntries.at(-1)
-    const editorActivity = updateEditorActivity(projectSnapshot.get('editorActivity'), { userId, nowMs })
-    const batch = firestore.batch().set(cursorReference, { userId, sequenceNumber, rejections })
-    const commit = { projectSnapshot, previousState, editedState, author: { clientId, sequenceNumber }, nowMs }
-    const version = await commitVersion(batch, { ...commit, extraProjectFields: { editorActivity } })
-    return { rejections, version, nextCallDelayMs: getNextCallDelayMs(editorActivity) }
+    const responses = await commitSubmissions(dependencies, { projectSnapshot, submissions, instanceId, nowMs })
+    return outcomes.map((outcome) => (outcome.status === 'fulfilled' ? { ...outcome, value: responses.get(outcome.value.userId) } : outcome))
   })
+}
+
+/**
+ * Returns this instance's handler of `submitOperations`, which applies the operations that follow the client's cursor as
+ * one new version. Repeating a call changes nothing. Calls that overlap share one commit instead of competing for it.
+ */
+export function createOperationSubmitter (dependencies) {
+  const instanceId = randomUUID()
+  return createBatcher((requests) => submitBatch(dependencies, { requests, instanceId }), { intervalMs: COMMIT_INTERVAL_MS })
 }

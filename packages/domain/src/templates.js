@@ -12,14 +12,13 @@ const PODCAST_MUSIC_DUCKING_DB = 12
 /** What the creator of a project chooses. */
 export const newProjectSchema = projectSchema.pick({ id: true, type: true, title: true, tempoBpm: true })
 
-// Template ids are fixed, so a project created offline has the same ids on the phone and on the server.
+/** Returns the id of the owner's voice track. It is fixed, so a project created offline has the same ids on the phone and the server. */
 export function getVoiceTrackId (userId) {
   return `voice-${userId}`
 }
 
 /** Returns the operation that gives a podcast member their own voice track. */
-export function createVoiceTrackOperation ({ userId, displayName, colorIndex }) {
-  const trackId = getVoiceTrackId(userId)
+export function createVoiceTrackOperation (trackId, { userId, displayName, colorIndex }) {
   const track = { id: trackId, kind: 'audio', name: displayName.slice(0, MAX_NAME_LENGTH), colorIndex, participantId: userId }
   let effectCount = 0
   const effects = createPresetEffects({ presetId: PODCAST_VOICE_PRESET_ID, trackId, createId: () => `${trackId}-${effectCount++}` })
@@ -35,7 +34,7 @@ function listTemplateOperations (type, owner) {
     colorIndex: PODCAST_MUSIC_COLOR_INDEX,
     duckingDb: PODCAST_MUSIC_DUCKING_DB
   }
-  return [createVoiceTrackOperation(owner), { type: 'addTrack', track: musicTrack }]
+  return [createVoiceTrackOperation(getVoiceTrackId(owner.userId), owner), { type: 'addTrack', track: musicTrack }]
 }
 
 /** Returns version 0 of a project. */

@@ -4,9 +4,11 @@ import { test } from 'node:test'
 import { MAX_NOTES_PER_CLIP } from '@roomtone/domain/limits.js'
 
 import { readProjectState } from '#functions/sync/project-store.js'
+import { createOperationSubmitter } from '#functions/sync/submit-operations.js'
 import { buildEffect, buildNote, buildNoteClip } from '#test/builders.js'
 
 import { adminFirestore, numberOperations, submitTestOperations } from '../helpers.js'
+import { createTestServer } from '../test-server.js'
 import { addClip, createSharedProject, guest, host, server, setGain } from './set-up.js'
 
 const addTuner = { type: 'addEffect', effect: buildEffect({ id: 'tuner', trackId: 'vocals', type: 'vocalTuner' }) }
@@ -59,12 +61,68 @@ test('one user cannot advance the cursor of another with the same client id', as
   assert.equal((await readDocument(`projects/${projectId}/clips/clip-1`)).gainDb, 2)
 })
 
-test('concurrent calls from eight clients all apply', async () => {
+test('concurrent calls to eight instances all apply', async () => {
   const projectId = await createSharedProject()
+  const clients = Array.from({ length: 8 }, () => createTestServer().connect(guest))
 
-  await Promise.all(Array.from({ length: 8 }, (_, index) => submitTestOperations(guest, projectId, [addClip(`added-${index}`)])))
+  await Promise.all(clients.map((client, index) => submitTestOperations(client, projectId, [addClip(`added-${index}`)])))
 
   assert.equal((await adminFirestore.collection(`projects/${projectId}/clips`).get()).size, 9)
+})
+
+/** Submits each `[user, operation]` while the instance is busy with the project, so that they share its next commit. */
+async function submitTogether (projectId, submissions) {
+  const submit = createOperationSubmitter(server.dependencies)
+  const request = { projectId, clientId: 'client-1' }
+  const [, ...outcomes] = await Promise.allSettled([
+    submit({ ...request, userId: host.uid, operations: [] }),
+    ...submissions.map(([user, operation]) => submit({ ...request, userId: user.uid, operations: numberOperations([operation]) }))
+  ])
+  return outcomes
+}
+
+test('calls that overlap on one instance are written in one commit', async () => {
+  const projectId = await createSharedProject()
+
+  await submitTogether(projectId, [[host, addClip('first')], [guest, addClip('second')]])
+
+  const [first, second] = await adminFirestore.getAll(...['first', 'second'].map((id) => adminFirestore.doc(`projects/${projectId}/clips/${id}`)))
+  assert.ok(first.createTime.isEqual(second.createTime))
+})
+
+test('each call of a shared commit has a log entry with its own changes', async () => {
+  const projectId = await createSharedProject()
+
+  await submitTogether(projectId, [[host, setGain(1)], [guest, setGain(2)]])
+
+  const entries = await Promise.all([2, 3].map((version) => readDocument(`projects/${projectId}/operations/${version}`)))
+  assert.deepEqual(entries.map(({ changesJson }) => JSON.parse(changesJson).clips.put[0].gainDb), [1, 2])
+})
+
+test('a stranger\'s call in a shared commit is refused, and the member\'s is not', async () => {
+  const projectId = await createSharedProject()
+
+  const outcomes = await submitTogether(projectId, [[await server.createUser(), setGain(1)], [guest, setGain(2)]])
+
+  assert.deepEqual(outcomes.map(({ status }) => status), ['rejected', 'fulfilled'])
+})
+
+test('a non-subscriber who shares a commit with a subscriber gets no tuner', async () => {
+  const projectId = await createSharedProject()
+  await adminFirestore.doc(`subscriptions/${host.uid}`).set({ status: 'active', expiresAt: server.clock.getTimeMs() + 1000 })
+
+  const outcomes = await submitTogether(projectId, [[host, setGain(1)], [guest, addTuner]])
+
+  assert.deepEqual(outcomes.map(({ value }) => listReasons(value)), [[], [[1, 'subscriptionRequired']]])
+})
+
+test('a take restores a track that an earlier call of the same commit deleted', async () => {
+  const projectId = await createSharedProject()
+
+  await submitTogether(projectId, [[host, { type: 'deleteTrack', trackId: 'vocals' }], [guest, { ...addClip('take-1'), isTake: true }]])
+
+  const { docs } = await adminFirestore.collection(`projects/${projectId}/clips`).get()
+  assert.deepEqual(docs.map(({ id }) => id), ['clip-1', 'take-1'])
 })
 
 test('a take restores a track that an earlier call deleted, with its clips', async () => {

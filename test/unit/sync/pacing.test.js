@@ -1,21 +1,21 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { getNextCallDelayMs, updateEditorActivity } from '#functions/sync/pacing.js'
+import { getNextCallDelayMs, updateInstanceActivity } from '#functions/sync/pacing.js'
 
-function recordEditors (editorCount) {
-  const userIds = Array.from({ length: editorCount }, (_, index) => `user-${index}`)
-  return userIds.reduce((activity, userId) => updateEditorActivity(activity, { userId, nowMs: 0 }), {})
+function recordInstances (instanceCount) {
+  const instanceIds = Array.from({ length: instanceCount }, (_, index) => `instance-${index}`)
+  return instanceIds.reduce((activity, instanceId) => updateInstanceActivity(activity, { instanceId, nowMs: 0 }), {})
 }
 
-test('two editors are not paced', () => {
-  assert.equal(getNextCallDelayMs(recordEditors(2)), 0)
+test('the clients of two instances are not paced', () => {
+  assert.equal(getNextCallDelayMs(recordInstances(2)), 0)
 })
 
-test('eight editors each pause between calls', () => {
-  assert.equal(getNextCallDelayMs(recordEditors(8)), 450)
+test('the clients of eight instances pause between calls', () => {
+  assert.equal(getNextCallDelayMs(recordInstances(8)), 450)
 })
 
-test('editors who have stopped no longer slow the others', () => {
-  assert.equal(getNextCallDelayMs(updateEditorActivity(recordEditors(8), { userId: 'user-0', nowMs: 3000 })), 0)
+test('instances that have stopped writing no longer slow the clients', () => {
+  assert.equal(getNextCallDelayMs(updateInstanceActivity(recordInstances(8), { instanceId: 'instance-0', nowMs: 3000 })), 0)
 })
