@@ -11,7 +11,7 @@ import {
 import { parseCatalogKey } from '@roomtone/domain/catalog/catalog-files.js'
 import { requireMember } from '#functions/common/membership.js'
 import { createRefusal } from '#functions/common/refusal.js'
-import { isAssetComplete, requireOwnAsset } from './asset-store.js'
+import { getAssetReference, isAssetComplete, requireOwnAsset } from './asset-store.js'
 
 function createKeyRefusal (key) {
   return createRefusal('invalid-argument', 'invalidKey', `key must name a media file, received ${key}`)
@@ -44,13 +44,29 @@ export async function createUploadUrl ({ firestore, mediaStore }, { key, sizeByt
   return { url: await mediaStore.getUploadUrl(key, sizeBytes) }
 }
 
+/** Returns null for a key of the catalog. */
+function parseDownloadKey (key) {
+  if (parseCatalogKey(key) !== null) return null
+  const location = parseProjectKey(key)
+  if (!location?.fileName) throw createKeyRefusal(key)
+  return location
+}
+
+async function listRemovedStorageKeys (firestore, locations) {
+  const references = locations
+    .filter(({ collection }) => collection === 'assets')
+    .map(({ projectId, documentId }) => getAssetReference(firestore, { projectId, assetId: documentId }))
+  if (references.length === 0) return []
+  const assets = await firestore.getAll(...references)
+  return assets.filter((asset) => asset.get('uploadState') === 'unavailable').map((asset) => asset.get('storageKey'))
+}
+
+/** A file of a removed asset gets null for a URL, so that it does not fail the other downloads of the call. */
 export async function createDownloadUrls ({ firestore, mediaStore }, { keys, userId }) {
-  const projectIds = new Set()
-  for (const key of keys.filter((key) => parseCatalogKey(key) === null)) {
-    const location = parseProjectKey(key)
-    if (!location?.fileName) throw createKeyRefusal(key)
-    projectIds.add(location.projectId)
-  }
+  const locations = keys.map(parseDownloadKey).filter((location) => location !== null)
+  const projectIds = new Set(locations.map(({ projectId }) => projectId))
   await Promise.all([...projectIds].map((projectId) => requireMember(firestore, { projectId, userId })))
-  return { urls: await Promise.all(keys.map((key) => mediaStore.getUrl(key))) }
+  const removedStorageKeys = await listRemovedStorageKeys(firestore, locations)
+  const isRemoved = (key) => removedStorageKeys.some((storageKey) => key.startsWith(`${storageKey}/`))
+  return { urls: await Promise.all(keys.map((key) => (isRemoved(key) ? null : mediaStore.getUrl(key)))) }
 }

@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { getVoiceTrackId } from '@roomtone/domain/templates.js'
+import { listTrackClips, listTrackEffects, listTracks } from '@roomtone/domain/project-state.js'
+import { createVoiceTrackOperation, getVoiceTrackId } from '@roomtone/domain/templates.js'
 
-import { createTestProject, createTestUser } from '../helpers.js'
+import { readProjectState } from '#functions/sync/project-store.js'
+import { buildClip } from '#test/builders.js'
+
+import { createTestProject, createTestUser, submitTestOperations } from '../helpers.js'
 import { createTestServer } from '../test-server.js'
 import { listDocuments, createAccountFixture } from './set-up.js'
 
@@ -50,13 +54,101 @@ test('the user\'s recordings in other projects become unavailable at once', asyn
   assert.equal(await readField(server, `projects/${projectId}/assets/take-1`, 'uploadState'), 'unavailable')
 })
 
+test('no URL of the user\'s recording is signed, while other files of the same call are', async () => {
+  const { server, host, guest, projectId, addTake } = await createAccountFixture()
+  await Promise.all([addTake(guest, 'guest-take'), addTake(host, 'host-take')])
+  const keys = ['guest-take', 'host-take'].map((assetId) => `projects/${projectId}/assets/${assetId}/0.flac`)
+
+  await deleteAccount(server, guest)
+
+  assert.deepEqual(await server.call(host, 'createDownloadUrls', { keys }), { urls: [null, await server.mediaStore.getUrl(keys[1])] })
+})
+
+test('the files of the user\'s recordings and exports go at once, so that a URL signed earlier reads nothing', async () => {
+  const { server, guest, addTake, addExport, listMediaKeys } = await createAccountFixture()
+  await Promise.all([addTake(guest, 'take-1'), addExport(guest)])
+
+  await deleteAccount(server, guest)
+
+  assert.deepEqual(await listMediaKeys(), [])
+})
+
+test('a file that is uploaded after the deletion goes with the purge', async () => {
+  const { server, guest, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
+  await addTake(guest, 'take-1')
+  await deleteAccount(server, guest)
+  await server.mediaStore.put(`projects/${projectId}/assets/take-1/1.flac`, 'audio')
+
+  await purgeAfter(2)
+
+  assert.deepEqual(await listMediaKeys(), [])
+})
+
 test('a voice track loses the user\'s name, even in a podcast that they have left', async () => {
   const { server, guest, projectId } = await createAccountFixture({ type: 'podcast' })
   await server.call(guest, 'leaveProject', { projectId })
 
   await deleteAccount(server, guest)
 
-  assert.equal(await readField(server, `projects/${projectId}/tracks/${getVoiceTrackId(guest.uid)}`, 'name'), 'Deleted user')
+  assert.equal(listTracks(await readProjectState(server.firestore, projectId)).at(-1).name, 'Deleted user')
+})
+
+/** Gives the guest a voice track as version 1.0.0 stored it, with their user id in its ids, and a clip of the host on it. */
+async function createOldVoiceTrackFixture () {
+  const fixture = await createAccountFixture()
+  const { host, guest, projectId } = fixture
+  const trackId = getVoiceTrackId(guest.uid)
+  await submitTestOperations(host, projectId, [
+    createVoiceTrackOperation(trackId, { userId: guest.uid, displayName: guest.displayName, colorIndex: 1 }),
+    { type: 'addClip', clip: buildClip({ trackId }) }
+  ])
+  return fixture
+}
+
+test('a voice track whose id holds the user\'s gets an id without it', async () => {
+  const { server, guest, projectId } = await createOldVoiceTrackFixture()
+
+  await deleteAccount(server, guest)
+
+  const documents = await listDocuments(server.firestore.doc(`projects/${projectId}`))
+  assert.deepEqual(documents.filter((line) => line.includes(guest.uid) && !line.includes('/operations/')), [])
+})
+
+test('a voice track keeps its clips and effects under its new id', async () => {
+  const { server, guest, projectId } = await createOldVoiceTrackFixture()
+  async function readTrackContent () {
+    const state = await readProjectState(server.firestore, projectId)
+    const { id } = listTracks(state).at(-1)
+    return [listTrackClips(state, id).map((clip) => clip.id), listTrackEffects(state, id).map((effect) => effect.params)]
+  }
+  const expected = await readTrackContent()
+
+  await deleteAccount(server, guest)
+
+  assert.deepEqual(await readTrackContent(), expected)
+})
+
+test('no tombstone is left from which an undo could restore the user\'s voice track or clip', async () => {
+  const { server, host, guest, projectId, addTake } = await createAccountFixture()
+  await addTake(guest, 'take-1')
+  await submitTestOperations(host, projectId, [
+    { type: 'addTrack', track: { id: 'voice', participantId: guest.uid } },
+    { type: 'deleteTrack', trackId: 'voice' },
+    { type: 'deleteClip', clipId: 'take-1' }
+  ])
+
+  await deleteAccount(server, guest)
+
+  assert.equal((await server.firestore.collectionGroup('tombstones').get()).size, 0)
+})
+
+test('a group recording that the user started no longer names them', async () => {
+  const { server, guest, projectId } = await createAccountFixture()
+  const { id } = await server.call(guest, 'createGroupRecording', { projectId, positionMs: 0 })
+
+  await deleteAccount(server, guest)
+
+  assert.equal(await readField(server, `projects/${projectId}/groupRecordings/${id}`, 'starterId'), null)
 })
 
 test('a clip of the user\'s recording loses its name, which in a group recording is theirs', async () => {

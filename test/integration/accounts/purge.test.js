@@ -42,18 +42,19 @@ test('the purge on day 31 leaves nothing of a deleted project', async () => {
   assert.deepEqual([await listDocuments(server.firestore), await listMediaKeys()], [[], []])
 })
 
-test('a deleted clip and its audio stay for 30 days, and then go', async () => {
-  const { server, host, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
-  await addTake(host, 'take-1')
-  await purgeAfter(100)
-  await submitTestOperations(host, projectId, [{ type: 'deleteClip', clipId: 'take-1' }])
-  const countRemains = async () => [await countDocuments(server.firestore.collectionGroup('tombstones')), (await listMediaKeys()).length]
+for (const [dayCount, expectedCount] of [[30, 1], [31, 0]]) {
+  test(`a deleted clip's tombstone and audio are ${expectedCount > 0 ? 'kept' : 'gone'} after ${dayCount} days`, async () => {
+    const { server, host, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
+    await addTake(host, 'take-1')
+    await purgeAfter(100)
+    await submitTestOperations(host, projectId, [{ type: 'deleteClip', clipId: 'take-1' }])
 
-  await purgeAfter(30)
-  assert.deepEqual(await countRemains(), [1, 1])
-  await purgeAfter(1)
-  assert.deepEqual(await countRemains(), [0, 0])
-})
+    await purgeAfter(dayCount)
+
+    const counts = [await countDocuments(server.firestore.collectionGroup('tombstones')), (await listMediaKeys()).length]
+    assert.deepEqual(counts, [expectedCount, expectedCount])
+  })
+}
 
 test('audio stays while another clip uses it', async () => {
   const { host, projectId, addTake, purgeAfter, listMediaKeys } = await createAccountFixture()
