@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto'
 import { DAY_MS, INVITE_LIFETIME_MS, MAX_INVITES_PER_DAY, MAX_MEMBER_COUNT } from '@roomtone/domain/limits.js'
 import { logger } from 'firebase-functions'
 
+import { readVerifiedEmail } from '#functions/accounts/read-verified-email.js'
 import { requireOwner } from '#functions/common/membership.js'
 import { getSummaryReference } from '#functions/common/references.js'
 import { createRefusal } from '#functions/common/refusal.js'
@@ -10,6 +11,12 @@ import { createRefusal } from '#functions/common/refusal.js'
 import { createInviteMail } from './invite-mail.js'
 
 const TOKEN_BYTE_COUNT = 16
+
+async function requireVerifiedSender (auth, userId) {
+  if (await readVerifiedEmail(auth, userId) === null) {
+    throw createRefusal('failed-precondition', 'senderUnverified', `User ${userId} must verify their address to send mail`)
+  }
+}
 
 async function checkRecipient (auth, { email, memberIds }) {
   if (memberIds.length >= MAX_MEMBER_COUNT) {
@@ -49,6 +56,7 @@ async function sendMailOrRevoke (mailer, mail, inviteReference) {
 /** Creates a link that anyone can use, or with `email`, an invite for that address, which is sent by mail. */
 export async function createInvite ({ firestore, auth, mailer, clock, config }, { projectId, userId, email = null }) {
   const owner = await requireOwner(firestore, { projectId, userId })
+  if (email !== null) await requireVerifiedSender(auth, userId)
   const { title, memberIds } = (await getSummaryReference(firestore, projectId).get()).data()
   await checkRecipient(auth, { email, memberIds })
 

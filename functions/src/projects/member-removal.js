@@ -1,6 +1,7 @@
 import { checkMember, checkOwner } from '#functions/common/membership.js'
 import { getMembershipReference } from '#functions/common/references.js'
 import { createRefusal } from '#functions/common/refusal.js'
+import { normalizeEmail } from '#functions/invites/invite-status.js'
 
 import { readMemberships, removeMembership } from './memberships.js'
 
@@ -16,19 +17,18 @@ export function leaveProject ({ firestore }, { projectId, userId }) {
   })
 }
 
-/** Also revokes the project's open links, with which the removed member could come straight back. */
-export function removeMember ({ firestore }, { projectId, userId, callerId }) {
-  const openLinks = firestore.collection('invites')
-    .where('projectId', '==', projectId)
-    .where('status', '==', 'pending')
-    .where('email', '==', null)
+/** Also revokes the open invites with which the removed member could come straight back: links, and those to their address. */
+export async function removeMember ({ firestore, auth }, { projectId, userId, callerId }) {
+  const { users: [account] } = await auth.getUsers([{ uid: userId }])
+  const isUsable = (invite) => [null, normalizeEmail(account?.email ?? '')].includes(invite.get('email'))
+  const openInvites = firestore.collection('invites').where('projectId', '==', projectId).where('status', '==', 'pending')
 
   return firestore.runTransaction(async (transaction) => {
     checkOwner(checkMember(await transaction.get(getMembershipReference(firestore, { projectId, userId: callerId }))))
     if (userId === callerId) throw createOwnerRefusal(projectId)
-    const [memberships, links] = await Promise.all([readMemberships(transaction, firestore, projectId), transaction.get(openLinks)])
+    const [memberships, invites] = await Promise.all([readMemberships(transaction, firestore, projectId), transaction.get(openInvites)])
     if (!memberships.some((membership) => membership.userId === userId)) return
     removeMembership(transaction, firestore, { projectId, userId, memberships })
-    for (const link of links.docs) transaction.update(link.ref, { status: 'revoked' })
+    for (const invite of invites.docs.filter(isUsable)) transaction.update(invite.ref, { status: 'revoked' })
   })
 }

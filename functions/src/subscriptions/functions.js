@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions'
-import { onRequest } from 'firebase-functions/v2/https'
-import { onMessagePublished } from 'firebase-functions/v2/pubsub'
+import { onRequest } from 'firebase-functions/https'
+import { onMessagePublished } from 'firebase-functions/pubsub'
 import { z } from 'zod'
 
 import { defineCallable } from '#functions/common/define-callable.js'

@@ -17,13 +17,7 @@ export const watchInviteLinks = () => (dispatch, getState, { links }) => {
 }
 
 /** Resolves with `{ outcome, projectId, title }`. `token` may also be a pasted link or code. */
-export const acceptInvite = (token) => async (dispatch, getState, { auth }) => {
-  const result = await dispatch(callFunction('acceptInvite', { token }))
-  if (result.outcome !== 'unverifiedAddress') return result
-  // The address may have been verified since the ID token was issued.
-  await auth.refreshToken()
-  return dispatch(callFunction('acceptInvite', { token }))
-}
+export const acceptInvite = (token) => callFunction('acceptInvite', { token })
 
 export const sendVerificationEmail = () => (dispatch, getState, { auth }) => auth.sendEmailVerification()
 

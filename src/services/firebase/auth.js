@@ -25,8 +25,6 @@ export function createAuth ({ auth }) {
     signOut: () => signOut(auth),
     sendPasswordReset: (email) => sendPasswordResetEmail(auth, email),
     sendEmailVerification: () => sendEmailVerification(auth.currentUser),
-    setDisplayName: (displayName) => updateProfile(auth.currentUser, { displayName }),
-    // The server reads email_verified from the ID token, which is otherwise cached for an hour.
-    refreshToken: () => auth.currentUser.getIdToken(true)
+    setDisplayName: (displayName) => updateProfile(auth.currentUser, { displayName })
   }
 }

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { DAY_MS, INVITE_LIFETIME_MS, MAX_INVITES_PER_DAY, MAX_MEMBER_COUNT } from '@roomtone/domain/limits.js'
-import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 
 import { addTestMember, createTestProject } from '../helpers.js'
 import { createTestServer } from '../test-server.js'
@@ -18,6 +17,10 @@ async function createInviteFixture ({ type, ...overrides } = {}) {
     projectId,
     invite: (email) => server.call(owner, 'createInvite', { projectId, email }),
     accept: async ({ token }, user = guest) => (await server.call(user, 'acceptInvite', { token })).outcome,
+    async listGuestTrackNames () {
+      const { docs } = await server.firestore.collection(`projects/${projectId}/tracks`).where('participantId', '==', guest.uid).get()
+      return docs.map((track) => track.get('name'))
+    },
     readRole: async (user) => (await server.firestore.doc(`projects/${projectId}/memberships/${user.uid}`).get()).get('role')
   }
 }
@@ -92,6 +95,30 @@ test('removing a member revokes the open links', async () => {
   await server.call(owner, 'removeMember', { projectId, userId: guest.uid })
 
   assert.equal(await accept(link), 'revoked')
+})
+
+async function removeGuestWhoJoinedByLink ({ server, owner, guest, projectId }) {
+  await addTestMember(owner, projectId, guest)
+  await server.call(owner, 'removeMember', { projectId, userId: guest.uid })
+}
+
+test('removing a member revokes an unused invite to their address', async () => {
+  const fixture = await createInviteFixture()
+  const mailedInvite = await fixture.invite(fixture.guest.email)
+
+  await removeGuestWhoJoinedByLink(fixture)
+
+  assert.equal(await fixture.accept(mailedInvite), 'revoked')
+})
+
+test('removing a member keeps the invites to other addresses', async () => {
+  const fixture = await createInviteFixture()
+  const otherUser = await fixture.server.createUser()
+  const mailedInvite = await fixture.invite(otherUser.email)
+
+  await removeGuestWhoJoinedByLink(fixture)
+
+  assert.equal(await fixture.accept(mailedInvite, otherUser), 'joined')
 })
 
 test('an e-mail invite matches the address whatever its case or surrounding spaces', async () => {
@@ -174,9 +201,37 @@ test('a full project takes no more members', async () => {
 })
 
 test('a guest who joins a podcast gets a voice track in their name', async () => {
-  const { server, owner, guest, projectId } = await createInviteFixture({ type: 'podcast' })
+  const { owner, guest, projectId, listGuestTrackNames } = await createInviteFixture({ type: 'podcast' })
 
   await addTestMember(owner, projectId, guest)
 
-  assert.equal((await server.firestore.doc(`projects/${projectId}/tracks/${getVoiceTrackId(guest.uid)}`).get()).get('name'), 'Test Guest')
+  assert.deepEqual(await listGuestTrackNames(), ['Test Guest'])
+})
+
+test('a guest who joins a podcast again gets no second voice track', async () => {
+  const { server, owner, guest, projectId, listGuestTrackNames } = await createInviteFixture({ type: 'podcast' })
+  await addTestMember(owner, projectId, guest)
+  await server.call(guest, 'leaveProject', { projectId })
+
+  await addTestMember(owner, projectId, guest)
+
+  assert.equal((await listGuestTrackNames()).length, 1)
+})
+
+async function createUnverifiedOwnerFixture () {
+  const fixture = await createInviteFixture()
+  await fixture.server.auth.updateUser(fixture.owner.uid, { emailVerified: false })
+  return fixture
+}
+
+test('an owner with an unverified address cannot send an invite by mail', async () => {
+  const { guest, invite } = await createUnverifiedOwnerFixture()
+
+  await assert.rejects(invite(guest.email), { reason: 'senderUnverified' })
+})
+
+test('an owner with an unverified address can invite with a link', async () => {
+  const { invite, accept } = await createUnverifiedOwnerFixture()
+
+  assert.equal(await accept(await invite()), 'joined')
 })
