@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// Whatever is not matched here is closed to clients: cursors, tombstones, purchases, reports, quotas and deleted accounts.
+// Whatever is not matched here is closed to clients: cursors, tombstones, purchases, reports and deleted accounts.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token stays valid for up to an hour after its account is deleted.
@@ -12,10 +12,14 @@ service cloud.firestore {
       return isActiveAccount() && request.auth.uid == userId;
     }
 
+    function getOwnDocumentPath(projectId, subcollection) {
+      return /databases/$(database)/documents/projects/$(projectId)/$(subcollection)/$(request.auth.uid);
+    }
+
     // Tests the membership rather than the project, whose document changes with every edit.
     // Deleting an account removes its memberships.
     function isMember(projectId) {
-      let membershipPath = /databases/$(database)/documents/projects/$(projectId)/memberships/$(request.auth.uid);
+      let membershipPath = getOwnDocumentPath(projectId, 'memberships');
       return request.auth != null && exists(membershipPath) && get(membershipPath).data.projectDeletedAt == null;
     }
 
@@ -46,7 +50,6 @@ service cloud.firestore {
     function isMessage(data) {
       let positionMs = data.get('positionMs', null);
       return data.keys().hasOnly(['senderId', 'senderName', 'text', 'clientMessageId', 'positionMs', 'sentAt'])
-        && isName(data.senderName)
         && isText(data.text, 2000)
         && isId(data.clientMessageId)
         && (positionMs == null || (positionMs is number && positionMs >= 0 && positionMs <= 3600000))
@@ -61,8 +64,7 @@ service cloud.firestore {
 
     function isGroupParticipant(data) {
       return hasExactly(data, ['recordingId', 'state', 'assetId', 'trackId', 'isMuted', 'updatedAt'])
-        && isId(data.recordingId)
-        && data.state in ['ready', 'recording', 'left', 'finished', 'declined']
+        && data.state in ['ready', 'recording', 'left']
         && isOptionalId(data.assetId)
         && isOptionalId(data.trackId)
         && data.isMuted is bool
@@ -71,7 +73,6 @@ service cloud.firestore {
 
     function isTalkbackSignal(data) {
       return hasExactly(data, ['sessionId', 'connectionId', 'descriptions', 'updatedAt'])
-        && isId(data.sessionId)
         && isId(data.connectionId)
         && data.descriptions is map
         && data.descriptions.size() <= 16
@@ -124,7 +125,9 @@ service cloud.firestore {
       }
 
       match /messages/{messageId} {
-        allow create: if isThatMember(projectId, request.resource.data.senderId) && isMessage(request.resource.data);
+        allow create: if isThatMember(projectId, request.resource.data.senderId)
+          && isMessage(request.resource.data)
+          && request.resource.data.senderName == get(getOwnDocumentPath(projectId, 'memberships')).data.displayName;
       }
 
       match /presence/{userId} {
@@ -132,13 +135,18 @@ service cloud.firestore {
         allow delete: if isThatMember(projectId, userId);
       }
 
+      // Only joinGroupRecording creates the document or changes its recording, because it counts the participants.
       match /groupParticipants/{userId} {
-        allow create, update: if isThatMember(projectId, userId) && isGroupParticipant(request.resource.data);
+        allow update: if isThatMember(projectId, userId)
+          && isGroupParticipant(request.resource.data)
+          && request.resource.data.recordingId == resource.data.recordingId;
         allow delete: if isThatMember(projectId, userId);
       }
 
       match /talkbackSignals/{userId} {
-        allow create, update: if isThatMember(projectId, userId) && isTalkbackSignal(request.resource.data);
+        allow create, update: if isThatMember(projectId, userId)
+          && isTalkbackSignal(request.resource.data)
+          && request.resource.data.sessionId == get(getOwnDocumentPath(projectId, 'groupParticipants')).data.recordingId;
         allow delete: if isThatMember(projectId, userId);
       }
     }

@@ -4,7 +4,7 @@ import { z } from 'zod'
 
 import { defineUserAction } from '#functions/common/define-callable.js'
 
-import { createGroupRecording, startGroupCountdown, stopGroupRecording } from './group-recordings.js'
+import { createGroupRecording, joinGroupRecording, startGroupCountdown, stopGroupRecording } from './group-recordings.js'
 
 const recordingFields = { projectId: idSchema, recordingId: idSchema }
 const positionSchema = z.int().min(0).max(MAX_PROJECT_LENGTH_MS - 1)
@@ -17,6 +17,7 @@ export function createGroupRecordingFunctions (dependencies) {
   return {
     getServerTime: defineUserAction(dependencies, getServerTime, {}),
     createGroupRecording: defineUserAction(dependencies, createGroupRecording, { projectId: idSchema, positionMs: positionSchema }),
+    joinGroupRecording: defineUserAction(dependencies, joinGroupRecording, recordingFields),
     startGroupCountdown: defineUserAction(dependencies, startGroupCountdown, recordingFields),
     stopGroupRecording: defineUserAction(dependencies, stopGroupRecording, recordingFields)
   }

@@ -1,11 +1,24 @@
-import { COUNTDOWN_MS, isGroupRecordingActive } from '@roomtone/domain/group-recording.js'
+import { COUNTDOWN_MS, MAX_PARTICIPANT_COUNT, isGroupRecordingActive, isParticipantPresent } from '@roomtone/domain/group-recording.js'
+import { FieldValue } from 'firebase-admin/firestore'
 
-import { requireMember } from '#functions/common/membership.js'
-import { getProjectReference } from '#functions/common/references.js'
+import { checkMember, requireMember } from '#functions/common/membership.js'
+import { getMembershipReference, getProjectReference } from '#functions/common/references.js'
 import { createRefusal } from '#functions/common/refusal.js'
 
 function getRecordings (firestore, projectId) {
   return getProjectReference(firestore, projectId).collection('groupRecordings')
+}
+
+async function readRecording (transaction, reference) {
+  const snapshot = await transaction.get(reference)
+  if (!snapshot.exists) throw createRefusal('not-found', 'notFound', `Group recording ${reference.id} does not exist`)
+  return snapshot.data()
+}
+
+function checkActive (recording, timeMs) {
+  if (!isGroupRecordingActive(recording, timeMs)) {
+    throw createRefusal('failed-precondition', 'recordingEnded', `Group recording ${recording.id} has ended`)
+  }
 }
 
 /** Returns the project's active recording if it has one, so that two people who start at once share it. */
@@ -24,13 +37,32 @@ export async function createGroupRecording ({ firestore, clock }, { projectId, p
   })
 }
 
+/** Creates the caller's participant document. The rules let a member only update it, so a recording has at most six. */
+export function joinGroupRecording ({ firestore, clock }, { projectId, recordingId, userId }) {
+  const participants = getProjectReference(firestore, projectId).collection('groupParticipants')
+  return firestore.runTransaction(async (transaction) => {
+    checkMember(await transaction.get(getMembershipReference(firestore, { projectId, userId })))
+    checkActive(await readRecording(transaction, getRecordings(firestore, projectId).doc(recordingId)), clock.getTimeMs())
+    const { docs } = await transaction.get(participants.where('recordingId', '==', recordingId))
+    const others = docs.filter(({ id }) => id !== userId)
+    if (others.length >= MAX_PARTICIPANT_COUNT) {
+      const absentParticipant = others.find((participant) => !isParticipantPresent(participant.data()))
+      if (!absentParticipant) {
+        throw createRefusal('resource-exhausted', 'recordingFull', `A group recording has at most ${MAX_PARTICIPANT_COUNT} participants`)
+      }
+      transaction.delete(absentParticipant.ref)
+    }
+    const participant = { recordingId, state: 'ready', assetId: null, trackId: null, isMuted: false }
+    transaction.set(participants.doc(userId), { ...participant, updatedAt: FieldValue.serverTimestamp() })
+  })
+}
+
 // Any member may start the countdown or stop, so a recording never depends on its starter's phone.
 async function updateRecording ({ firestore, clock }, { projectId, recordingId, userId }, getChanges) {
   await requireMember(firestore, { projectId, userId })
   const reference = getRecordings(firestore, projectId).doc(recordingId)
   return firestore.runTransaction(async (transaction) => {
-    const recording = (await transaction.get(reference)).data()
-    if (!recording) throw createRefusal('not-found', 'notFound', `Group recording ${recordingId} does not exist`)
+    const recording = await readRecording(transaction, reference)
     const updatedRecording = { ...recording, ...getChanges(recording, clock.getTimeMs()) }
     transaction.set(reference, updatedRecording)
     return updatedRecording
@@ -39,9 +71,7 @@ async function updateRecording ({ firestore, clock }, { projectId, recordingId, 
 
 export function startGroupCountdown (dependencies, request) {
   return updateRecording(dependencies, request, (recording, timeMs) => {
-    if (!isGroupRecordingActive(recording, timeMs)) {
-      throw createRefusal('failed-precondition', 'recordingEnded', `Group recording ${recording.id} has ended`)
-    }
+    checkActive(recording, timeMs)
     return { startsAt: recording.startsAt ?? timeMs + COUNTDOWN_MS }
   })
 }

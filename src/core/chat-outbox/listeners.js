@@ -19,18 +19,23 @@ async function isMessageOnServer (backend, { projectId, senderId, clientMessageI
   return documents.length > 0
 }
 
-// The SDK resends its own pending writes, but forgets them when the app exits.
+function addMessage (backend, { projectId, senderId, senderName, text, clientMessageId, positionMs }) {
+  const sentAt = backend.createServerTimestamp()
+  return backend.addDocument(getMessagesPath(projectId), { senderId, senderName, text, clientMessageId, positionMs, sentAt })
+}
+
 async function deliverMessage (backend, message) {
+  // The SDK resends its own pending writes, but forgets them when the app exits.
   if (message.isFromEarlierLaunch && await isMessageOnServer(backend, message)) return
-  const { projectId, senderId, senderName, text, clientMessageId, positionMs } = message
-  await backend.addDocument(getMessagesPath(projectId), {
-    senderId,
-    senderName,
-    text,
-    clientMessageId,
-    positionMs,
-    sentAt: backend.createServerTimestamp()
-  })
+  try {
+    await addMessage(backend, message)
+  } catch (error) {
+    if (error.code !== 'permission-denied') throw error
+    // The rules accept only the name on the sender's membership, which may have changed since the message was queued.
+    const membership = await backend.getDocument(`projects/${message.projectId}/memberships/${message.senderId}`)
+    if (!membership) throw error
+    await addMessage(backend, { ...message, senderName: membership.displayName })
+  }
 }
 
 async function sendNextMessage (scope) {

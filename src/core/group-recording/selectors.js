@@ -1,9 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { isGroupRecordingActive } from '@roomtone/domain/group-recording.js'
+import { isGroupRecordingActive, isParticipantPresent } from '@roomtone/domain/group-recording.js'
 
 import { selectTake } from '#core/recording/selectors.js'
-
-const PRESENT_STATES = ['ready', 'recording']
 
 export const selectJoinedRecordingId = (state) => state.groupRecording.joinedRecordingId
 export const selectClockEstimate = (state) => state.groupRecording.clockEstimate
@@ -33,7 +31,7 @@ export function selectInvitation (state, timeMs) {
 
 /** Returns the documents of those who are in the latest recording. A document's id is its user's. */
 export const selectParticipants = createSelector([selectAllParticipants, selectLatestRecording], (participants, recording) => {
-  return participants.filter(({ recordingId, state }) => recordingId === recording?.id && PRESENT_STATES.includes(state))
+  return participants.filter((participant) => participant.recordingId === recording?.id && isParticipantPresent(participant))
 })
 
 /** Returns 'joining', 'waiting', 'countdown' or 'recording'; null outside a group. */

@@ -46,6 +46,7 @@ function listProjectCalls ({ projectId, inviteId }, user) {
     deleteExport: { projectId, exportId: 'export-1' },
     resumeExports: { projectId },
     createGroupRecording: { projectId, positionMs: 0 },
+    joinGroupRecording: { projectId, recordingId: 'recording-1' },
     startGroupCountdown: { projectId, recordingId: 'recording-1' },
     stopGroupRecording: { projectId, recordingId: 'recording-1' },
     reportMessage: { projectId, messageId: 'message-1' }

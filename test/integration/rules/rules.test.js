@@ -44,10 +44,10 @@ function seedDocuments (documents) {
 
 await seedDocuments({
   'deletedAccounts/deleted': { deletedAt: 1 },
-  'projects/live/memberships/owner': { role: 'owner', projectDeletedAt: null },
-  'projects/live/memberships/editor': { role: 'editor', projectDeletedAt: null },
+  'projects/live/memberships/owner': { role: 'owner', displayName: 'Test Host', projectDeletedAt: null },
+  'projects/live/memberships/editor': { role: 'editor', displayName: 'Test Guest', projectDeletedAt: null },
   'projects/trashed/memberships/owner': { role: 'owner', projectDeletedAt: 1 },
-  'projects/trashed/memberships/editor': { role: 'editor', projectDeletedAt: 1 },
+  'projects/trashed/memberships/editor': { role: 'editor', displayName: 'Test Guest', projectDeletedAt: 1 },
   'projects/other/memberships/removed': { role: 'editor', projectDeletedAt: null },
   'projectSummaries/live': { memberIds: [...MEMBERS, 'deleted'] },
   'invites/live': { projectId: 'live', ownerId: 'owner' },
@@ -118,17 +118,40 @@ const memberDocuments = {
   talkbackSignals: { sessionId: 'id', connectionId: 'id', descriptions: {}, updatedAt }
 }
 
+// Everyone has joined, so that only the rule under test can refuse them. Some tests delete these documents.
+const participantPaths = [...Object.keys(databases).map((userId) => `live/groupParticipants/${userId}`), 'trashed/groupParticipants/editor']
+const seedParticipants = () => seedDocuments(Object.fromEntries(participantPaths.map((path) => [`projects/${path}`, { recordingId: 'id' }])))
+
 for (const [name, data] of Object.entries(memberDocuments)) {
   test(`only members write their own ${name} document`, async () => {
+    await seedParticipants()
+
     assert.deepEqual(await listAllowedUsers((database, userId) => setDoc(doc(database, `projects/live/${name}/${userId}`), data)), MEMBERS)
   })
 
-  test(`nobody else writes or deletes a member's ${name} document`, async () => {
-    const path = `projects/live/${name}/editor`
-    assert.deepEqual([await listWriters(path, data), await listDeleters(path)], [['editor'], ['editor']])
+  test(`nobody else writes a member's ${name} document`, async () => {
+    await seedParticipants()
+
+    assert.deepEqual(await listWriters(`projects/live/${name}/editor`, data), ['editor'])
   })
 
-  test(`nobody writes ${name} in a deleted project`, async () => assert.deepEqual(await listWriters(`projects/trashed/${name}/editor`, data), []))
+  test(`nobody else deletes a member's ${name} document`, async () => {
+    assert.deepEqual(await listDeleters(`projects/live/${name}/editor`), ['editor'])
+  })
+
+  test(`nobody writes ${name} in a deleted project`, async () => {
+    await seedParticipants()
+
+    assert.deepEqual(await listWriters(`projects/trashed/${name}/editor`, data), [])
+  })
+}
+
+for (const name of ['groupParticipants', 'talkbackSignals']) {
+  test(`a member whom the server has not admitted to a recording cannot write ${name}`, async () => {
+    await deleteDoc(doc(databases.editor, 'projects/live/groupParticipants/editor'))
+
+    assert.deepEqual(await listWriters(`projects/live/${name}/editor`, memberDocuments[name]), [])
+  })
 }
 
 test('only the user writes their profile', async () => assert.deepEqual(await listWriters('users/editor', profile), ['editor']))
@@ -145,7 +168,10 @@ test('a deleted account writes neither a profile nor a block', async () => {
 })
 
 test('only members send messages', async () => {
-  const send = (database, senderId) => setDoc(doc(database, `projects/live/messages/${randomUUID()}`), { ...message, senderId })
+  function send (database, senderId) {
+    const senderName = senderId === 'owner' ? 'Test Host' : 'Test Guest'
+    return setDoc(doc(database, `projects/live/messages/${randomUUID()}`), { ...message, senderId, senderName })
+  }
 
   assert.deepEqual(await listAllowedUsers(send), MEMBERS)
 })
@@ -166,15 +192,22 @@ const invalidDocuments = {
   'a block that names another user': ['users/editor/blocks/stranger', block],
   'an empty message': ['projects/live/messages/invalid', { ...message, text: '' }],
   'a message of 2,001 characters': ['projects/live/messages/invalid', { ...message, text: 'x'.repeat(2001) }],
+  'a message under another name': ['projects/live/messages/invalid', { ...message, senderName: 'Test Host' }],
   'a backdated message': ['projects/live/messages/invalid', { ...message, sentAt: new Date(0) }],
   'a message pinned before the start': ['projects/live/messages/invalid', { ...message, positionMs: -1 }],
   'presence with a chosen time': ['projects/live/presence/editor', { selectedClipId: null, updatedAt: new Date(0) }],
   'an unknown participant state': ['projects/live/groupParticipants/editor', { ...memberDocuments.groupParticipants, state: 'host' }],
+  'a move to another recording': ['projects/live/groupParticipants/editor', { ...memberDocuments.groupParticipants, recordingId: 'other' }],
+  'a signal for another recording': ['projects/live/talkbackSignals/editor', { ...memberDocuments.talkbackSignals, sessionId: 'other' }],
   'a signal with an extra field': ['projects/live/talkbackSignals/editor', { ...memberDocuments.talkbackSignals, extra: 1 }]
 }
 
 for (const [description, [path, data]] of Object.entries(invalidDocuments)) {
-  test(`the rules refuse ${description}`, async () => assert.deepEqual(await listWriters(path, data), []))
+  test(`the rules refuse ${description}`, async () => {
+    await seedParticipants()
+
+    assert.deepEqual(await listWriters(path, data), [])
+  })
 }
 
 const listQueryReaders = (createQuery) => listAllowedUsers((database) => getDocs(createQuery(database)))

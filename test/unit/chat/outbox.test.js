@@ -80,8 +80,8 @@ test('queued messages survive signing out and in', async () => {
   assert.deepEqual(getSentTexts(app), ['first'])
 })
 
-async function failMessage (context) {
-  const app = await startSession()
+async function sendRefusedMessage (context, documents) {
+  const app = await startSession({ backend: createFakeBackend({ documents }) })
   context.mock.method(app.services.backend, 'addDocument', () => Promise.reject(createCallError({ code: 'permission-denied' })), { times: 1 })
   app.store.dispatch(messageQueued(buildMessage('first')))
   await flushTasks()
@@ -89,16 +89,24 @@ async function failMessage (context) {
 }
 
 test('a message that the rules refuse is marked failed', async (context) => {
-  const { store } = await failMessage(context)
+  const { store } = await sendRefusedMessage(context)
 
   assert.equal(selectOutboxMessages(store.getState())[0].state, 'failed')
 })
 
 test('a failed message is sent when retried', async (context) => {
-  const app = await failMessage(context)
+  const app = await sendRefusedMessage(context)
 
   app.store.dispatch(messageRetried('id-first'))
   await flushTasks()
 
   assert.deepEqual(getSentTexts(app), ['first'])
+})
+
+test('a message that was queued before a rename is sent under the name on the membership', async (context) => {
+  const membership = { displayName: 'New name' }
+
+  const { services } = await sendRefusedMessage(context, { [`projects/project-1/memberships/${TEST_USER.uid}`]: membership })
+
+  assert.deepEqual(services.backend.writes.map(({ data }) => data.senderName), ['New name'])
 })
