@@ -1,3 +1,5 @@
+import './enforce-indexes.js'
+
 import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -33,7 +35,8 @@ const isReadOnlyCall = (name, data) => ['getProjectSnapshot', 'checkConnection']
 /** Returns an empty database of its own, for a test that reads or deletes across projects. */
 export function createIsolatedFirestore () {
   const projectId = `demo-${randomUUID().slice(0, 18)}`
-  return getFirestore(initializeApp({ projectId }, projectId))
+  // An emulator that has imported saved data copies it into the default database of every project.
+  return getFirestore(initializeApp({ projectId }, projectId), 'isolated')
 }
 
 /** Runs the real functions in this process against the emulators, with a clock that the test moves. */
@@ -55,7 +58,7 @@ export function createTestServer (overrides = {}) {
 
   /** Calls a function as `user`, or signed out for null. It rejects as the backend service does. */
   async function call (user, name, data) {
-    const auth = user && { uid: user.uid, token: { email: user.email, email_verified: true, name: user.displayName } }
+    const auth = user && { uid: user.uid, token: { name: user.displayName } }
     try {
       return copyAsJson(await functions[name].run({ auth, data: copyAsJson(data) }))
     } catch (error) {
