@@ -2,8 +2,8 @@
 
 import { existsSync } from 'node:fs'
 import { copyFile, readFile, rm } from 'node:fs/promises'
-import { parseEnv } from 'node:util'
 import { parseSettings } from '@roomtone/domain/parse-settings.js'
+import dotenv from 'dotenv'
 import { serverSettingsSchema } from '#functions/server-config.js'
 import { bundleFunctions } from './release/bundle-functions.js'
 
@@ -12,7 +12,8 @@ const OUTPUT_DIRECTORY = 'build/functions'
 
 try {
   const settingsText = existsSync(SETTINGS_PATH) ? await readFile(SETTINGS_PATH, 'utf8') : ''
-  parseSettings(serverSettingsSchema, parseEnv(settingsText))
+  // Node's parseEnv, unlike the Firebase CLI, loses the setting after a line of spaces.
+  parseSettings(serverSettingsSchema, dotenv.parse(settingsText))
 } catch (error) {
   console.error(`${error.message} See ${SETTINGS_PATH}.example.`)
   process.exit(1)

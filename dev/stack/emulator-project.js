@@ -5,6 +5,8 @@ import { HOST, ports } from './addresses.js'
 import { rootDirectory, stateDirectory } from './directories.js'
 
 const RULES_FILE_NAME = 'firestore.rules'
+// An editor may truncate a file before writing it.
+const WRITE_STABILITY_MS = 200
 const FUNCTIONS_SOURCE_DIRECTORIES = ['functions/src', 'packages/domain/src', 'dev/functions']
 
 const functionsDirectory = path.join(stateDirectory, 'functions')
@@ -14,8 +16,11 @@ async function writeJson (filePath, value) {
   await fs.writeFile(filePath, JSON.stringify(value, null, 2))
 }
 
-function copyRules () {
-  return fs.copyFile(path.join(rootDirectory, RULES_FILE_NAME), path.join(stateDirectory, RULES_FILE_NAME))
+// The emulator reads the file as soon as it changes, and refuses every request after reading a partial one.
+async function copyRules () {
+  const rulesPath = path.join(stateDirectory, RULES_FILE_NAME)
+  await fs.copyFile(path.join(rootDirectory, RULES_FILE_NAME), `${rulesPath}.tmp`)
+  await fs.rename(`${rulesPath}.tmp`, rulesPath)
 }
 
 /** The functions emulator reloads whenever this file is written. */
@@ -47,7 +52,8 @@ export async function writeEmulatorProject () {
 }
 
 export function watchEmulatorSources () {
-  const watcher = chokidar.watch([RULES_FILE_NAME, ...FUNCTIONS_SOURCE_DIRECTORIES], { cwd: rootDirectory, ignoreInitial: true })
+  const options = { cwd: rootDirectory, ignoreInitial: true, awaitWriteFinish: { stabilityThreshold: WRITE_STABILITY_MS } }
+  const watcher = chokidar.watch([RULES_FILE_NAME, ...FUNCTIONS_SOURCE_DIRECTORIES], options)
   watcher.on('all', (eventName, changedPath) => {
     const update = changedPath === RULES_FILE_NAME ? copyRules : writeFunctionsEntry
     update().catch((error) => console.error(`Could not reload ${changedPath}: ${error.message}`))
