@@ -5,6 +5,9 @@ export const fontFamilies = {
   display: 'Doto_900Black'
 }
 
+/** The width of a character of `fontFamilies.mono`, divided by its font size. */
+export const MONOSPACE_WIDTH_RATIO = 0.6
+
 /** The most that any text grows with the system text size. */
 export const MAX_FONT_SCALE = 2
 

@@ -61,6 +61,7 @@ test('Vocal Tuner', async ({ openDevice }) => {
 
 test('clean up', async ({ openDevice }) => {
   const { page } = await openCleanUpSheet(openDevice, { guestName: LONG_NAME })
+  await expect(getButton(page, 'Level voices')).toBeEnabled()
   await saveScreenshot(page, 'clean-up')
 
   await page.getByRole('radiogroup', { name: 'Reduce noise' }).getByRole('radio', { name: 'Medium' }).click()

@@ -57,8 +57,6 @@ test('export waiting for an upload', async ({ openDevice }) => {
   await getButton(page, 'Export MP3').click()
   await expect(getButton(page, 'Cancel export')).toBeVisible()
   await saveScreenshot(page, 'export-waiting')
-  await getButton(page, 'Remove clips: Test Guest').scrollIntoViewIfNeeded()
-  await saveScreenshot(page, 'export-pending-uploads')
   await getButton(page, 'Remove clips: Test Guest').click()
   await saveScreenshot(page, 'export-remove-clips')
 })

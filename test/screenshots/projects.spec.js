@@ -148,7 +148,7 @@ test('invite sheet of an unverified owner', async ({ openDevice }) => {
   await getButton(page, 'Invite').click()
   await getField(page, 'E-mail').fill('guest@example.test')
   await getButton(page, 'Send').click()
-  await expect(getButton(page, 'Send confirmation e-mail')).toBeVisible()
+  await expect(getButton(page, 'Confirm my address')).toBeVisible()
   await saveScreenshot(page, 'invite-sheet-unverified')
 })
 
@@ -170,6 +170,7 @@ test('chat', async ({ openDevice }) => {
     await openProjectRow(page, 'Demo')
     await openChat(page)
   }
+  await expect(ownerPage.getByText('No messages yet')).toBeVisible()
   await saveScreenshot(ownerPage, 'chat-empty')
   await sendChatMessage(guestPage, 'Moved the bass in half a bar. It sits better under the verse now.')
   await guestPage.getByRole('switch', { name: 'Pin to the playhead' }).click()

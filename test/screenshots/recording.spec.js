@@ -54,7 +54,7 @@ test('recording on the speaker with a Bluetooth microphone', async ({ openDevice
   await getButton(page, 'Mic').click()
   await expect(page.getByRole('switch', { name: 'Hear myself' })).toBeVisible()
   await emitEngineEvent(page, { name: 'routeChanged', text: JSON.stringify(BLUETOOTH_ROUTE) })
-  await saveWhenShown(page, /Bluetooth/, 'record-bluetooth')
+  await saveWhenShown(page, 'phone-call quality', 'record-bluetooth')
   await page.getByRole('button', { name: /Test headset/ }).click()
   await saveScreenshot(page, 'record-input-menu')
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click()

@@ -29,7 +29,7 @@ export function AccountLayout ({ tagline, hasArtwork = true, footer, children })
             <View style={styles.heroContent}>
               {hasArtwork && windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT && <BrandArtwork />}
               <View style={styles.brand}>
-                <ScreenTitle variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
+                <ScreenTitle variant='display' numberOfLines={1} adjustsFontSizeToFit allowFontScaling={false} style={styles.name}>
                   {t('account.appName')}
                 </ScreenTitle>
                 <Text variant='body' color='textSecondary'>{tagline}</Text>

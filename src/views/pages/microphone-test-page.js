@@ -29,6 +29,8 @@ export function MicrophoneTestPage () {
   const heading = t(`recording.microphoneTest.phases.${phase}`)
   const footer = (
     <>
+      {verdict && <Banner tone={verdict === 'good' ? 'success' : 'warning'} message={t(`recording.microphoneTest.verdicts.${verdict}`)} />}
+      {phase === 'failed' && <Banner tone='error' message={t('recording.dialogs.unavailable.message')} />}
       {phase === 'finished' && <Button variant='secondary' icon='play' label={t('recording.microphoneTest.replay')} onPress={replaySample} />}
       <Button
         label={t(phase === 'idle' || isRunning ? 'recording.microphoneTest.start' : 'recording.microphoneTest.repeat')}
@@ -49,8 +51,6 @@ export function MicrophoneTestPage () {
           <ProgressBar ratio={isRunning ? ratio : 0} label={heading} style={styles.progress} />
         </View>
       </FramedSection>
-      {verdict && <Banner tone={verdict === 'good' ? 'success' : 'warning'} message={t(`recording.microphoneTest.verdicts.${verdict}`)} />}
-      {phase === 'failed' && <Banner tone='error' message={t('recording.dialogs.unavailable.message')} />}
       <MicrophoneDialog />
     </DetailLayout>
   )

@@ -24,5 +24,5 @@ export function findSmallTouchTargets (page) {
 }
 
 export async function expectNoAccessibilityViolations (page) {
-  expect(await findAxeViolations(page)).toEqual([])
+  expect([...await findAxeViolations(page), ...await findSmallTouchTargets(page)]).toEqual([])
 }

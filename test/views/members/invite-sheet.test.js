@@ -56,7 +56,7 @@ test('an unverified sender can request the verification e-mail', async () => {
   await renderSheet({ refusalReason: 'senderUnverified', auth })
   await sendInvite()
 
-  await pressButton('Send confirmation e-mail')
+  await pressButton('Confirm my address')
 
   await screen.findByText(/^Check your inbox/)
   expect(auth.sendEmailVerification).toHaveBeenCalledTimes(1)

@@ -12,6 +12,7 @@ import { selectProject } from '#core/project/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { fontFamilies } from '#styles/typography.js'
 import { Chip } from '#views/components/common/chip.js'
+import { FieldError } from '#views/components/common/field-error.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { TextField } from '#views/components/common/text-field.js'
 import { useStyles } from '#views/hooks/use-theme.js'
@@ -38,7 +39,7 @@ export function MessageComposer () {
   const togglePin = () => setPositionMs(positionMs === null ? Math.max(0, Math.round(dispatch(getPlayheadMs()))) : null)
 
   return (
-    <View>
+    <View style={styles.composer}>
       {positionMs !== null && (
         <Chip
           isSelected
@@ -55,7 +56,6 @@ export function MessageComposer () {
           isLabelHidden
           label={t('chat.message')}
           placeholder={t('chat.message')}
-          error={excessLength > 0 && t('chat.tooLong', { count: excessLength })}
           value={draft}
           onChangeText={(value) => dispatch(draftChanged(value))}
           enterKeyHint='send'
@@ -76,14 +76,16 @@ export function MessageComposer () {
         />
         <IconButton icon='arrow-up' color='onAccent' label={t('chat.send')} disabled={!canSend} onPress={sendDraft} style={styles.send} />
       </View>
+      {excessLength > 0 && <FieldError message={t('chat.tooLong', { count: excessLength })} />}
     </View>
   )
 }
 
 const createStyles = ({ colors }) => ({
+  composer: { gap: spacing.xs },
   pin: { alignSelf: 'flex-start' },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
   input: { fontFamily: fontFamilies.sans },
-  send: { width: 48, height: 48, backgroundColor: colors.accent }
+  send: { width: 48, height: 'auto', backgroundColor: colors.accent }
 })

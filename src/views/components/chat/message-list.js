@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import dayjs from 'dayjs'
 import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -12,6 +11,7 @@ import { loadOlderMessages } from '#core/chat/thunks.js'
 import { selectUserId } from '#core/session/selectors.js'
 import { spacing } from '#styles/spacing.js'
 import { Button } from '#views/components/common/button.js'
+import { List } from '#views/components/common/list.js'
 import { Text } from '#views/components/common/text.js'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
@@ -65,7 +65,7 @@ export function MessageList ({ messages }) {
 
   return (
     <>
-      <FlashList
+      <List
         ref={listRef}
         tabIndex={0}
         data={messages}

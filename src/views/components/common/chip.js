@@ -1,10 +1,19 @@
 import { View } from 'react-native'
 
 import { spacing, TOUCH_TARGET_SIZE } from '#styles/spacing.js'
+import { MONOSPACE_WIDTH_RATIO, textVariants } from '#styles/typography.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 import { Icon } from './icon.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
+
+const LABEL_PADDING = 10
+const BORDER_WIDTH = 1
+
+/** The width of a chip without icons. */
+export function getChipWidth (label, textScale) {
+  return label.length * textVariants.caption.fontSize * MONOSPACE_WIDTH_RATIO * textScale + 2 * (LABEL_PADDING + BORDER_WIDTH)
+}
 
 /** The drawing of a chip, for use inside a larger control. */
 export function ChipLabel ({ label, isSelected = false, icon, trailingIcon }) {
@@ -36,8 +45,8 @@ const createStyles = ({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 32,
-    paddingHorizontal: 10,
-    borderWidth: 1,
+    paddingHorizontal: LABEL_PADDING,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },

@@ -7,7 +7,9 @@ import { ScreenTitle } from './screen-title.js'
 export function PageTitle ({ title, children }) {
   return (
     <View style={styles.row}>
-      <ScreenTitle variant='display' numberOfLines={1} adjustsFontSizeToFit style={styles.title}>{title}</ScreenTitle>
+      <ScreenTitle variant='display' numberOfLines={1} adjustsFontSizeToFit allowFontScaling={false} style={styles.title}>
+        {title}
+      </ScreenTitle>
       {children}
     </View>
   )
@@ -17,7 +19,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
     minHeight: TOUCH_TARGET_SIZE,
     marginTop: spacing.md,
     paddingHorizontal: spacing.lg

@@ -88,5 +88,5 @@ const createStyles = ({ colors }) => ({
   content: { flexGrow: 1, flexShrink: 1 },
   scrollContent: { flexGrow: 1 },
   padded: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md, paddingTop: spacing.xs }
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md, paddingTop: spacing.sm }
 })

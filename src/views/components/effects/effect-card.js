@@ -20,6 +20,9 @@ import { EFFECT_CATALOG } from './effect-catalog.js'
 import { formatParam } from './format-param.js'
 import { UnlockChip } from './unlock-chip.js'
 
+// The longest word of a name must fit between the header's three controls.
+const MAX_HEADER_FONT_SCALE = 1.4
+
 function formatSummary (t, { type, params }) {
   const descriptors = getEffectDefinition(type).params
   return EFFECT_CATALOG[type].summaryParams.map((name) => formatParam(t, name, descriptors[name], params[name])).join(' · ')
@@ -44,8 +47,10 @@ export function EffectCard ({ effect, color, handle, isExpanded, onToggle }) {
         {handle}
         <Touchable aria-label={t('effects.settingsOf', { name })} aria-expanded={isExpanded} onPress={onToggle} style={styles.toggle}>
           <View style={styles.title}>
-            <Text variant='strong' color={effect.enabled ? 'text' : 'textSecondary'}>{name}</Text>
-            <Text variant='caption' color='textSecondary'>{effect.enabled ? formatSummary(t, effect) : t('effects.bypassed')}</Text>
+            <Text variant='strong' color={effect.enabled ? 'text' : 'textSecondary'} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>{name}</Text>
+            <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {effect.enabled ? formatSummary(t, effect) : t('effects.bypassed')}
+            </Text>
           </View>
           {!isExpanded && <Icon name='chevron-down' size={18} color='textSecondary' />}
         </Touchable>

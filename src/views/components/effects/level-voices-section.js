@@ -40,8 +40,10 @@ export function LevelVoicesSection ({ voiceTracks }) {
     return result && (
       <View key={track.id} accessible style={styles.result}>
         <Icon size={16} {...OUTCOME_ICONS[result.outcome]} />
-        <Text variant='small' numberOfLines={1} style={styles.name}>{track.name}</Text>
-        <Text variant='caption' color='textSecondary' style={styles.outcome}>{describeResult(t, result)}</Text>
+        <View style={styles.labels}>
+          <Text variant='small' numberOfLines={1}>{track.name}</Text>
+          <Text variant='caption' color='textSecondary'>{describeResult(t, result)}</Text>
+        </View>
       </View>
     )
   }
@@ -66,7 +68,6 @@ export function LevelVoicesSection ({ voiceTracks }) {
 const styles = StyleSheet.create({
   results: { gap: spacing.sm, paddingVertical: spacing.xs },
   result: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
-  outcome: { maxWidth: '60%', textAlign: 'right' },
+  labels: { flex: 1 },
   button: { marginBottom: spacing.xs }
 })

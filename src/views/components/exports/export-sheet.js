@@ -93,9 +93,9 @@ function ProjectExportSheet ({ project }) {
       {soloTrackNames.length > 0 && (
         <Banner tone='warning' message={t('exports.solo', { count: soloTrackNames.length, names: soloTrackNames.join(', ') })} />
       )}
+      {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
       <ExportOptions project={project} options={options} onChange={(nextOptions) => setSelection({ options: nextOptions })} />
       {!isActive && card}
-      {uploaders.length > 0 && <PendingUploads uploaders={uploaders} />}
       {isActive && <NotificationPrompt />}
       {isPending && !isOffline && <LoadingRegion testID='export-skeleton'><Skeleton height={50} /></LoadingRegion>}
       {isError && !isOffline && (

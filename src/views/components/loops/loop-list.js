@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -8,6 +7,7 @@ import { addLoop } from '#core/catalog/add-loop.js'
 import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
+import { List } from '#views/components/common/list.js'
 import { LoopRow } from './loop-row.js'
 import { useLoopFilters } from './use-loop-filters.js'
 import { useLoopPreview } from './use-loop-preview.js'
@@ -52,7 +52,7 @@ export function LoopList ({ loops }) {
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <List
         ref={listRef}
         data={loops}
         keyExtractor={getLoopId}

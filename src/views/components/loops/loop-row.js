@@ -47,8 +47,8 @@ export const LoopRow = memo(function LoopRow ({ loop, isPreviewing, isAdding, on
           <PreviewIcon download={download} isPreviewing={isPreviewing} />
         </View>
         <View style={styles.text}>
-          <Text variant='smallStrong' numberOfLines={2}>{loop.name}</Text>
-          <Text variant='micro' color='textSecondary' numberOfLines={2}>{description}</Text>
+          <Text variant='smallStrong'>{loop.name}</Text>
+          <Text variant='micro' color='textSecondary'>{description}</Text>
         </View>
         {windowWidth >= MIN_WINDOW_WIDTH_FOR_WAVEFORM && (
           <Waveform amplitudes={decodeThumbnail(loop.thumbnail)} width={48} height={22} color={color} />

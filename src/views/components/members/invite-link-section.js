@@ -10,14 +10,16 @@ import { Button } from '#views/components/common/button.js'
 import { FramedSection } from '#views/components/common/framed-section.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { Text } from '#views/components/common/text.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { getInviteErrorKey } from './invite-errors.js'
 
 function LinkRow ({ title, description, children }) {
+  const isNarrow = useIsNarrowLayout()
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={isNarrow ? styles.fullWidthText : styles.text}>
         <Text variant='smallStrong'>{title}</Text>
         <Text variant='caption' color='textSecondary'>{description}</Text>
       </View>
@@ -81,6 +83,7 @@ export function InviteLinkSection ({ project, linkInvites }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
-  text: { flex: 1, marginRight: spacing.xs }
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.xs },
+  text: { flex: 1, marginRight: spacing.xs },
+  fullWidthText: { width: '100%', marginBottom: spacing.xs }
 })

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectIsOffline } from '#core/connection/slice.js'
 import { watchOpenInvites } from '#core/invites/thunks.js'
 import { selectIsOwner, selectProject } from '#core/project/selectors.js'
 import { selectIsProjectOnServer } from '#core/sync/selectors.js'
+import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Button } from '#views/components/common/button.js'
 import { LoadingRegion } from '#views/components/common/loading-region.js'
@@ -33,7 +35,7 @@ function OwnerContent ({ project }) {
       {isOffline && <Banner icon='cloud-off-outline' message={t('members.offline')} />}
       {isLoaded && <EmailInviteForm projectId={project.id} />}
       {isLoaded && <InviteLinkSection project={project} linkInvites={invites.filter((invite) => !invite.email)} />}
-      {!isLoaded && !isOffline && <LoadingRegion><Skeleton height={158} /></LoadingRegion>}
+      {!isLoaded && !isOffline && <LoadingRegion style={styles.skeleton}><Skeleton height={70} /><Skeleton height={72} /></LoadingRegion>}
       <MemberList projectId={project.id} emailInvites={invites?.filter((invite) => invite.email) ?? []} />
     </>
   )
@@ -64,3 +66,7 @@ export function InviteSheet () {
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg }
+})

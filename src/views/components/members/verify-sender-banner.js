@@ -16,7 +16,7 @@ export function VerifySenderBanner () {
         : <Banner tone='warning' icon='email-alert-outline' message={t('members.senderUnverified')} />}
       <Button
         variant='secondary'
-        label={t(verification.isSuccess ? 'members.resendVerification' : 'members.join.sendVerification')}
+        label={t(verification.isSuccess ? 'members.resendVerification' : 'members.sendVerification')}
         isLoading={verification.isPending}
         onPress={() => verification.mutate()}
       />

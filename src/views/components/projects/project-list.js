@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -8,6 +7,7 @@ import { filterProjects, PROJECT_FILTERS } from '#core/project-list/filter-proje
 import { spacing } from '#styles/spacing.js'
 import { ChipRow } from '#views/components/common/chip-row.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
+import { List } from '#views/components/common/list.js'
 import { SearchField } from '#views/components/common/search-field.js'
 import { ProjectActions } from './project-actions.js'
 import { ProjectRow } from './project-row.js'
@@ -38,7 +38,7 @@ export function ProjectList ({ projects }) {
         value={filter}
         onChange={setFilter}
       />
-      <FlashList
+      <List
         data={visibleProjects}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectRow project={item} onOpen={openProject} onShowActions={setMenuProject} />}

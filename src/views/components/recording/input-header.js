@@ -33,7 +33,7 @@ export function InputHeader ({ level }) {
   return (
     <View style={styles.row}>
       <Title onPress={canChoose ? () => setIsMenuOpen(true) : undefined} style={styles.title}>
-        <Text variant='label' color='textSecondary' numberOfLines={1} style={styles.label}>
+        <Text variant='label' color='textSecondary' numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
           {input ? t('recording.input.named', { name: getPortName(input, t) }) : t('recording.input.title')}
         </Text>
         {canChoose && <Icon name='chevron-down' size={16} color='textSecondary' />}

@@ -19,5 +19,5 @@ export function LevelReadout ({ level }) {
   }, [level])
 
   const value = decibels < FLOOR_DB ? '−∞' : String(Math.min(0, decibels)).replace('-', '−')
-  return <Text variant='smallStrong'>{t('recording.input.level', { value })}</Text>
+  return <Text variant='smallStrong' maxFontSizeMultiplier={1.3}>{t('recording.input.level', { value })}</Text>
 }
