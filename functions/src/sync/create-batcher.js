@@ -9,17 +9,19 @@ function takeBatch (calls) {
 
 /**
  * Returns a function that handles one request, together with the others for its project that are waiting. A project runs
- * one batch at a time, and starts at most one every `intervalMs`. A batch holds at most one request of each user.
+ * one batch at a time, and a batch holds at most one request of each user.
  *
- * @param {(requests: Array<{ projectId: string, userId: string }>) => Promise<PromiseSettledResult[]>} runBatch
+ * @param {(requests: Array<{ projectId: string, userId: string }>) => Promise<object>} runBatch Resolves `outcomes`, as
+ *   Promise.allSettled does, and `nextBatchDelayMs`, for which the project then collects requests.
  */
-export function createBatcher (runBatch, { intervalMs }) {
+export function createBatcher (runBatch) {
   const waitingCallsByProjectId = new Map()
 
   async function settleCalls (calls) {
     try {
-      const outcomes = await runBatch(calls.map(({ request }) => request))
+      const { outcomes, nextBatchDelayMs } = await runBatch(calls.map(({ request }) => request))
       outcomes.forEach(({ status, value, reason }, index) => (status === 'fulfilled' ? calls[index].resolve(value) : calls[index].reject(reason)))
+      if (nextBatchDelayMs > 0) await sleep(nextBatchDelayMs)
     } catch (error) {
       if (calls.length === 1) return calls[0].reject(error)
       // One request, or their total size, can be the cause, which must not fail the others.
@@ -29,7 +31,7 @@ export function createBatcher (runBatch, { intervalMs }) {
 
   async function drainCalls (projectId, waitingCalls) {
     waitingCallsByProjectId.set(projectId, waitingCalls)
-    while (waitingCalls.length > 0) await Promise.all([settleCalls(takeBatch(waitingCalls)), sleep(intervalMs)])
+    while (waitingCalls.length > 0) await settleCalls(takeBatch(waitingCalls))
     waitingCallsByProjectId.delete(projectId)
   }
 

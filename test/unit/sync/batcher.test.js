@@ -11,8 +11,9 @@ async function submitAll (requests) {
   const submit = createBatcher(async (batch) => {
     batches.push(batch.map(({ userId }) => userId))
     if (batch.some(({ isTooLarge }) => isTooLarge)) throw new Error('too large')
-    return Promise.allSettled(batch.map(({ userId, isRefused }) => (isRefused ? Promise.reject(new Error('refused')) : userId)))
-  }, { intervalMs: 0 })
+    const results = batch.map(({ userId, isRefused }) => (isRefused ? Promise.reject(new Error('refused')) : userId))
+    return { outcomes: await Promise.allSettled(results), nextBatchDelayMs: 0 }
+  })
   const results = await Promise.all(requests.map((request) => submit(request).catch((error) => error.message)))
   return { batches, results }
 }
