@@ -27,7 +27,7 @@ export function BlockedPeoplePage () {
           key={id}
           title={displayName}
           leading={<Avatar name={displayName} colorIndex={null} size={32} />}
-          trailing={(
+          action={(
             <Button
               variant='secondary'
               size='compact'

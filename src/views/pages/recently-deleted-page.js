@@ -11,7 +11,6 @@ import { ListRow } from '#views/components/common/list-row.js'
 import { Text } from '#views/components/common/text.js'
 import { ProjectCover } from '#views/components/projects/project-cover.js'
 import { UnloadedList } from '#views/components/settings/unloaded-list.js'
-import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useServerAction } from '#views/hooks/use-server-action.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { DetailLayout } from '#views/layouts/detail-layout.js'
@@ -20,7 +19,6 @@ function DeletedProjectRow ({ project }) {
   const { t } = useTranslation()
   const { clock } = useServices()
   const dispatch = useDispatch()
-  const isNarrow = useIsNarrowLayout()
   const restoration = useServerAction(restoreProject, {
     onSuccess: () => dispatch(noticeShown({
       messageKey: 'projectList.deleted.restored',
@@ -33,8 +31,8 @@ function DeletedProjectRow ({ project }) {
     <ListRow
       title={project.title}
       description={t('projectList.deleted.daysLeft', { count: remainingDayCount })}
-      leading={!isNarrow && <ProjectCover project={project} />}
-      trailing={(
+      leading={<ProjectCover project={project} />}
+      action={(
         <Button
           variant='secondary'
           size='compact'

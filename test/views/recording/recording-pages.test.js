@@ -66,3 +66,13 @@ test('a recovered recording is discarded only after confirmation', async () => {
 
   expect(await screen.findByText('Nothing to recover')).toBeOnTheScreen()
 })
+
+test('a recovered recording with no project to go to leads to a new project', async () => {
+  const actions = [recoveredTakeStorage.write('take', RECOVERED_TAKE), loadRecoveredTakes()]
+  const { getPath } = await renderWithApp(<RecoveredRecordingsPage />, { actions })
+  await pressControl('Add to project')
+
+  await pressControl('Start a project first')
+
+  expect(getPath()).toBe('/projects/new')
+})

@@ -6,7 +6,7 @@ import { Icon } from './icon.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
-/** A row with `onPress` shows a chevron unless `trailing` replaces it. */
+/** A row with `onPress` shows a chevron unless `trailing` replaces it. `action` is a Button, which moves under large text. */
 export function ListRow ({
   title,
   titleColor = 'text',
@@ -16,6 +16,7 @@ export function ListRow ({
   valueColor = 'textSecondary',
   leading,
   trailing,
+  action,
   onPress,
   isDestructive = false,
   style,
@@ -31,8 +32,10 @@ export function ListRow ({
         <Text color={isDestructive ? 'accent' : titleColor} numberOfLines={isNarrow ? titleLineCount + 1 : titleLineCount}>{title}</Text>
         {value && isNarrow && <Text variant='caption' color={valueColor}>{value}</Text>}
         {description && <Text variant='caption' color='textSecondary'>{description}</Text>}
+        {action && isNarrow && <View style={styles.stackedAction}>{action}</View>}
       </View>
       {value && !isNarrow && <Text variant='caption' color={valueColor} style={styles.value}>{value}</Text>}
+      {!isNarrow && action}
       {trailing === undefined ? chevron : trailing}
     </Container>
   )
@@ -41,5 +44,6 @@ export function ListRow ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 50 },
   text: { flex: 1, paddingVertical: spacing.sm },
+  stackedAction: { alignSelf: 'flex-start', marginTop: spacing.xs },
   value: { maxWidth: '45%', textAlign: 'right' }
 })

@@ -6,6 +6,9 @@ import { LevelMeter } from '#views/components/common/level-meter.js'
 import { Text } from '#views/components/common/text.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
+// The rows share a short panel, and each one matters during a take.
+const MAX_FONT_SCALE = 1.4
+
 export function ParticipantRow ({ member, title, status, isWarning, level }) {
   const styles = useStyles(createStyles)
   return (
@@ -13,8 +16,10 @@ export function ParticipantRow ({ member, title, status, isWarning, level }) {
       <Avatar name={member.displayName} colorIndex={member.colorIndex} size={40} />
       <View style={styles.details}>
         <View style={styles.labels}>
-          <Text variant='strong' numberOfLines={1} style={styles.name}>{title}</Text>
-          <Text variant='micro' color={isWarning ? 'warning' : 'textSecondary'} style={styles.status}>{status}</Text>
+          <Text variant='strong' numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.name}>{title}</Text>
+          <Text variant='micro' color={isWarning ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.status}>
+            {status}
+          </Text>
         </View>
         <LevelMeter level={level} thickness={8} segmentLength={7} />
       </View>

@@ -16,7 +16,7 @@ function PendingTakeRow ({ clip, backupMs }) {
       description={backupMs > 0
         ? t('groupRecording.statuses.backedUp', { time: formatTime(backupMs) })
         : t('groupRecording.pending.noBackup')}
-      trailing={<BackupButton clip={clip} backupMs={backupMs} />}
+      action={<BackupButton clip={clip} backupMs={backupMs} />}
       style={styles.row}
     />
   )

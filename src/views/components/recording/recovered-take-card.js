@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
 
 import { selectProjects } from '#core/projects/selectors.js'
 import { discardRecoveredTake } from '#core/recording/recovered-list.js'
@@ -21,6 +22,7 @@ import { useStyles } from '#views/hooks/use-theme.js'
 export function RecoveredTakeCard ({ take }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  const navigate = useNavigate()
   const [overlay, setOverlay] = useState(null)
   const projects = useSelector(selectProjects)
   const placement = useServerAction((project) => placeRecoveredTake(take, project))
@@ -31,7 +33,7 @@ export function RecoveredTakeCard ({ take }) {
   const closeOverlay = () => setOverlay(null)
   const details = [take.durationMs && formatTime(take.durationMs), formatAge(take.recoveredAt, t)]
   const projectItems = projects.map((project) => ({ key: project.id, label: project.title, onPress: () => placement.mutate(project) }))
-  const noProjectItem = { label: t('recording.recovered.noProjects'), disabled: true }
+  const noProjectItem = { label: t('recording.recovered.noProjects'), icon: 'plus', onPress: () => navigate('/projects/new') }
 
   return (
     <View style={styles.card}>

@@ -28,7 +28,7 @@ export function RecordingSection () {
       <ListRow
         title={t('settings.inputDelay')}
         value={latencyMs === undefined ? undefined : t('settings.milliseconds', { value: Math.round(latencyMs) })}
-        trailing={(
+        action={(
           <Button variant='secondary' size='compact' label={t('settings.calibrate')} onPress={() => navigate('/settings/calibration')} />
         )}
       />
