@@ -179,8 +179,13 @@ test('an episode with short clips', async ({ openDevice }) => {
 
 test('an episode that waits for a take', async ({ openDevice }) => {
   const clip = createPendingClip({ assetId: 'unsent', trackId: 'guest', name: 'Test Guest', startMs: 45000 })
-  const page = await openProject(openDevice, await createEpisode([{ type: 'addClip', clip }]))
+  const episode = await createEpisode([{ type: 'addClip', clip }])
+  const guest = await createTestUser({ displayName: 'Test Guest' })
+  await addTestMember(episode.owner, episode.projectId, guest)
+  await adminFirestore.doc(`projects/${episode.projectId}/assets/unsent`).update({ ownerId: guest.uid, confirmedSegmentCount: 3 })
+  const page = await openProject(openDevice, episode)
   await getButton(page, 'Silences').click()
+  await expect(getButton(page, 'Use backup')).toBeVisible()
   await saveSheet(page, 'studio-awaited-takes')
 })
 

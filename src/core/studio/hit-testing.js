@@ -8,6 +8,11 @@ function getCenterMs ({ startMs, endMs }) {
   return (startMs + endMs) / 2
 }
 
+function isOnTarget (span, timeMs, minLengthMs) {
+  'worklet'
+  return Math.abs(getCenterMs(span) - timeMs) <= Math.max(span.endMs - span.startMs, minLengthMs) / 2
+}
+
 /**
  * Returns the one of `items`, listed from the bottom of their stack, that a touch at `timeMs` targets, or null.
  * An item shorter than `minLengthMs` has a target of that length. Where targets overlap, the nearest center wins.
@@ -21,7 +26,8 @@ export function findTouchedItem (items, { timeMs, minLengthMs, getSpan }) {
   const touchedSpan = findTopSpan(timeMs)
   if (touchedSpan && isShort(touchedSpan)) return touchedSpan.item
 
-  const nearbySpans = spans.filter((span) => isShort(span) && getDistanceMs(span) <= minLengthMs / 2 && findTopSpan(getCenterMs(span)) === span)
+  const isVisible = (span) => findTopSpan(getCenterMs(span)) === span
+  const nearbySpans = spans.filter((span) => isShort(span) && isOnTarget(span, timeMs, minLengthMs) && isVisible(span))
   const candidates = touchedSpan ? [touchedSpan, ...nearbySpans] : nearbySpans
   return candidates.sort((left, right) => getDistanceMs(left) - getDistanceMs(right))[0]?.item ?? null
 }
@@ -47,14 +53,14 @@ export function findSpanPart (span, timeMs, pixelsPerMs) {
 export function findBlockPart (block, { timeMs, row, pixelsPerMs }) {
   'worklet'
   const rowIndex = Math.floor(row)
+  const minLengthMs = MIN_TARGET_SIZE / pixelsPerMs
   if (block.kind === 'noteGroup') {
-    const isOnMember = block.members.some((member) => member.rowIndex === rowIndex && findSpanPart(member, timeMs, pixelsPerMs) !== null)
-    return isOnMember ? 'body' : null
+    return block.members.some((member) => member.rowIndex === rowIndex && isOnTarget(member, timeMs, minLengthMs)) ? 'body' : null
   }
   const part = findSpanPart(block, timeMs, pixelsPerMs)
   if (block.kind !== 'range') return rowIndex === block.rowIndex ? part : null
   if (part !== 'body') return part
   // The range covers every row and is held by its edges only, so that a drag well inside it still scrolls.
-  if ((block.endMs - block.startMs) * pixelsPerMs > 2 * MIN_TARGET_SIZE) return null
+  if (block.endMs - block.startMs > 2 * minLengthMs) return null
   return timeMs < getCenterMs(block) ? 'start' : 'end'
 }

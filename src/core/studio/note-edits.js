@@ -73,14 +73,16 @@ export function getTickRange (notes) {
 }
 
 /**
- * Returns copies of `notes` that follow them after a whole number of grid steps.
- * A phrase that reaches into the last beat of a bar is repeated after whole bars, so a pattern that ends in a rest stays in time.
+ * Returns copies of `notes` that follow them after a whole number of grid steps. A phrase that ends within a beat before
+ * a bar line, or just after it, is repeated after whole bars, so that a final rest or a late release keeps it in time.
  */
 export function createFollowingCopies (notes, { gridTicks, beatTicks, barTicks }) {
   const { startTick, endTick } = getTickRange(notes)
-  const roundLengthUp = (stepTicks) => Math.ceil((endTick - startTick) / stepTicks) * stepTicks
-  const isWholeBars = notes.length > 1 && roundLengthUp(beatTicks) === roundLengthUp(barTicks)
-  const shiftTicks = roundLengthUp(isWholeBars ? barTicks : gridTicks)
+  const lengthTicks = endTick - startTick
+  const wholeBarTicks = Math.max(1, Math.round(lengthTicks / barTicks)) * barTicks
+  const overhangTicks = lengthTicks - wholeBarTicks
+  const isWholeBars = notes.length > 1 && overhangTicks > -beatTicks && overhangTicks < beatTicks / 4
+  const shiftTicks = isWholeBars ? wholeBarTicks : Math.ceil(lengthTicks / gridTicks) * gridTicks
   return notes.map((note) => ({ ...note, startTick: note.startTick + shiftTicks }))
 }
 

@@ -77,7 +77,11 @@ export function selectTrackClips (state, trackId) {
 
 export const selectProjectLengthMs = createSelector([selectClips], (clips = {}) => getProjectLengthMs({ clips }))
 
-export const selectHasPendingClips = createSelector([selectClips], (clips = {}) => Object.values(clips).some(isPendingClip))
+export const selectPendingClips = createSelector([selectClips], (clips = {}) => Object.values(clips).filter(isPendingClip))
+
+export function selectHasPendingClips (state) {
+  return selectPendingClips(state).length > 0
+}
 
 export const selectMarkers = createSelector(
   [(state) => selectProjectState(state)?.markers],

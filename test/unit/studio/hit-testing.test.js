@@ -85,5 +85,5 @@ test('the edge of a grouped note moves the group', () => {
 })
 
 test('the space between grouped notes holds nothing', () => {
-  assert.equal(findBlockPart(NOTE_GROUP, { timeMs: 250, row: 2.5, pixelsPerMs: 1 }), null)
+  assert.equal(findBlockPart(NOTE_GROUP, { timeMs: 390, row: 2.5, pixelsPerMs: 1 }), null)
 })

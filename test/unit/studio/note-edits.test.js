@@ -71,6 +71,10 @@ test('the copy of a bar that ends in a short rest starts a bar later', () => {
   assert.deepEqual(listCopyStarts([0, 3360], 240), [3840, 7200])
 })
 
+test('the copy of a bar whose last note is released late starts a bar later', () => {
+  assert.deepEqual(listCopyStarts([0, 2900], 1000), [3840, 6740])
+})
+
 function getCenterRowOfChord (visibleRowCount) {
   const notes = [60, 61, 64].map((pitch) => buildNote({ pitch }))
   return getCenterRow(notes, { rowPitches: [64, 63, 62, 61, 60], centerPitch: 60, visibleRowCount })

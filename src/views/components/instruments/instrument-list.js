@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -9,6 +8,7 @@ import { useDownloadState } from '#views/components/catalog/use-download-state.j
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { Icon } from '#views/components/common/icon.js'
 import { ListRow } from '#views/components/common/list-row.js'
+import { List } from '#views/components/common/list.js'
 import { SearchField } from '#views/components/common/search-field.js'
 import { CategoryIcon } from './category-icon.js'
 
@@ -54,7 +54,7 @@ export function InstrumentList ({ instruments, category, selectedId, onChoose })
       {matches.length === 0
         ? <EmptyState title={t('instruments.emptyTitle')} message={t('instruments.emptyMessage')} />
         : (
-          <FlashList
+          <List
             data={matches}
             keyExtractor={(instrument) => instrument.id}
             keyboardDismissMode='on-drag'

@@ -11,13 +11,17 @@ import { SheetRedirect } from '#views/components/studio/sheet-redirect.js'
 import { SheetTransport } from '#views/components/studio/sheet-transport.js'
 import { RedoButton, UndoButton } from '#views/components/studio/transport-parts.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
+import { useScaledWindow } from '#views/hooks/use-scaled-window.js'
 
 import { NoteEditor } from './note-editor.js'
+
+const MIN_FULL_TITLE_WIDTH = 360
 
 export function NoteEditorSheet () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const closeSheet = useCloseSheet()
+  const isNarrow = useScaledWindow().width < MIN_FULL_TITLE_WIDTH
   const track = useSelector(selectSelectedTrack)
   const clip = useSelector(selectSelectedClip)
   useEffect(() => { dispatch(ensureClipSelected()) }, [dispatch])
@@ -25,7 +29,7 @@ export function NoteEditorSheet () {
 
   return (
     <Sheet
-      title={t('notes.title', { name: clip?.name || track.name })}
+      title={t(isNarrow ? 'notes.shortTitle' : 'notes.title', { name: clip?.name || track.name })}
       isFullWidth
       heightRatio={1}
       isScrollable={false}

@@ -14,6 +14,7 @@ import { Text } from '#views/components/common/text.js'
 import { Fader } from '#views/components/studio/fader.js'
 import { ToolBar } from '#views/components/studio/tool-bar.js'
 import { MAX_TIMELINE_FONT_SCALE } from '#views/components/timeline/dimensions.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
 import { getPitchName } from './pitch-names.js'
@@ -63,6 +64,7 @@ function VelocityFader ({ editing: { targetNotes, replaceTargets } }) {
 export function VelocityRow ({ editing }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  const isNarrow = useIsNarrowLayout()
   const { notes, selectedNotes, isSelecting, selectNotes, isKit } = editing
   if (notes.length === 0 || (isSelecting && selectedNotes.length === 0)) {
     return (
@@ -83,7 +85,7 @@ export function VelocityRow ({ editing }) {
         ? (
           <Chip
             isSelected
-            label={selectionName}
+            label={isNarrow && selectedNotes.length > 1 ? String(selectedNotes.length) : selectionName}
             aria-label={t('notes.deselect', { name: selectionName })}
             trailingIcon='close'
             onPress={() => selectNotes([])}

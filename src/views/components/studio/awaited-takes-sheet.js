@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
+import { selectPendingClips } from '#core/studio/selectors.js'
 import { Button } from '#views/components/common/button.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Text } from '#views/components/common/text.js'
@@ -16,12 +16,12 @@ export function AwaitedTakesSheet () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const closeSheet = useCloseSheet()
-  const pendingTakes = useSelector(selectPendingTakes)
-  const count = pendingTakes.length
+  const pendingClips = useSelector(selectPendingClips)
+  const count = pendingClips.length
   if (count === 0) return <SheetRedirect />
 
   function deletePendingClips () {
-    dispatch(submitOperation({ type: 'batch', operations: pendingTakes.map(({ clip }) => ({ type: 'deleteClip', clipId: clip.id })) }))
+    dispatch(submitOperation({ type: 'batch', operations: pendingClips.map((clip) => ({ type: 'deleteClip', clipId: clip.id })) }))
   }
 
   return (

@@ -10,6 +10,7 @@ import { formatDecibels } from '#core/studio/mixer-values.js'
 import { selectSelectedClip, selectSelectedTrack, selectTrackClips } from '#core/studio/selectors.js'
 import { formatTime } from '#core/studio/time-format.js'
 import { getVisibleSpan } from '#core/studio/viewport.js'
+import { spacing } from '#styles/spacing.js'
 import { Banner } from '#views/components/common/banner.js'
 import { Knob } from '#views/components/common/knob.js'
 import { Sheet } from '#views/components/common/sheet.js'
@@ -108,6 +109,6 @@ export function ClipSheet () {
 }
 
 const styles = StyleSheet.create({
-  knobs: { flexDirection: 'row', justifyContent: 'space-around' },
+  knobs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, justifyContent: 'space-around' },
   details: { textAlign: 'center' }
 })

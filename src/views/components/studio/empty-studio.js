@@ -14,6 +14,8 @@ import { useOpenSheet } from '#views/hooks/use-open-sheet.js'
 import { useStyles, useTheme } from '#views/hooks/use-theme.js'
 
 const MIN_OFFER_WIDTH = 130
+// The panel shares the screen with the timeline.
+const MAX_FONT_SCALE = 1.4
 const OFFERS = {
   record: { icon: 'microphone', colorIndex: 0 },
   instrument: { icon: 'piano', colorIndex: 2 },
@@ -26,11 +28,11 @@ function Offer ({ name, onPress }) {
   const { t } = useTranslation()
   const { trackColors } = useTheme()
   const styles = useStyles(createStyles)
-  const { fontScale } = useWindowDimensions()
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
   return (
     <Touchable aria-label={t(`studio.empty.${name}`)} onPress={onPress} style={[styles.offer, { flexBasis: MIN_OFFER_WIDTH * fontScale }]}>
       <Icon name={OFFERS[name].icon} size={22} color={trackColors[OFFERS[name].colorIndex]} />
-      <Text variant='smallStrong' style={styles.offerLabel}>{t(`studio.empty.${name}`)}</Text>
+      <Text variant='smallStrong' maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.offerLabel}>{t(`studio.empty.${name}`)}</Text>
     </Touchable>
   )
 }
@@ -46,7 +48,7 @@ export function EmptyStudio () {
 
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      <Text role='heading' variant='label' color='textSecondary'>
+      <Text role='heading' variant='label' color='textSecondary' maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {t(isPodcast ? 'studio.empty.podcastTitle' : 'studio.empty.musicTitle')}
       </Text>
       <View style={styles.offers}>

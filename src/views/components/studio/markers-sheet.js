@@ -1,5 +1,4 @@
 import { MAX_NAME_LENGTH } from '@roomtone/domain/limits.js'
-import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, useWindowDimensions } from 'react-native'
@@ -14,11 +13,13 @@ import { Button } from '#views/components/common/button.js'
 import { EmptyState } from '#views/components/common/empty-state.js'
 import { IconButton } from '#views/components/common/icon-button.js'
 import { ListRow } from '#views/components/common/list-row.js'
+import { List } from '#views/components/common/list.js'
 import { Menu } from '#views/components/common/menu.js'
 import { PromptDialog } from '#views/components/common/prompt-dialog.js'
 import { Sheet } from '#views/components/common/sheet.js'
 import { Text } from '#views/components/common/text.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 import { useStyles } from '#views/hooks/use-theme.js'
 
 import { SheetTransport } from './sheet-transport.js'
@@ -55,6 +56,7 @@ export function MarkersSheet () {
   const closeSheet = useCloseSheet()
   const markers = useSelector(selectMarkers)
   const addMarkerAtPlayhead = useAddMarker()
+  const isNarrow = useIsNarrowLayout()
   const { height } = useWindowDimensions()
   const [menuMarker, setMenuMarker] = useState(null)
   const [renamedMarker, setRenamedMarker] = useState(null)
@@ -80,6 +82,7 @@ export function MarkersSheet () {
     setRenamedMarker(null)
   }
 
+  const addButtonProps = { icon: 'plus', label: t('studio.markers.add'), onPress: addMarkerAtPlayhead }
   return (
     <Sheet
       title={t('studio.tools.markers')}
@@ -87,14 +90,14 @@ export function MarkersSheet () {
       isScrollable={markers.length === 0}
       isPadded={false}
       heightRatio={Math.min(1, PREFERRED_HEIGHT / height)}
-      headerAccessory={<Button variant='ghost' size='compact' icon='plus' label={t('studio.markers.add')} onPress={addMarkerAtPlayhead} />}
+      headerAccessory={isNarrow ? <IconButton {...addButtonProps} /> : <Button variant='ghost' size='compact' {...addButtonProps} />}
       footer={<SheetTransport />}
       onClose={closeSheet}
     >
       {markers.length === 0
         ? <EmptyState icon='flag-outline' title={t('studio.markers.emptyTitle')} message={t('studio.markers.emptyMessage')} />
         : (
-          <FlashList
+          <List
             data={markers}
             keyExtractor={(marker) => marker.id}
             renderItem={({ item }) => <MarkerRow marker={item} onOpenMenu={setMenuMarker} />}

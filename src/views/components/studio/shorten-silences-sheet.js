@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { getTotalLengthMs, rippleDeleteRanges } from '#core/studio/range-thunks.js'
-import { selectForegroundClips } from '#core/studio/selectors.js'
+import { selectForegroundClips, selectHasPendingClips } from '#core/studio/selectors.js'
 import { getSilenceCuts } from '#core/studio/silences.js'
 import { previewRangesChanged } from '#core/studio/slice.js'
 import { formatTime } from '#core/studio/time-format.js'
@@ -17,6 +16,7 @@ import { Sheet } from '#views/components/common/sheet.js'
 import { StatusText } from '#views/components/common/status-text.js'
 import { Text } from '#views/components/common/text.js'
 import { useCloseSheet } from '#views/hooks/use-close-sheet.js'
+import { useIsNarrowLayout } from '#views/hooks/use-scaled-window.js'
 
 import { AwaitedTakesSheet } from './awaited-takes-sheet.js'
 import { ChipField } from './field-group.js'
@@ -49,6 +49,7 @@ function SilenceCutsSheet () {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const closeSheet = useCloseSheet()
+  const isNarrow = useIsNarrowLayout()
   const isRecording = useSelector(selectIsTransportLocked)
   const { pauses, isLoading, missingAssetCount } = usePauses(useSelector(selectForegroundClips))
   const [minPauseMs, setMinPauseMs] = useState(1500)
@@ -74,11 +75,12 @@ function SilenceCutsSheet () {
 
   const isDisabled = cuts.length === 0 || isRecording
   const previewLabel = t(previewCount > 0 ? 'studio.silences.previewNext' : 'studio.silences.preview')
+  const previewIcon = previewedCut ? 'stop' : 'play'
   const footer = (
     <View style={styles.buttons}>
       <Button
         variant='secondary'
-        icon={previewedCut ? 'stop' : 'play'}
+        icon={isNarrow ? undefined : previewIcon}
         label={previewedCut ? t('studio.silences.stop') : previewLabel}
         disabled={isDisabled}
         onPress={togglePreview}
@@ -104,7 +106,7 @@ function SilenceCutsSheet () {
 }
 
 export function ShortenSilencesSheet () {
-  return useSelector(selectPendingTakes).length > 0 ? <AwaitedTakesSheet /> : <SilenceCutsSheet />
+  return useSelector(selectHasPendingClips) ? <AwaitedTakesSheet /> : <SilenceCutsSheet />
 }
 
 const styles = StyleSheet.create({

@@ -2,13 +2,19 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectPendingTakes } from '#core/group-recording/participant-selectors.js'
 import { selectAssetStatus } from '#core/media/selectors.js'
 import { submitOperation } from '#core/project/thunks.js'
 import { openInput } from '#core/recording/thunks.js'
 import { duplicateClip, splitClipAtPlayhead } from '#core/studio/clip-thunks.js'
 import { moveRangeEdgeToPlayhead, rippleDeleteRanges, startRangeSelection } from '#core/studio/range-thunks.js'
-import { selectIsPodcast, selectProjectLengthMs, selectSelectedClip, selectSelectedRange, selectSelectedTrack } from '#core/studio/selectors.js'
+import {
+  selectHasPendingClips,
+  selectIsPodcast,
+  selectProjectLengthMs,
+  selectSelectedClip,
+  selectSelectedRange,
+  selectSelectedTrack
+} from '#core/studio/selectors.js'
 import { rangeCleared, trackSelected } from '#core/studio/slice.js'
 import { retryUpload } from '#core/uploads/thunks.js'
 import { spacing } from '#styles/spacing.js'
@@ -51,7 +57,7 @@ function RangeTools ({ range, isVertical }) {
   const dispatch = useDispatch()
   useBackHandler(() => dispatch(rangeCleared()))
   const { createActionTool, createSheetTool } = useToolFactories()
-  const cutTool = useSelector(selectPendingTakes).length > 0
+  const cutTool = useSelector(selectHasPendingClips)
     ? createSheetTool('cutRange', 'content-cut', 'awaited-takes')
     : createActionTool('cutRange', 'content-cut', rippleDeleteRanges([range]))
   const tools = [

@@ -10,7 +10,8 @@ import { Touchable } from '#views/components/common/touchable.js'
 
 import { LABEL_LETTER_SPACING, splitTools, TOOL_PADDING } from './tool-layout.js'
 
-const MAX_FONT_SCALE = 1.5
+const MAX_FONT_SCALE = 1.3
+const ROW_PADDING = 2
 const COLUMN_WIDTH = 76
 const MAX_COLUMN_HEIGHT = 560
 const MIN_SINGLE_COLUMN_HEIGHT = 600
@@ -52,7 +53,7 @@ export function ToolBar ({ tools, isVertical = false }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false)
   const fontScale = Math.min(systemFontScale, MAX_FONT_SCALE)
   const menuLabel = t('studio.tools.more')
-  const { barTools, menuTools } = splitTools(tools, { width: isVertical ? Infinity : width, fontScale, menuLabel })
+  const { barTools, menuTools } = splitTools(tools, { width: isVertical ? Infinity : width - 2 * ROW_PADDING, fontScale, menuLabel })
   const menuButton = { label: menuLabel, icon: 'dots-horizontal', onPress: () => setIsMenuOpen(true) }
   const visibleTools = menuTools.length > 0 ? [...barTools, menuButton] : barTools
 
@@ -65,7 +66,7 @@ export function ToolBar ({ tools, isVertical = false }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', paddingHorizontal: ROW_PADDING },
   columns: { flexGrow: 1, maxHeight: MAX_COLUMN_HEIGHT, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-evenly' },
   tool: { minWidth: TOUCH_TARGET_SIZE, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2, padding: TOOL_PADDING },
   rowTool: { flexGrow: 1, paddingVertical: 7 },

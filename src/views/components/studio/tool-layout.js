@@ -1,11 +1,11 @@
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
-import { textVariants } from '#styles/typography.js'
+import { MONOSPACE_WIDTH_RATIO, textVariants } from '#styles/typography.js'
 
 export const TOOL_PADDING = 2
 export const LABEL_LETTER_SPACING = -0.5
 const LARGE_TEXT_PADDING = 6
 // Labels are monospace, so their widths are known before layout.
-const CHARACTER_WIDTH = 0.6 * textVariants.micro.fontSize
+const CHARACTER_WIDTH = MONOSPACE_WIDTH_RATIO * textVariants.micro.fontSize
 
 function getToolWidth (label, fontScale) {
   const labelWidth = label.length * (CHARACTER_WIDTH * fontScale + LABEL_LETTER_SPACING)

@@ -50,7 +50,7 @@ function LengthSummary () {
   const summary = range
     ? t('studio.range.summary', { time: formatTime(range.endMs - range.startMs, 1) })
     : t('studio.transport.lengthSummary', { time: formatTime(lengthMs) })
-  return <Text variant='caption' color='textSecondary' numberOfLines={1}>{summary}</Text>
+  return <Text variant='caption' color='textSecondary' numberOfLines={1} maxFontSizeMultiplier={1.2}>{summary}</Text>
 }
 
 function Summary () {
