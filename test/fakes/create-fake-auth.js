@@ -26,7 +26,6 @@ export function createFakeAuth ({ user = null, ...overrides } = {}) {
     async setDisplayName (displayName) {
       currentUser = { ...currentUser, displayName }
     },
-    refreshToken: async () => {},
     ...overrides
   }
 }
