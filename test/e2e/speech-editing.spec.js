@@ -5,7 +5,7 @@ import { expectNoAccessibilityViolations } from './support/accessibility.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton } from './support/navigation.js'
 import { createStudioProject } from './support/studio-project.js'
-import { dragBy, getClip, getPoint, openStudio } from './support/timeline.js'
+import { dragBy, getClip, getPoint, openStudio, touchPoints } from './support/timeline.js'
 
 // A podcast opens with ten seconds in this width.
 const TEN_SECOND_WIDTH = 64
@@ -49,6 +49,20 @@ test('a drag along the ruler marks a new range', async ({ openDevice }) => {
   await dragBy(page, { x: x + 2 * TEN_SECOND_WIDTH, y }, { x: -1.5 * TEN_SECOND_WIDTH })
 
   await expect(page.getByText('0:15.0 selected')).toBeVisible()
+})
+
+test('a hold and drag on a track marks a new range', async ({ openDevice }) => {
+  const page = await openEpisode(openDevice)
+  await getButton(page, 'Range').click()
+  const point = await getPoint(getClip(page, 'Answer'), 0.9)
+
+  const touch = await touchPoints(page, [point])
+  // The range shrinks to its two borders when the hold begins a new one.
+  await expect(page.getByTestId('lanes').getByTestId('selected-range')).toHaveCSS('width', '2px')
+  await touch.moveTo([{ ...point, x: point.x - TEN_SECOND_WIDTH }])
+  await touch.lift()
+
+  await expect(page.getByText('0:10.0 selected')).toBeVisible()
 })
 
 test('shortening silences removes only the pause that both voices share', async ({ openDevice }) => {

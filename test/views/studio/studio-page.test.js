@@ -254,6 +254,12 @@ describe('a podcast with a guest’s take still to arrive', () => {
     return app
   }
 
+  test('announces no end for the take', async () => {
+    await renderEpisode()
+
+    expect(getSlider(/^Guest, Vocals, from 0:00.0/)).toBeOnTheScreen()
+  })
+
   test('refuses to cut every track', async () => {
     const { store, getProjectState } = await renderEpisode()
 

@@ -26,7 +26,7 @@ export function AwaitedTakesSheet () {
 
   return (
     <Sheet title={t('studio.awaitedTakes.title', { count })} onClose={closeSheet}>
-      <Text color='textSecondary'>{t('studio.awaitedTakes.message')}</Text>
+      <Text variant='body' color='textSecondary'>{t('studio.awaitedTakes.message')}</Text>
       <PendingTakes />
       <Button variant='secondary' label={t('studio.awaitedTakes.skip', { count })} onPress={deletePendingClips} />
       <Text variant='bodySmall' color='textSecondary'>{t('studio.awaitedTakes.skipHint')}</Text>
