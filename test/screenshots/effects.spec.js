@@ -1,10 +1,11 @@
 import { MAX_EFFECTS_PER_TRACK } from '@roomtone/domain/limits.js'
+import { getVoiceTrackId } from '@roomtone/domain/templates.js'
 import { setAirplaneMode } from '#test/e2e/support/device.js'
 import { openCleanUpSheet, openEffectsSheet, setSubscriptionStatus } from '#test/e2e/support/effects.js'
 import { expect, test } from '#test/e2e/support/fixtures.js'
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
 import { getButton } from '#test/e2e/support/navigation.js'
-import { closeClients } from '#test/integration/emulator-client.js'
+import { closeClients, submitTestOperations } from '#test/integration/emulator-client.js'
 
 const LONG_NAME = 'Lead vocal with the big chorus doubles and every ad lib from the second session'
 
@@ -39,6 +40,13 @@ test('effects', async ({ openDevice }) => {
   await saveScreenshot(page, 'effects-offline-delay')
 })
 
+test('effects without a track', async ({ openDevice }) => {
+  const { page, owner, projectId } = await openEffectsSheet(openDevice, [])
+  await submitTestOperations(owner, projectId, [{ type: 'deleteTrack', trackId: 'vocals' }])
+  await expect(page.getByRole('dialog').getByText('No tracks yet')).toBeVisible()
+  await saveScreenshot(page, 'effects-no-track')
+})
+
 test('full effect chain', async ({ openDevice }) => {
   const { page } = await openEffectsSheet(openDevice, Array(MAX_EFFECTS_PER_TRACK).fill({ type: 'noiseReduction' }))
   await page.getByRole('alert').scrollIntoViewIfNeeded()
@@ -68,4 +76,12 @@ test('clean up', async ({ openDevice }) => {
   await getButton(page, 'Level voices').click()
   await expect(page.getByText(/^(Up|Down) /).first()).toBeVisible()
   await saveScreenshot(page, 'clean-up-leveled')
+})
+
+test('clean up without voices', async ({ openDevice }) => {
+  const { page, owner, projectId } = await openCleanUpSheet(openDevice)
+  const trackIds = [getVoiceTrackId(owner.uid), 'guest', 'music']
+  await submitTestOperations(owner, projectId, trackIds.map((trackId) => ({ type: 'deleteTrack', trackId })))
+  await expect(page.getByText('No voices yet')).toBeVisible()
+  await saveScreenshot(page, 'clean-up-empty')
 })

@@ -5,6 +5,7 @@ import { createPodcast, emitEngineEvent, gatherGroup, openInStudio, recordUntil,
 import { saveScreenshot } from '#test/e2e/support/screenshots.js'
 import { createStudioProject } from '#test/e2e/support/studio-project.js'
 import { selectClip } from '#test/e2e/support/timeline.js'
+import { submitTestOperations } from '#test/integration/emulator-client.js'
 
 const HEADSET_PORT = { id: 'headset', name: 'Test headset with a long product name', kind: 'bluetooth', sampleRate: 16000 }
 const BLUETOOTH_ROUTE = {
@@ -71,6 +72,22 @@ test('recording without storage', async ({ openDevice }) => {
   await saveScreenshot(page, 'record-no-storage')
 })
 
+test('storage that fills up during a take', async ({ openDevice }) => {
+  const { owner, title } = await createStudioProject()
+  const page = await openInStudio(openDevice, { user: owner, title })
+  await getButton(page, 'Record').click()
+  await waitForTimeLeft(page, '59:58')
+  await setFreeBytes(page, 0)
+  await saveWhenShown(page, 'Your phone is full', 'record-storage-full')
+})
+
+test('recording with a busy microphone', async ({ openDevice }) => {
+  const { owner, title } = await createStudioProject()
+  const page = await openInStudio(openDevice, { user: owner, title, microphone: { type: 'busy' } })
+  await getButton(page, 'Record').click()
+  await saveWhenShown(page, 'The microphone is busy', 'record-microphone-busy')
+})
+
 test('group sheet with nobody to record with', async ({ openDevice }) => {
   const { users: [user], title } = await createPodcast([])
   const page = await openInStudio(openDevice, { user, title })
@@ -94,12 +111,14 @@ test('takes', async ({ openDevice }) => {
       takeGroupId: 'take'
     }
   }))
-  const { owner, title } = await createStudioProject({ assets: [{ id: 'take', durationSeconds: 12 }], createOperations })
+  const { owner, projectId, title } = await createStudioProject({ assets: [{ id: 'take', durationSeconds: 12 }], createOperations })
   const page = await openInStudio(openDevice, { user: owner, title, hasTouch: true })
   await selectClip(page, 'Take 1.3')
   await getButton(page, 'Takes').click()
   await expect(page.getByRole('radio').locator('svg')).toHaveCount(3)
   await saveWhenShown(page, 'Delete the other takes', 'takes')
+  await submitTestOperations(owner, projectId, [{ type: 'deleteTrack', trackId: 'vocals' }])
+  await saveWhenShown(page, 'No takes to choose from', 'takes-empty')
 })
 
 test('group recording', async ({ openDevice }) => {

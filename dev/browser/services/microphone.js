@@ -13,6 +13,7 @@ function openTestSignal (audioContext, signal) {
 }
 
 async function openSource (audioContext, signal) {
+  if (signal.type === 'busy') throw new Error('Another app is using the microphone')
   if (signal.type !== 'system') return openTestSignal(audioContext, signal)
   try {
     const stream = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED_INPUT })
