@@ -19,6 +19,6 @@ export function createGroupRecordingFunctions (dependencies) {
     createGroupRecording: defineUserAction(dependencies, createGroupRecording, { projectId: idSchema, positionMs: positionSchema }),
     joinGroupRecording: defineUserAction(dependencies, joinGroupRecording, recordingFields),
     startGroupCountdown: defineUserAction(dependencies, startGroupCountdown, recordingFields),
-    stopGroupRecording: defineUserAction(dependencies, stopGroupRecording, recordingFields)
+    stopGroupRecording: defineUserAction(dependencies, stopGroupRecording, { ...recordingFields, onlyIfAlone: z.boolean().optional() })
   }
 }

@@ -9,6 +9,15 @@ function getRecordings (firestore, projectId) {
   return getProjectReference(firestore, projectId).collection('groupRecordings')
 }
 
+function getParticipants (firestore, projectId) {
+  return getProjectReference(firestore, projectId).collection('groupParticipants')
+}
+
+async function readOtherParticipants (transaction, firestore, { projectId, recordingId, userId }) {
+  const { docs } = await transaction.get(getParticipants(firestore, projectId).where('recordingId', '==', recordingId))
+  return docs.filter(({ id }) => id !== userId)
+}
+
 async function readRecording (transaction, reference) {
   const snapshot = await transaction.get(reference)
   if (!snapshot.exists) throw createRefusal('not-found', 'notFound', `Group recording ${reference.id} does not exist`)
@@ -39,12 +48,10 @@ export async function createGroupRecording ({ firestore, clock }, { projectId, p
 
 /** Creates the caller's participant document. The rules let a member only update it, so a recording has at most six. */
 export function joinGroupRecording ({ firestore, clock }, { projectId, recordingId, userId }) {
-  const participants = getProjectReference(firestore, projectId).collection('groupParticipants')
   return firestore.runTransaction(async (transaction) => {
     checkMember(await transaction.get(getMembershipReference(firestore, { projectId, userId })))
     checkActive(await readRecording(transaction, getRecordings(firestore, projectId).doc(recordingId)), clock.getTimeMs())
-    const { docs } = await transaction.get(participants.where('recordingId', '==', recordingId))
-    const others = docs.filter(({ id }) => id !== userId)
+    const others = await readOtherParticipants(transaction, firestore, { projectId, recordingId, userId })
     if (others.length >= MAX_PARTICIPANT_COUNT) {
       const absentParticipant = others.find((participant) => !isParticipantPresent(participant.data()))
       if (!absentParticipant) {
@@ -53,7 +60,7 @@ export function joinGroupRecording ({ firestore, clock }, { projectId, recording
       transaction.delete(absentParticipant.ref)
     }
     const participant = { recordingId, state: 'ready', assetId: null, trackId: null, isMuted: false }
-    transaction.set(participants.doc(userId), { ...participant, updatedAt: FieldValue.serverTimestamp() })
+    transaction.set(getParticipants(firestore, projectId).doc(userId), { ...participant, updatedAt: FieldValue.serverTimestamp() })
   })
 }
 
@@ -63,7 +70,7 @@ async function updateRecording ({ firestore, clock }, { projectId, recordingId, 
   const reference = getRecordings(firestore, projectId).doc(recordingId)
   return firestore.runTransaction(async (transaction) => {
     const recording = await readRecording(transaction, reference)
-    const updatedRecording = { ...recording, ...getChanges(recording, clock.getTimeMs()) }
+    const updatedRecording = { ...recording, ...await getChanges(recording, clock.getTimeMs(), transaction) }
     transaction.set(reference, updatedRecording)
     return updatedRecording
   })
@@ -76,6 +83,11 @@ export function startGroupCountdown (dependencies, request) {
   })
 }
 
+/** With `onlyIfAlone`, the recording continues if anyone but the caller is in it. */
 export function stopGroupRecording (dependencies, request) {
-  return updateRecording(dependencies, request, (recording, timeMs) => ({ stoppedAt: recording.stoppedAt ?? timeMs }))
+  return updateRecording(dependencies, request, async (recording, timeMs, transaction) => {
+    const others = request.onlyIfAlone ? await readOtherParticipants(transaction, dependencies.firestore, request) : []
+    if (others.some((participant) => isParticipantPresent(participant.data()))) return {}
+    return { stoppedAt: recording.stoppedAt ?? timeMs }
+  })
 }

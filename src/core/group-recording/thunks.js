@@ -97,13 +97,13 @@ export function startGroupCountdown () {
   }
 }
 
-function sendStop (ids) {
+function sendStop (request) {
   return async (dispatch, getState) => {
     const isSameSession = createSessionCheck(getState)
     for (let failureCount = 1; isSameSession(); failureCount++) {
       try {
-        await dispatch(callForRecording('stopGroupRecording', ids))
-        dispatch(noticeShown({ messageKey: 'groupRecording.notices.ended' }))
+        const { stoppedAt } = await dispatch(callForRecording('stopGroupRecording', request))
+        if (stoppedAt !== null) dispatch(noticeShown({ messageKey: 'groupRecording.notices.ended' }))
         return
       } catch (error) {
         if (failureCount === 1) dispatch(noticeShown({ messageKey: 'groupRecording.notices.stopFailed' }))
@@ -115,17 +115,20 @@ function sendStop (ids) {
 }
 
 /** Ends the user's own take at once, and everyone else's when the server can be reached. */
-export function stopGroupRecording () {
+export function stopGroupRecording ({ onlyIfAlone = false } = {}) {
   return (dispatch, getState) => {
     const ids = selectJoinedIds(getState())
     dispatch(groupLeft())
-    dispatch(sendStop(ids))
+    dispatch(sendStop({ ...ids, onlyIfAlone }))
   }
 }
 
-/** The last person to leave ends the recording. */
+/** The last person to leave ends the recording. The server checks again, because someone can join before the request arrives. */
 export function leaveGroupRecording () {
-  return (dispatch, getState) => dispatch(selectOtherParticipantCount(getState()) === 0 ? stopGroupRecording() : groupLeft())
+  return (dispatch, getState) => {
+    const isAlone = selectOtherParticipantCount(getState()) === 0
+    return dispatch(isAlone ? stopGroupRecording({ onlyIfAlone: true }) : groupLeft())
+  }
 }
 
 /** The record button inside a group: starts the countdown, or asks whom to stop. */
@@ -134,7 +137,7 @@ export function advanceGroupRecording () {
     const phase = selectGroupPhase(getState())
     if (phase === 'waiting') return dispatch(startGroupCountdown())
     if (phase === 'joining') return
-    return dispatch(selectOtherParticipantCount(getState()) === 0 ? stopGroupRecording() : dialogShown('stopGroup'))
+    return dispatch(selectOtherParticipantCount(getState()) === 0 ? leaveGroupRecording() : dialogShown('stopGroup'))
   }
 }
 

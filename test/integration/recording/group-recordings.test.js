@@ -17,7 +17,8 @@ async function openRecording () {
   await addTestMember(host, projectId, guest)
   const create = (user) => server.call(user, 'createGroupRecording', { projectId, positionMs: 0 })
   const recording = await create(host)
-  return { projectId, recording, create, call: (user, name) => server.call(user, name, { projectId, recordingId: recording.id }) }
+  const call = (user, name, fields) => server.call(user, name, { projectId, recordingId: recording.id, ...fields })
+  return { projectId, recording, create, call }
 }
 
 test('a second person who starts gets the recording that is already open', async () => {
@@ -55,6 +56,24 @@ test('any member can stop, and the first stop sets the end', async () => {
   const { stoppedAt } = await call(host, 'stopGroupRecording')
 
   assert.equal(stoppedAt, expectedEnd)
+})
+
+test('a stop with onlyIfAlone ends a recording that only the caller has joined', async () => {
+  const { call } = await openRecording()
+  await call(host, 'joinGroupRecording')
+
+  const { stoppedAt } = await call(host, 'stopGroupRecording', { onlyIfAlone: true })
+
+  assert.equal(stoppedAt, server.clock.getTimeMs())
+})
+
+test('a stop with onlyIfAlone does not end a recording that someone else has joined', async () => {
+  const { call } = await openRecording()
+  await call(guest, 'joinGroupRecording')
+
+  const { stoppedAt } = await call(host, 'stopGroupRecording', { onlyIfAlone: true })
+
+  assert.equal(stoppedAt, null)
 })
 
 test('a stopped recording cannot start', async () => {

@@ -189,6 +189,19 @@ test('a Stop that did not reach the server is sent again', async () => {
   assert.equal(phone.select(selectActiveRecording, phone.getServerTimeMs()), null)
 })
 
+for (const [label, createAction] of [['Leave', leaveGroupRecording], ['Record', toggleRecording]]) {
+  test(`${label} while alone and offline does not later stop someone who has joined since`, async () => {
+    const phone = await startGroupTake(1000)
+    phone.server.isReachable = false
+    await phone.act(createAction())
+    Object.assign(phone.server, { isReachable: true, hasOtherParticipant: true })
+
+    await phone.run(1000)
+
+    assert.equal(phone.select(selectActiveRecording, phone.getServerTimeMs())?.id, 'recording')
+  })
+}
+
 test('Record starts no solo take while the user is joining', async () => {
   const phone = await receiveInvitation()
   phone.server.isAnswering = false

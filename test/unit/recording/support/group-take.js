@@ -13,16 +13,18 @@ export const HOST = { userId: 'host', displayName: 'Test Host', colorIndex: 1, r
 
 /** Returns a guest's phone in a project whose host has opened a group recording. */
 export async function receiveInvitation ({ type = 'podcast' } = {}) {
-  const server = { isReachable: true, isAnswering: true }
-  const createServerFunction = (getResult) => async () => {
+  const server = { isReachable: true, isAnswering: true, hasOtherParticipant: false }
+  const createServerFunction = (getResult) => async (data) => {
     if (!server.isReachable) throw createNetworkError()
     if (!server.isAnswering) return new Promise(() => {})
-    return getResult()
+    return getResult(data)
   }
   const functions = {
     getServerTime: createServerFunction(() => ({ serverTimeMs: getServerTimeMs() })),
     joinGroupRecording: createServerFunction(() => null),
-    stopGroupRecording: createServerFunction(() => ({ ...recording, stoppedAt: getServerTimeMs() })),
+    stopGroupRecording: createServerFunction(({ onlyIfAlone }) => {
+      return onlyIfAlone && server.hasOtherParticipant ? { ...recording } : { ...recording, stoppedAt: getServerTimeMs() }
+    }),
     finalizeAsset: createServerFunction(() => ({ durationMs: 90000 }))
   }
   const phone = await openStudio({ type, backend: createFakeBackend({ functions }) })
