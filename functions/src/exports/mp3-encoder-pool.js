@@ -1,6 +1,6 @@
 import { startWorker } from '#functions/workers/start-worker.js'
 
-// One encoder keeps its stream open until the next one is spliced to it, while the other is at work.
+// One encoder keeps its stream open until the next one is spliced to it, while the other encodes a section.
 const ENCODERS_PER_WORKER = 2
 
 /**

@@ -1,6 +1,6 @@
 import { getPacketByteCount } from './mp3-format.js'
 
-// An encoder hears silence before its input, which distorts its first packets.
+// An encoder assumes silence before its input, which distorts its first packets.
 const MIN_SPLICE_PACKET_INDEX = 4
 
 // The layout of an MPEG-1 Layer III packet without a checksum (ISO/IEC 11172-3). Its side information follows the header.
