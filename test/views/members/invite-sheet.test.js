@@ -1,7 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 
 import { networkStatusChanged } from '#core/connection/slice.js'
+import { projectCreated } from '#core/project/events.js'
 import { userSignedIn } from '#core/session/slice.js'
+import { queueCreated, queuesLoaded } from '#core/sync/slice.js'
 import { buildProject } from '#test/builders.js'
 import { createCallError } from '#test/fakes/call-errors.js'
 import { createFakeAuth, TEST_USER } from '#test/fakes/create-fake-auth.js'
@@ -74,4 +76,23 @@ test('an editor is told that only the owner invites', async () => {
   await renderSheet({ ownerId: 'another-user' })
 
   expect(screen.getByText('Only the owner can invite or remove people.')).toBeOnTheScreen()
+})
+
+test('a sheet that opens before the server has the project loads afterwards', async () => {
+  const projectState = buildProject({ ownerId: TEST_USER.uid })
+  const projectId = projectState.project.id
+  const backend = createFakeBackend({ documents: { invites: [] } })
+  const subscribeToQuery = jest.spyOn(backend, 'subscribeToQuery').mockImplementation((query, onNext, onError) => {
+    queueMicrotask(() => onError({ code: 'permission-denied' }))
+    return () => {}
+  })
+  const { store } = await renderWithApp(<InviteSheet />, {
+    services: { backend },
+    actions: [queuesLoaded({}), queueCreated({ projectId, clientId: 'client-1', newProject: {} }), openProjectState(projectState)]
+  })
+
+  subscribeToQuery.mockRestore()
+  await act(async () => store.dispatch(projectCreated({ projectId })))
+
+  expect(await screen.findByRole('button', { name: 'Create link' })).toBeOnTheScreen()
 })

@@ -26,9 +26,12 @@ function OwnerContent ({ project }) {
   const isOffline = useSelector(selectIsOffline)
   const isOnServer = useSelector((state) => selectIsProjectOnServer(state, project.id))
   const [invites, setInvites] = useState(null)
-  const isLoaded = isOnServer && invites !== null
+  const isLoaded = invites !== null
 
-  useEffect(() => dispatch(watchOpenInvites(project.id, setInvites)), [dispatch, project.id])
+  // The rules deny the query until the server has the project.
+  useEffect(() => {
+    if (isOnServer) return dispatch(watchOpenInvites(project.id, setInvites))
+  }, [dispatch, isOnServer, project.id])
 
   return (
     <>
