@@ -5,6 +5,7 @@ import { createPendingClip } from '#core/recording/pending-clip.js'
 import { rippleDeleteRanges } from '#core/studio/range-thunks.js'
 import { buildClip, buildMarker, buildProject, buildTrack } from '#test/builders.js'
 import { createCallError } from '#test/fakes/call-errors.js'
+import { ADD_TRACK_HEIGHT, LANE_HEIGHT } from '#views/components/timeline/dimensions.js'
 
 import { getSlider, pressControl, renderStudio, renderStudioPage, runAction } from './render-studio.js'
 
@@ -72,6 +73,16 @@ describe('the ruler', () => {
     await runAction(getSlider('Playhead'), 'increment')
 
     expect(getSlider('Playhead')).toHaveAccessibilityValue({ text: '0:02.0' })
+  })
+})
+
+describe('the track headers', () => {
+  test('lie within their parent, because a phone drops touches outside it', async () => {
+    const tracks = Array.from({ length: 12 }, (_, index) => buildTrack({ id: `track-${index}` }))
+
+    await renderStudio(buildProject({ tracks }))
+
+    expect(screen.getByTestId('row-headers')).toHaveStyle({ height: 12 * LANE_HEIGHT + ADD_TRACK_HEIGHT })
   })
 })
 

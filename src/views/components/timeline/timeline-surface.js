@@ -39,7 +39,7 @@ function useRowScrollGesture () {
  */
 export function TimelineSurface ({ corner, ruler, rowHeaders, headerGesture, laneGesture, lanesTestId, overlay, children }) {
   const styles = useStyles(createStyles)
-  const { width } = useFrame()
+  const { width, contentHeight } = useFrame()
   const rowScrollGesture = useRowScrollGesture()
 
   return (
@@ -48,7 +48,10 @@ export function TimelineSurface ({ corner, ruler, rowHeaders, headerGesture, lan
         <View style={styles.corner}>{corner}</View>
         <GestureDetector gesture={headerGesture ? Gesture.Race(headerGesture, rowScrollGesture) : rowScrollGesture}>
           <View collapsable={false} style={styles.clipped}>
-            <RowLayer>{rowHeaders}</RowLayer>
+            <RowLayer>
+              {/* A phone drops touches outside a view's laid-out content, which does not follow a row's animated transform. */}
+              <View testID='row-headers' style={{ height: contentHeight }}>{rowHeaders}</View>
+            </RowLayer>
           </View>
         </GestureDetector>
       </View>
