@@ -1,3 +1,5 @@
+import { subtractNotes } from '@roomtone/domain/operations/notes.js'
+
 import { findTouchedItem } from './hit-testing.js'
 import { getTickRange } from './note-edits.js'
 
@@ -50,6 +52,16 @@ export function placeNotes ({ block, part, placement }, { timebase, rowPitches }
     pitch: rowPitches[rowPitches.indexOf(note.pitch) + placement.rowIndex - block.rowIndex],
     startTick: note.startTick + shiftTicks
   }))
+}
+
+/** Returns `{ previousNotes, nextNotes }` for `drop`, without the dragged notes that a collaborator has since taken out of `notes`. */
+export function getDropEdit (drop, notes, roll) {
+  const draggedNotes = drop.block.notes
+  const staleNotes = new Set(subtractNotes(draggedNotes, notes))
+  return {
+    previousNotes: draggedNotes.filter((note) => !staleNotes.has(note)),
+    nextNotes: placeNotes(drop, roll).filter((note, index) => !staleNotes.has(draggedNotes[index]))
+  }
 }
 
 /**

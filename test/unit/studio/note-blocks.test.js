@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { getDraggedPlacement } from '#core/studio/block-drag.js'
-import { createNoteBlock, findNoteAt, getMarqueeArea, listNotesInArea, placeNotes } from '#core/studio/note-blocks.js'
+import { createNoteBlock, findNoteAt, getDropEdit, getMarqueeArea, listNotesInArea, placeNotes } from '#core/studio/note-blocks.js'
 import { createNoteTimebase } from '#core/studio/note-edits.js'
 import { buildNote, buildNoteClip } from '#test/builders.js'
 
@@ -39,6 +39,14 @@ test('a dropped note is stored relative to the source of a trimmed clip', () => 
   const notes = placeNotes({ block, part: 'body', placement: { rowIndex: 2, startMs: 2500, endMs: 2750 } }, roll)
 
   assert.deepEqual(notes, [{ pitch: 62, velocity: 80, startTick: 1920, lengthTicks: 480 }])
+})
+
+test('a drop leaves out a note that a collaborator deleted during the drag', () => {
+  const drop = { block: createNoteBlock(PHRASE, ROLL), part: 'body', placement: { rowIndex: 2, startMs: 500, endMs: 1250 } }
+
+  const edit = getDropEdit(drop, [PHRASE[1]], ROLL)
+
+  assert.deepEqual(edit, { previousNotes: [PHRASE[1]], nextNotes: [{ ...PHRASE[1], startTick: 1930 }] })
 })
 
 test('a rectangle that is drawn upwards encloses the notes that it touches', () => {

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { seekPlayback } from '#core/playback/thunks.js'
-import { createMarqueeBlock, createNoteBlock, findNoteAt, getMarqueeArea, listNotesInArea, placeNotes } from '#core/studio/note-blocks.js'
+import { createMarqueeBlock, createNoteBlock, findNoteAt, getDropEdit, getMarqueeArea, listNotesInArea } from '#core/studio/note-blocks.js'
 import { TOUCH_TARGET_SIZE } from '#styles/spacing.js'
 import { useBlockDrag } from '#views/components/timeline/use-block-drag.js'
 import { useLaneGesture } from '#views/components/timeline/use-lane-gesture.js'
@@ -22,9 +22,12 @@ export function usePianoRollGestures (editing) {
   function dropBlock (drop) {
     const { block, placement } = drop
     if (block.kind === 'playhead') return dispatch(seekPlayback(placement.startMs))
-    if (block.kind !== 'marquee') return editing.replaceAndSelect(block.notes, placeNotes(drop, roll))
-    const enclosedNotes = listNotesInArea(notes, getMarqueeArea(block.rowIndex, placement), roll)
-    selectNotes(isSelecting ? [...selectedNotes, ...enclosedNotes] : enclosedNotes)
+    if (block.kind === 'marquee') {
+      const enclosedNotes = listNotesInArea(notes, getMarqueeArea(block.rowIndex, placement), roll)
+      return selectNotes(isSelecting ? [...selectedNotes, ...enclosedNotes] : enclosedNotes)
+    }
+    const { previousNotes, nextNotes } = getDropEdit(drop, notes, roll)
+    editing.replaceAndSelect(previousNotes, nextNotes)
   }
 
   const toggleNoteAt = useCallback((point) => {
