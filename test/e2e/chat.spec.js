@@ -47,6 +47,16 @@ test('the chat counts another member who has the project open as online', async 
   await expect(page.getByText('1 online')).toBeVisible()
 })
 
+test("a member's message appears in another member's open chat", async ({ openDevice }) => {
+  const { owner, guest } = await createSharedProject()
+  const [ownerPage, guestPage] = await Promise.all([owner, guest].map((user) => openInStudio(openDevice, { user, title: 'Demo' })))
+  await Promise.all([ownerPage, guestPage].map(openChat))
+
+  await sendChatMessage(ownerPage, 'Moved the verse')
+
+  await expect(guestPage.getByTestId('chat-message')).toContainText('Moved the verse')
+})
+
 test('a new message counts as unread', async ({ openDevice }) => {
   const { owner, guest, projectId } = await createSharedProject()
   const page = await openInStudio(openDevice, { user: owner, title: 'Demo' })

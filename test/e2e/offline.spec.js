@@ -31,6 +31,7 @@ test('an edit made offline reaches another device after a relaunch', async ({ op
 
   await setAirplaneMode(page, false)
 
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible()
   const otherPage = await openDevice({ user: owner })
   await openStudio(otherPage, 'Demo')
   await expect(getClip(otherPage, 'Chorus')).toBeVisible()

@@ -76,7 +76,7 @@ test('shortening silences removes only the pause that both voices share', async 
   await expect(getClip(page, 'Question, Test Host, 0:08.2 to 0:10.5')).toBeVisible()
 })
 
-test('the preview of a cut skips the pause and stops', async ({ openDevice }) => {
+test('the preview of a cut skips the pause and stops, without an edit', async ({ openDevice }) => {
   const page = await openEpisode(openDevice)
   await getButton(page, 'Silences').click()
   const skipToCutEnd = page.waitForFunction(() => document.querySelector('[aria-label="Playhead"][aria-valuenow="17750"]'))
@@ -85,6 +85,7 @@ test('the preview of a cut skips the pause and stops', async ({ openDevice }) =>
 
   await skipToCutEnd
   await expect(getButton(page, 'Next cut')).toBeVisible()
+  await expect(getButton(page, 'Undo')).toBeDisabled()
 })
 
 test('a marker in the list moves the playhead to it', async ({ openDevice }) => {

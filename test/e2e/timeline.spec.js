@@ -70,7 +70,7 @@ test("a collaborator sees a member's move", async ({ openDevice }) => {
   await expect(getClip(guestPage, 'Verse, Vocals, 0:04.0 to 0:08.0')).toBeVisible()
 })
 
-test('a track that is held and dragged down changes places with the next', async ({ openDevice }) => {
+test('a track that is held and dragged down swaps rows with the next', async ({ openDevice }) => {
   const page = await openSong(openDevice, await createSong())
   const point = await getVocalsNamePoint(page)
 

@@ -156,6 +156,15 @@ test('a take that has not arrived is drawn up to where its group stopped', async
   expect(screen.getByTestId('awaited-clip')).toHaveStyle({ width: 128 })
 })
 
+test('a pending clip is hidden during a group take', async () => {
+  const clip = buildClip(createPendingClip({ assetId: 'take', trackId: TRACK.id, name: 'Take 1', startMs: 0 }))
+  const take = { assetId: 'take', trackId: TRACK.id, name: 'Take 1', startMs: 0, groupRecordingId: 'recording' }
+
+  await renderWithActions([takeStarted(take)], { clips: [clip] })
+
+  expect(screen.queryByTestId('clip')).toBeNull()
+})
+
 test('a group on the speaker is asked for headphones', async () => {
   await renderLobby({ output: SPEAKER })
 
