@@ -1,9 +1,12 @@
 import { readFile } from 'node:fs/promises'
 
+import { convertFramesToMs } from '@roomtone/domain/time.js'
+
 import { decodeFile } from '#test/support/ffmpeg.js'
 import { measureToneDb, splitIntoWindows } from '#test/support/measurements.js'
 
 import { expectNoAccessibilityViolations } from './support/accessibility.js'
+import { setMicrophone } from './support/device.js'
 import { expect, test } from './support/fixtures.js'
 import { getButton } from './support/navigation.js'
 import { createPodcast, gatherGroup, measureOutput, openInStudio, waitForTimeLeft } from './support/recording.js'
@@ -14,10 +17,30 @@ const WINDOW_FRAMES = 480
 const AUDIBLE_DB = -30
 // The start of one tone spreads over all frequencies for a moment, so a tone must fill 200 ms in total.
 const MIN_WINDOW_COUNT = 20
+const ONSET_WINDOW_COUNT = 5
+// A busy browser's audio clock lags the wall clock. test/unit/recording/alignment.test.js checks the 20 ms target.
+const ALIGNMENT_TOLERANCE_MS = 400
+
+const createTone = (frequencyHz) => ({ type: 'tone', frequencyHz, gain: 0.2 })
 
 function listAudibleFrequencies (windows) {
   const countAudibleWindows = (frequencyHz) => windows.filter((window) => measureToneDb(window, frequencyHz) > AUDIBLE_DB).length
   return FREQUENCIES_HZ.filter((frequencyHz) => countAudibleWindows(frequencyHz) >= MIN_WINDOW_COUNT)
+}
+
+/** Returns a negative time if `samples` lack the tone. */
+function findOnsetMs (samples, frequencyHz) {
+  const levelsDb = splitIntoWindows(samples, WINDOW_FRAMES).map((window) => measureToneDb(window, frequencyHz))
+  const windowIndex = levelsDb.findIndex((_, index) => Math.min(...levelsDb.slice(index, index + ONSET_WINDOW_COUNT)) > AUDIBLE_DB)
+  return convertFramesToMs(windowIndex * WINDOW_FRAMES)
+}
+
+/** Resolves with the time at which the page's microphone began to hear the tone. */
+function startTone (page, frequencyHz) {
+  return page.evaluate((microphone) => {
+    window.roomtoneDevice.updateSettings({ microphone })
+    return Date.now()
+  }, createTone(frequencyHz))
 }
 
 /** A busy machine drops talkback packets, so this judges all the output that it has measured so far. */
@@ -32,9 +55,7 @@ async function expectHeardFrequencies (page, expectedFrequenciesHz) {
 /** Resolves with the pages of a host and the guests. Each microphone hears its own tone of FREQUENCIES_HZ. */
 async function openPodcast (openDevice, guestNames) {
   const { users, title } = await createPodcast(guestNames)
-  return Promise.all(users.map((user, index) => {
-    return openInStudio(openDevice, { user, title, microphone: { type: 'tone', frequencyHz: FREQUENCIES_HZ[index], gain: 0.2 } })
-  }))
+  return Promise.all(users.map((user, index) => openInStudio(openDevice, { user, title, microphone: createTone(FREQUENCIES_HZ[index]) })))
 }
 
 async function joinGroup (pages) {
@@ -80,18 +101,26 @@ test('each of three people hears the other two during a take', async ({ openDevi
   for (const [index, page] of pages.entries()) await expectHeardFrequencies(page, FREQUENCIES_HZ.toSpliced(index, 1))
 })
 
-// A browser's audio clock falls behind when the machine is busy, so test/unit/recording/alignment.test.js checks
-// the alignment on simulated clocks.
-test('the export of a group take holds every participant', async ({ openDevice }) => {
+test('the export of a group take holds three people, aligned', async ({ openDevice }) => {
   test.slow()
-  const pages = await openPodcast(openDevice, ['Test Guest'])
+  const pages = await openPodcast(openDevice, ['First Guest', 'Second Guest'])
   const [hostPage] = pages
+  for (const page of pages) await setMicrophone(page, { type: 'silence' })
   await startGroupTake(pages)
+  const toneStartTimesMs = []
+  for (const [index, page] of pages.entries()) {
+    toneStartTimesMs.push(await startTone(page, FREQUENCIES_HZ[index]))
+    await waitForTimeLeft(page, `59:5${5 - index}`)
+  }
+  await expectHeardFrequencies(hostPage, FREQUENCIES_HZ.slice(1))
   await getButton(hostPage, 'Stop recording').click()
   await getButton(hostPage, 'Stop for everyone').click()
   await expect(hostPage.locator('[data-testid="clip"][aria-label$="Uploaded"]')).toHaveCount(pages.length, { timeout: 60000 })
 
   const mix = await exportMix(hostPage)
 
-  expect(listAudibleFrequencies(splitIntoWindows(mix, WINDOW_FRAMES))).toEqual(FREQUENCIES_HZ.slice(0, pages.length))
+  const onsetsMs = FREQUENCIES_HZ.map((frequencyHz) => findOnsetMs(mix, frequencyHz))
+  const originsMs = onsetsMs.map((onsetMs, index) => toneStartTimesMs[index] - onsetMs)
+  expect(Math.min(...onsetsMs)).toBeGreaterThan(0)
+  expect(Math.max(...originsMs) - Math.min(...originsMs)).toBeLessThan(ALIGNMENT_TOLERANCE_MS)
 })

@@ -18,10 +18,19 @@ function getFloorDb (samples) {
   return Math.min(...splitIntoWindows(samples, WINDOW_FRAMES).map(measurePeakDb))
 }
 
+function parseClockSeconds (text) {
+  const [minutes, seconds] = text.split(':').map(Number)
+  return 60 * minutes + seconds
+}
+
+async function readPlayheadSeconds (page) {
+  return parseClockSeconds(await page.getByRole('textbox', { name: 'Position' }).inputValue())
+}
+
 /** Reads the end of the take from its label, such as 'Take 1, Lead, 0:00.0 to 0:10.4, Uploaded'. */
 async function readTakeEndSeconds (page) {
-  const [, minutes, seconds] = (await getTake(page).getAttribute('aria-label')).match(/ to (\d+):([\d.]+),/)
-  return 60 * Number(minutes) + Number(seconds)
+  const label = await getTake(page).getAttribute('aria-label')
+  return parseClockSeconds(label.match(/ to ([\d:.]+),/)[1])
 }
 
 test('a refused microphone is explained with a link to settings, and no clip is created', async ({ openDevice }) => {
@@ -60,6 +69,7 @@ test('a 10 s take is monitored through reverb and reaches the uploaded state', a
   expect(getFloorDb(liveOutput)).toBeLessThan(measurePeakDb(liveOutput) - 10)
   await expect(getTake(page)).toHaveAttribute('aria-label', /^Take 1, Lead, 0:00.0 to .*, Uploaded$/)
   expect(await readTakeEndSeconds(page)).toBeGreaterThanOrEqual(10)
+  expect(await readTakeEndSeconds(page)).toBeCloseTo(await readPlayheadSeconds(page), 0)
 })
 
 test('a take recorded offline plays, is marked local, and reaches another device after reconnecting', async ({ openDevice }) => {
@@ -80,15 +90,18 @@ test('a take recorded offline plays, is marked local, and reaches another device
 test('a take that the app was killed in is restored at the next launch', async ({ openDevice }) => {
   const { owner, title } = await createStudioProject()
   const page = await openInStudio(openDevice, { user: owner, title })
+  const startTimeMs = Date.now()
   await getButton(page, 'Record').click()
   await waitForTimeLeft(page, '59:57')
 
   await page.reload()
+  const elapsedSeconds = (Date.now() - startTimeMs) / 1000
 
   await expect(page.getByText('Roomtone closed during “Take 1”')).toBeVisible()
   await openProjectRow(page, title)
   await expect(getTake(page)).toHaveAttribute('aria-label', /^Take 1, .*Uploaded$/)
   expect(await readTakeEndSeconds(page)).toBeGreaterThanOrEqual(1)
+  expect(await readTakeEndSeconds(page)).toBeLessThan(elapsedSeconds)
 })
 
 test('the pages in Settings have no accessibility violations', async ({ openDevice }) => {
