@@ -70,3 +70,5 @@ export async function startGroupTake (durationMs, options) {
   await phone.run(500 + durationMs)
   return phone
 }
+
+export const getSpan = ({ startMs, lengthMs }) => ({ startMs, lengthMs })
