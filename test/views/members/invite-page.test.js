@@ -18,7 +18,7 @@ test.each([
   ['notFound', 'Invite not found'],
   ['projectFull', 'Project is full'],
   ['wrongAddress', 'Wrong address'],
-  ['unverifiedAddress', 'Confirm your e-mail']
+  ['unverifiedAddress', 'Confirm your address']
 ])('outcome %s shows "%s"', async (outcome, heading) => {
   await renderInvite(() => ({ outcome, title: 'Demo' }))
 
