@@ -2,6 +2,8 @@ import { createContext, useContext, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useOutlet } from 'react-router-native'
 
+import { useIsMenuOpen } from '#views/components/common/menu-host.js'
+
 export const SetNoticeBottomContext = createContext(null)
 
 function MeasuredArea () {
@@ -9,10 +11,12 @@ function MeasuredArea () {
   const viewRef = useRef(null)
   useEffect(() => () => setNoticeBottom(null), [setNoticeBottom])
   const measureBottom = () => viewRef.current?.measure((x, y, width, height, pageX, pageY) => setNoticeBottom(pageY + height))
-  return <View ref={viewRef} collapsable={false} pointerEvents='none' onLayout={measureBottom} style={StyleSheet.absoluteFill} />
+  return <View ref={viewRef} testID='notice-area' collapsable={false} pointerEvents='none' onLayout={measureBottom} style={StyleSheet.absoluteFill} />
 }
 
-/** Moves notices to the bottom of its parent, clear of the page's bars, unless a sheet covers the page. */
+/** Moves notices to the bottom of its parent, clear of the page's bars, unless a sheet or a menu covers the page. */
 export function NoticeArea () {
-  return useOutlet() === null && <MeasuredArea />
+  const isSheetOpen = useOutlet() !== null
+  const isMenuOpen = useIsMenuOpen()
+  return !isSheetOpen && !isMenuOpen && <MeasuredArea />
 }

@@ -4,17 +4,25 @@ import { createContext, useContext, useEffect, useState } from 'react'
 import { CoveredView } from './covered-view.js'
 
 const SetMenuCountContext = createContext(null)
+const IsMenuOpenContext = createContext(false)
 
 /** Draws each open Menu above `children`, which a screen reader cannot reach meanwhile. */
 export function MenuHost ({ children }) {
   const [menuCount, setMenuCount] = useState(0)
+  const isMenuOpen = menuCount > 0
   return (
     <SetMenuCountContext value={setMenuCount}>
       <PortalProvider>
-        <CoveredView isCovered={menuCount > 0}>{children}</CoveredView>
+        <IsMenuOpenContext value={isMenuOpen}>
+          <CoveredView isCovered={isMenuOpen}>{children}</CoveredView>
+        </IsMenuOpenContext>
       </PortalProvider>
     </SetMenuCountContext>
   )
+}
+
+export function useIsMenuOpen () {
+  return useContext(IsMenuOpenContext)
 }
 
 export function useMenuRegistration () {
