@@ -6,7 +6,9 @@ import pLimit from 'p-limit'
 import { getCachedFile } from './build-cache.js'
 import { hashStrings, INCLUDE_DIRECTORIES, readSources, ROOT_DIRECTORY } from './source-files.js'
 
-const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/native')
+// The cache evicts by name, and an executable can have the name of one of its objects.
+const OBJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/native/objects')
+const EXECUTABLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/native/executables')
 const COMPILER = process.env.CXX ?? 'g++'
 
 const [SOURCE_DIRECTORY, ...LIBRARY_DIRECTORIES] = INCLUDE_DIRECTORIES
@@ -35,7 +37,7 @@ export function compileObject ({ name, sourcePaths, flags }) {
   const args = [...COMMON_FLAGS, ...flags, ...sourcePaths.slice(1).flatMap((sourcePath) => ['-include', sourcePath])]
   return limitConcurrency(() => {
     const hash = hashStrings([COMPILER, ...args, ...readSources(sourcePaths).values()])
-    const product = { directory: CACHE_DIRECTORY, name, hash, extension: '.o' }
+    const product = { directory: OBJECT_DIRECTORY, name, hash, extension: '.o' }
     return getCachedFile(product, (outputPath) => runCompiler([...args, '-c', sourcePaths[0], '-o', outputPath]))
   })
 }
@@ -46,6 +48,6 @@ export async function buildExecutable ({ name, units, variant }) {
   const objectPaths = await Promise.all(units.map((sourcePaths) => {
     return compileObject({ name: `${path.basename(sourcePaths[0], '.cpp')}.${variant}`, sourcePaths, flags })
   }))
-  const product = { directory: CACHE_DIRECTORY, name: `${name}.${variant}`, hash: hashStrings(objectPaths) }
+  const product = { directory: EXECUTABLE_DIRECTORY, name: `${name}.${variant}`, hash: hashStrings(objectPaths) }
   return limitConcurrency(getCachedFile, product, (outputPath) => runCompiler([...flags, '-pthread', ...objectPaths, '-o', outputPath]))
 }
