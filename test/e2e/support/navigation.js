@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test'
 
+// The benchmarks run without Playwright's configuration, and its default is too short for a cold function.
+const OPEN_TIMEOUT_MS = 20000
+
 export const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 export const getField = (page, name) => page.getByRole('textbox', { name, exact: true })
@@ -8,7 +11,7 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click()
 
 export async function openProjectRow (page, title) {
   await getButton(page, title).click()
-  await expect(getButton(page, 'Export')).toBeEnabled()
+  await expect(getButton(page, 'Export')).toBeEnabled({ timeout: OPEN_TIMEOUT_MS })
 }
 
 export async function submitSignIn (page, { email, password }) {
